@@ -1,0 +1,34 @@
+id: f4db9b60-3b03-4e12-9677-53d525afdcc5
+title: Barcelona in 3 days
+summary: >-
+  A first visit: Gaudí's great buildings, the old city down to the sea, then Park Güell and
+  Montjuïc. Book the Gaudí sights before you travel.
+stays:
+  - city: barcelona
+    days:
+      - theme: Gaudí and the Eixample
+        stops:
+          - barcelona-sagrada-familia
+          - barcelona-sant-pau
+          - { own: Lunch, minutes: 60 }
+          - barcelona-casa-mila
+          - barcelona-passeig-de-gracia
+          - barcelona-casa-batllo
+      - theme: The old city
+        start: '10:00'
+        stops:
+          - barcelona-cathedral
+          - barcelona-gothic-quarter
+          - barcelona-la-rambla
+          - barcelona-boqueria-market
+          - barcelona-picasso-museum
+          - barcelona-el-born
+      - theme: Two hills and the sea
+        start: '09:30'
+        stops:
+          - barcelona-park-guell
+          - barcelona-gracia
+          - { own: Lunch, minutes: 60 }
+          - { id: barcelona-national-art-museum, minutes: 100 }
+          - { id: barcelona-barceloneta-beach, minutes: 75 }
+          - barcelona-carrer-de-blai
