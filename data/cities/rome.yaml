@@ -159,7 +159,7 @@ attractions:
       - Sistine Chapel
     category: museums
     kind: gallery
-    lat: 41.9030
+    lat: 41.9064
     lon: 12.4544
     address: Viale Vaticano
     visitMinutes: 180
@@ -183,7 +183,7 @@ attractions:
       - Book weeks ahead; there is a booking fee, but the walk-up queue can take hours
       - Cover shoulders and knees
       - Also open, free and very crowded, on the last Sunday morning of most months
-    wikidata: Q2943
+    wikidata: Q182955
   - id: rome-st-peters-basilica
     name: St Peter's Basilica
     localName: Basilica di San Pietro
