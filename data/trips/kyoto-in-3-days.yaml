@@ -16,9 +16,9 @@ stays:
       - theme: Arashiyama and the Golden Pavilion
         start: '08:30'
         stops:
-          - kyoto-arashiyama-bamboo-grove
-          - kyoto-okochi-sanso
-          - { id: kyoto-tenryu-ji, minutes: 75 }
+          - { id: kyoto-arashiyama-bamboo-grove, minutes: 45 }
+          - { id: kyoto-okochi-sanso, minutes: 75 }
+          - { id: kyoto-tenryu-ji, minutes: 90 }
           - { own: Lunch, minutes: 60 }
           - kyoto-ryoan-ji
           - kyoto-kinkaku-ji

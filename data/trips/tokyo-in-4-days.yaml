@@ -7,14 +7,14 @@ stays:
       - theme: Asakusa and Ueno
         start: '09:00'
         stops:
-          - tokyo-senso-ji
-          - { id: tokyo-kappabashi, minutes: 45 }
+          - { id: tokyo-senso-ji, minutes: 120 }
+          - tokyo-kappabashi
           - { own: Lunch, minutes: 60 }
           - tokyo-national-museum
           - { id: tokyo-ueno-park, minutes: 45 }
           - tokyo-ameyoko
       - theme: Harajuku and Shibuya
-        start: '09:30'
+        start: '10:00'
         stops:
           - tokyo-meiji-shrine
           - tokyo-takeshita-street
@@ -23,17 +23,17 @@ stays:
           - tokyo-shibuya-crossing
           - tokyo-shibuya-sky
       - theme: Tsukiji, Ginza and the bay
-        start: '08:30'
+        start: '09:00'
         stops:
           - tokyo-tsukiji-outer-market
-          - tokyo-hamarikyu-gardens
+          - { id: tokyo-hamarikyu-gardens, minutes: 75 }
           - { own: Lunch, minutes: 60 }
           - tokyo-ginza
           - tokyo-teamlab-planets
       - theme: The palace and Shinjuku
         start: '10:30'
         stops:
-          - tokyo-imperial-palace-east-gardens
+          - { id: tokyo-imperial-palace-east-gardens, minutes: 90 }
           - { own: Lunch, minutes: 60 }
           - { id: tokyo-shinjuku-gyoen, minutes: 120 }
           - { id: tokyo-metropolitan-government-building, minutes: 60 }

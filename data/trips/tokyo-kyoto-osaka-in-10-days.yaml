@@ -7,14 +7,14 @@ stays:
       - theme: Asakusa and Ueno
         start: '09:00'
         stops:
-          - tokyo-senso-ji
-          - { id: tokyo-kappabashi, minutes: 45 }
+          - { id: tokyo-senso-ji, minutes: 120 }
+          - tokyo-kappabashi
           - { own: Lunch, minutes: 60 }
           - tokyo-national-museum
           - { id: tokyo-ueno-park, minutes: 45 }
           - tokyo-ameyoko
       - theme: Harajuku and Shibuya
-        start: '09:30'
+        start: '10:00'
         stops:
           - tokyo-meiji-shrine
           - tokyo-takeshita-street
@@ -23,17 +23,17 @@ stays:
           - tokyo-shibuya-crossing
           - tokyo-shibuya-sky
       - theme: Tsukiji, Ginza and the bay
-        start: '08:30'
+        start: '09:00'
         stops:
           - tokyo-tsukiji-outer-market
-          - tokyo-hamarikyu-gardens
+          - { id: tokyo-hamarikyu-gardens, minutes: 75 }
           - { own: Lunch, minutes: 60 }
           - tokyo-ginza
           - tokyo-teamlab-planets
       - theme: The palace and Shinjuku
         start: '10:30'
         stops:
-          - tokyo-imperial-palace-east-gardens
+          - { id: tokyo-imperial-palace-east-gardens, minutes: 90 }
           - { own: Lunch, minutes: 60 }
           - { id: tokyo-shinjuku-gyoen, minutes: 120 }
           - { id: tokyo-metropolitan-government-building, minutes: 60 }
@@ -59,9 +59,9 @@ stays:
       - theme: Arashiyama and the Golden Pavilion
         start: '08:30'
         stops:
-          - kyoto-arashiyama-bamboo-grove
-          - kyoto-okochi-sanso
-          - { id: kyoto-tenryu-ji, minutes: 75 }
+          - { id: kyoto-arashiyama-bamboo-grove, minutes: 45 }
+          - { id: kyoto-okochi-sanso, minutes: 75 }
+          - { id: kyoto-tenryu-ji, minutes: 90 }
           - { own: Lunch, minutes: 60 }
           - kyoto-ryoan-ji
           - kyoto-kinkaku-ji
@@ -70,7 +70,7 @@ stays:
         stops:
           - kyoto-ginkaku-ji
           - kyoto-honen-in
-          - kyoto-philosophers-path
+          - { id: kyoto-philosophers-path, minutes: 60 }
           - { own: Lunch, minutes: 60 }
           - kyoto-eikan-do
           - kyoto-nanzen-ji
@@ -82,7 +82,7 @@ stays:
           - osaka-castle
           - osaka-shinsaibashi
           - osaka-dotonbori
-      - theme: Old Osaka from south to north
+      - theme: Old Osaka and the skyline
         start: '09:30'
         stops:
           - osaka-sumiyoshi-taisha

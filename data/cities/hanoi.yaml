@@ -1,0 +1,482 @@
+id: hanoi
+name: Hanoi
+countryCode: VN
+lat: 21.0285
+lon: 105.8522
+timeZone: Asia/Ho_Chi_Minh
+summary: A thousand-year-old capital of lakes, temples and French villas, where life and most of the best meals happen on the pavement.
+signatureId: hanoi-temple-of-literature
+roomPrices: { backpacker: 400000, comfort: 1300000, luxury: 6000000 }
+districts:
+  - { name: Old Quarter, lat: 21.0340, lon: 105.8500 }
+  - { name: French Quarter, lat: 21.0235, lon: 105.8560 }
+  - { name: Ba Dinh, lat: 21.0350, lon: 105.8300 }
+  - { name: Tay Ho, lat: 21.0640, lon: 105.8270 }
+  - { name: Truc Bach, lat: 21.0450, lon: 105.8410 }
+  - { name: Hai Ba Trung, lat: 21.0140, lon: 105.8510 }
+attractions:
+  - id: hanoi-old-quarter
+    name: Old Quarter
+    localName: Phố cổ Hà Nội
+    aliases:
+      - 36 Streets
+    category: neighbourhoods
+    kind: street
+    lat: 21.0345
+    lon: 105.8505
+    wide: true
+    address: Hang Bac and surrounding streets, Hoan Kiem
+    visitMinutes: 120
+    popularity: 5
+    paid: false
+    hours: '24/7'
+    stepFree: partial
+    description: >-
+      Each street in Hanoi's merchant quarter was named after what its guild sold, and some still
+      keep to one trade: silver on Hang Bac, paper offerings on Hang Ma, herbal medicine on Lan
+      Ong. Narrow tube houses and small temples stand behind pavements taken up by parked
+      motorbikes and noodle stalls. It is noisy and tiring, and the best thing in the city.
+    highlights:
+      - The merchant's house at 87 Ma May
+      - Bach Ma Temple
+      - Egg coffee in an upstairs café
+    tips:
+      - Cross the road at a slow, steady pace and let the motorbikes flow round you
+  - id: hanoi-hoan-kiem-lake
+    name: Hoan Kiem Lake
+    localName: Hồ Hoàn Kiếm
+    aliases:
+      - Sword Lake
+      - Turtle Tower
+    category: nature
+    kind: park
+    lat: 21.0288
+    lon: 105.8525
+    wide: true
+    address: Dinh Tien Hoang Street, Hoan Kiem
+    visitMinutes: 45
+    popularity: 5
+    paid: false
+    hours: '24/7'
+    stepFree: full
+    description: >-
+      Legend says that a turtle rose from this green lake to take back the magic sword with which
+      Le Loi had driven out the Chinese, and a small tower on an islet recalls it. The shaded path
+      round the shore takes about half an hour and is the city's living room. At dawn it fills
+      with people doing tai chi, dancing and playing badminton.
+    highlights:
+      - Turtle Tower
+      - Morning exercises at about 06:00
+    tips:
+      - The surrounding streets close to traffic from Friday evening to Sunday night
+  - id: hanoi-ngoc-son-temple
+    name: Ngoc Son Temple
+    localName: Đền Ngọc Sơn
+    aliases:
+      - Temple of the Jade Mountain
+      - The Huc Bridge
+    category: history
+    kind: temple
+    lat: 21.0307
+    lon: 105.8524
+    address: Dinh Tien Hoang Street, Hoan Kiem
+    visitMinutes: 30
+    popularity: 4
+    paid: true
+    price: 50000
+    hours: '07:00-19:00'
+    stepFree: partial
+    description: >-
+      A scarlet wooden footbridge leads to this 19th-century temple on an island at the north end
+      of Hoan Kiem Lake. It is dedicated to General Tran Hung Dao, who defeated the Mongols, and
+      to a god of literature. A side room displays two preserved giant softshell turtles from the
+      lake, the last of which died in 2016. The visit is short, pretty and central.
+    highlights:
+      - The Huc Bridge
+      - The giant turtles
+      - The Pen Tower at the gate
+    tips:
+      - Cover shoulders and knees
+  - id: hanoi-temple-of-literature
+    name: Temple of Literature
+    localName: Văn Miếu - Quốc Tử Giám
+    aliases:
+      - Van Mieu
+    category: history
+    kind: temple
+    lat: 21.0286
+    lon: 105.8356
+    address: 58 Quoc Tu Giam Street, Dong Da
+    visitMinutes: 75
+    popularity: 5
+    paid: true
+    price: 70000
+    hours: '08:00-17:00'
+    stepFree: partial
+    website: https://vanmieu.gov.vn
+    description: >-
+      Founded in 1070 in honour of Confucius, this became the site of Vietnam's first university
+      six years later. Five walled courtyards follow one another through gates and gardens to a
+      red-lacquered sanctuary. Beside the central pool, 82 stone slabs carried by turtles record
+      the men who passed the royal examinations. Students still come to pray for good marks and to
+      pose in graduation gowns.
+    highlights:
+      - The doctors' stelae
+      - Khue Van pavilion, the emblem of Hanoi
+    tips:
+      - Arrive at opening or at lunchtime to miss the tour groups
+    wikidata: Q1202019
+  - id: hanoi-ho-chi-minh-mausoleum
+    name: Ho Chi Minh Mausoleum
+    localName: Lăng Chủ tịch Hồ Chí Minh
+    category: history
+    kind: monument
+    lat: 21.0367
+    lon: 105.8347
+    address: Ba Dinh Square, Ba Dinh
+    visitMinutes: 60
+    popularity: 4
+    paid: false
+    hours: 'Apr-Oct Tu-Th 07:30-10:30; Apr-Oct Sa,Su 07:30-11:00; Nov-Mar Tu-Th 08:00-11:00; Nov-Mar Sa,Su 08:00-11:30'
+    stepFree: partial
+    description: >-
+      Ho Chi Minh asked to be cremated, but his embalmed body lies in this grey granite block on
+      the square where he declared independence in 1945. A long, silent queue files past the glass
+      case under the eyes of white-uniformed guards, and you are inside for about a minute. The
+      interest lies as much in the devotion of Vietnamese visitors as in the sight itself.
+    highlights:
+      - The changing of the guard
+      - Ba Dinh Square
+    tips:
+      - Open mornings only, and shut for about two months each year for upkeep
+      - Cover shoulders and knees; no photographs inside
+    wikidata: Q874234
+  - id: hanoi-ho-chi-minh-stilt-house
+    name: Ho Chi Minh's Stilt House
+    localName: Nhà sàn Bác Hồ
+    category: history
+    kind: building
+    lat: 21.0383
+    lon: 105.8332
+    address: Presidential Palace grounds, Ba Dinh
+    visitMinutes: 45
+    popularity: 3
+    paid: true
+    price: 40000
+    hours: 'Tu-Th,Sa,Su 08:00-11:00,13:30-16:00; Mo,Fr 08:00-11:00'
+    stepFree: partial
+    description: >-
+      Rather than move into the mustard-yellow palace of the French governors, the president lived
+      from 1958 in a two-room wooden house beside a carp pond in its garden. A walkway lets you
+      look in at his desk, bed and few books, and the route also passes his cars. The modesty is
+      carefully presented, but the shaded grounds are lovely. The palace is seen only from
+      outside.
+    highlights:
+      - The study and bedroom
+      - The Presidential Palace façade
+    tips:
+      - The entrance follows on from the mausoleum exit
+  - id: hanoi-one-pillar-pagoda
+    name: One Pillar Pagoda
+    localName: Chùa Một Cột
+    category: architecture
+    kind: pagoda
+    lat: 21.0359
+    lon: 105.8336
+    address: Chua Mot Cot Street, Ba Dinh
+    visitMinutes: 15
+    popularity: 3
+    paid: true
+    hours: '07:00-18:00'
+    stepFree: partial
+    description: >-
+      A wooden shrine only three metres square stands on a single column in a pond, meant to
+      resemble a lotus flower. An emperor built the first in 1049 to thank the goddess of mercy
+      for a son, and couples still come to pray for children. It was blown up as the French left
+      in 1954 and rebuilt on concrete. See it while you are at the mausoleum.
+    highlights:
+      - The shrine above its lotus pond
+      - The bodhi tree given by India
+    tips:
+      - It is far smaller than photographs suggest, so do not make a special trip
+  - id: hanoi-imperial-citadel
+    name: Imperial Citadel of Thang Long
+    localName: Hoàng thành Thăng Long
+    category: history
+    kind: gate
+    lat: 21.0345
+    lon: 105.8401
+    wide: true
+    address: 19C Hoang Dieu Street, Ba Dinh
+    visitMinutes: 90
+    popularity: 4
+    paid: true
+    price: 100000
+    hours: '08:00-17:00'
+    stepFree: partial
+    website: https://hoangthanhthanglong.vn
+    description: >-
+      Vietnam was ruled from this spot for most of eight centuries, though the French pulled down
+      nearly all the palaces. What remains is the massive Doan Mon gate, a flag tower,
+      dragon-carved steps and excavated foundations layered by dynasty. The surprise is modern:
+      the bunker from which the North's generals directed the war against the Americans, with maps
+      and telephones still in place.
+    highlights:
+      - Doan Mon gate
+      - The D67 command bunker
+      - The dragon steps of Kinh Thien Palace
+    tips:
+      - The site is large with little shade, so bring a hat
+  - id: hanoi-hoa-lo-prison
+    name: Hoa Lo Prison
+    localName: Nhà tù Hỏa Lò
+    aliases:
+      - Hanoi Hilton
+    category: museums
+    kind: museum
+    lat: 21.0253
+    lon: 105.8464
+    address: 1 Hoa Lo Street, Hoan Kiem
+    visitMinutes: 75
+    popularity: 4
+    paid: true
+    price: 50000
+    hours: '08:00-17:00'
+    stepFree: partial
+    website: https://hoalo.vn
+    description: >-
+      The French built this jail in 1896, and the surviving corner concentrates on the Vietnamese
+      revolutionaries they held in it, with leg irons, dark cells and a guillotine. Later rooms
+      cover the captured American pilots who called it the Hanoi Hilton, presenting their stay as
+      far gentler than their own accounts of torture. It is one-sided, sombre and the most
+      affecting museum in the city.
+    highlights:
+      - The shackled figures in the main cell
+      - The sewer used in an escape
+      - John McCain's flight suit
+    tips:
+      - The audio guide is worth the extra charge
+      - It may upset young children
+    wikidata: Q1359941
+  - id: hanoi-museum-of-ethnology
+    name: Vietnam Museum of Ethnology
+    localName: Bảo tàng Dân tộc học Việt Nam
+    category: museums
+    kind: museum
+    lat: 21.0406
+    lon: 105.7985
+    address: Nguyen Van Huyen Street, Cau Giay
+    visitMinutes: 120
+    popularity: 4
+    paid: true
+    price: 40000
+    hours: 'Tu-Su 08:30-17:30'
+    stepFree: partial
+    website: https://www.vme.org.vn
+    description: >-
+      Costumes, tools and ritual objects from all 54 of Vietnam's recognised peoples are explained
+      here in good English and French. The garden is the best part, with full-size houses put up
+      by villagers themselves, including a Bahnar meeting hall whose thatched roof rises like an
+      axe blade. Children can climb the log ladders. It repays the half-hour ride, especially
+      before a trip to the mountains.
+    highlights:
+      - The Bahnar communal house
+      - The Ede longhouse
+      - The carved Jarai tomb
+    tips:
+      - Go by taxi, and leave half your time for the garden
+    wikidata: Q1048345
+  - id: hanoi-womens-museum
+    name: Vietnamese Women's Museum
+    localName: Bảo tàng Phụ nữ Việt Nam
+    category: museums
+    kind: museum
+    lat: 21.0235
+    lon: 105.8516
+    address: 36 Ly Thuong Kiet Street, Hoan Kiem
+    visitMinutes: 75
+    popularity: 3
+    paid: true
+    price: 40000
+    hours: '08:00-17:00'
+    stepFree: full
+    website: https://baotangphunu.org.vn
+    description: >-
+      Three floors look at women in the family, in history and in dress, through named individuals
+      and their belongings. You learn how marriage and birth customs differ among the country's
+      peoples, and meet the teenagers who carried supplies and led guerrilla units in the wars. It
+      is modern, well translated and manageable in size, and it changes how you see the street
+      vendors outside.
+    highlights:
+      - Wartime stories and posters
+      - Hill peoples' textiles and jewellery
+    tips:
+      - It is open on Mondays, when several other museums close
+    wikidata: Q10743287
+  - id: hanoi-water-puppet-theatre
+    name: Thang Long Water Puppet Theatre
+    localName: Nhà hát Múa rối Thăng Long
+    category: family
+    kind: theatre
+    lat: 21.0318
+    lon: 105.8535
+    address: 57B Dinh Tien Hoang Street, Hoan Kiem
+    visitMinutes: 60
+    popularity: 4
+    paid: true
+    price: 150000
+    hours: '15:00-21:00'
+    stepFree: partial
+    description: >-
+      Rice farmers of the Red River delta invented this art in their flooded fields. Puppeteers
+      stand waist-deep behind a screen, working lacquered dragons, fishermen and buffaloes on long
+      submerged poles, while singers and a traditional band perform at the side. The fifty-minute
+      show is a string of short comic scenes and legends. It is in Vietnamese, but even small
+      children follow it easily.
+    highlights:
+      - The fire-breathing dragons
+      - The one-stringed dan bau
+    tips:
+      - Several shows run at fixed times each day; buy ahead, as they sell out
+  - id: hanoi-tran-quoc-pagoda
+    name: Tran Quoc Pagoda
+    localName: Chùa Trấn Quốc
+    aliases:
+      - West Lake
+    category: history
+    kind: pagoda
+    lat: 21.0479
+    lon: 105.8368
+    address: Thanh Nien Road, Tay Ho
+    visitMinutes: 35
+    popularity: 4
+    paid: false
+    hours: '08:00-11:30,13:30-16:00'
+    stepFree: partial
+    description: >-
+      Hanoi's oldest Buddhist temple dates its founding to the sixth century and was moved to this
+      islet in West Lake in the seventeenth. Its red, eleven-tiered tower, with a white Buddha in
+      every niche, stands among the brick tombs of past abbots. A bodhi tree in the courtyard was
+      grown from the one at Bodh Gaya. The causeway outside is a favourite place for sunset.
+    highlights:
+      - The tower reflected in West Lake
+      - The bodhi tree
+    tips:
+      - Cover shoulders and knees
+      - It is packed on the 1st and 15th of each lunar month
+  - id: hanoi-st-josephs-cathedral
+    name: St Joseph's Cathedral
+    localName: Nhà thờ Lớn Hà Nội
+    category: architecture
+    kind: church
+    lat: 21.0287
+    lon: 105.8489
+    address: 40 Nha Chung Street, Hoan Kiem
+    visitMinutes: 25
+    popularity: 3
+    paid: false
+    hours: '08:00-11:00,14:00-17:00'
+    stepFree: partial
+    description: >-
+      The French completed this twin-towered Gothic church in 1886, on the site of a great pagoda
+      that was cleared to make room. Behind the grey front are imported stained glass and an altar
+      in Vietnamese red and gold. Sunday Masses overflow into the square. For the rest of the
+      week, young Hanoians sit opposite on low stools with iced lemon tea and sunflower seeds.
+    highlights:
+      - The stained glass
+      - Lemon tea facing the towers
+    tips:
+      - Outside services, enter by the side gate
+  - id: hanoi-dong-xuan-market
+    name: Dong Xuan Market
+    localName: Chợ Đồng Xuân
+    category: food
+    kind: market
+    lat: 21.0382
+    lon: 105.8497
+    address: Dong Xuan Street, Hoan Kiem
+    visitMinutes: 60
+    popularity: 3
+    paid: false
+    hours: '06:00-18:00'
+    stepFree: partial
+    description: >-
+      Behind a five-arched French façade, the Old Quarter's largest market deals wholesale in
+      cloth, shoes and household goods, with sacks of dried shrimp, mushrooms and spices at the
+      back. The reason to come is the narrow alley alongside, Ngo Dong Xuan, where stalls serve
+      snail noodle soup, pork grilled in bamboo and sweet bean desserts to traders on shared
+      benches for very little money.
+    highlights:
+      - Bun cha in the food alley
+      - The dried goods stalls
+    tips:
+      - Come at lunchtime and keep your bag in front of you
+  - id: hanoi-tong-duy-tan-street
+    name: Tong Duy Tan Food Street
+    localName: Phố Tống Duy Tân
+    category: food
+    kind: restaurants
+    lat: 21.0296
+    lon: 105.8437
+    address: Tong Duy Tan Street, Hoan Kiem
+    visitMinutes: 60
+    popularity: 2
+    paid: false
+    hours: '17:00-24:00'
+    evening: true
+    stepFree: partial
+    description: >-
+      This short street and the adjoining Cam Chi alley, on the western edge of the Old Quarter,
+      have long been where Hanoi eats after everything else has shut. The speciality is chicken
+      stewed with mugwort and medicinal herbs, alongside hotpots, sticky rice and fried noodles.
+      Cafés and small cocktail bars have moved in among the kitchens. There is less traffic and
+      hustle than around Ta Hien.
+  - id: hanoi-ta-hien-street
+    name: Ta Hien Beer Street
+    localName: Phố Tạ Hiện
+    aliases:
+      - Bia Hoi Corner
+    category: nightlife
+    kind: bars
+    lat: 21.0347
+    lon: 105.8521
+    address: Ta Hien Street, Hoan Kiem
+    visitMinutes: 90
+    popularity: 4
+    paid: false
+    hours: '18:00-24:00'
+    evening: true
+    stepFree: partial
+    description: >-
+      Every evening tiny plastic stools spread from both sides of this Old Quarter lane until
+      there is barely room to pass. Young Vietnamese and travellers sit knee to knee over beer,
+      grilled meat and fried snacks, with club music leaking from the doors behind. Look around
+      the Luong Ngoc Quyen corner for bia hoi, the light, fresh draught that costs less than
+      bottled water in a hotel.
+    highlights:
+      - A glass of bia hoi
+      - Table-top barbecues
+    tips:
+      - Check prices before you sit
+      - Weekends are busiest and run later
+  - id: hanoi-long-bien-bridge
+    name: Long Bien Bridge
+    localName: Cầu Long Biên
+    category: architecture
+    kind: bridge
+    lat: 21.0433
+    lon: 105.8589
+    wide: true
+    address: Tran Nhat Duat Street, Hoan Kiem
+    visitMinutes: 45
+    popularity: 2
+    paid: false
+    hours: '24/7'
+    stepFree: none
+    description: >-
+      Opened in 1902 to carry the railway over the Red River, this rusting iron bridge was bombed
+      repeatedly by American aircraft and patched each time, which explains the gaps in its humped
+      outline. Only trains and two-wheelers drive across. From the narrow, uneven footway you look
+      down on banana plantations and houseboats, a piece of countryside minutes from the Old
+      Quarter. It is not for anyone afraid of heights.
+    wikidata: Q2670019
