@@ -1,0 +1,143 @@
+import type { Itinerary, ItineraryContent, Stop, TripSettings } from '../contract';
+import { daysOf, emptyDays, type Day, type Plan } from './plan';
+
+/** Drops unset fields, so that equal plans are equal as JSON too. */
+export function withoutUnset<Value extends object>(value: Value): Value {
+  const kept: Partial<Value> = {};
+  for (const key in value) {
+    if (value[key] !== undefined) {
+      kept[key] = value[key];
+    }
+  }
+  return kept as Value;
+}
+
+function settingsOf(source: TripSettings): TripSettings {
+  const { title, summary, startDate, travellers, style, budgetPerPerson, currency, interests } =
+    source;
+  return withoutUnset({
+    title,
+    summary,
+    startDate,
+    travellers,
+    style,
+    budgetPerPerson,
+    currency,
+    interests,
+  });
+}
+
+function bareStop({ id, attractionId, own, note, visitMinutes, fixedTime }: Stop): Stop {
+  return withoutUnset({
+    id,
+    attractionId: attractionId ?? undefined,
+    own,
+    note,
+    visitMinutes,
+    fixedTime,
+  });
+}
+
+function byOrder<Item extends { order: number }>(items: readonly Item[]): Item[] {
+  return [...items].sort((a, b) => a.order - b.order);
+}
+
+/** Reads an itinerary that keeps the plan's rules (see `findRuleBreak`). */
+export function toPlan(content: ItineraryContent): Plan {
+  const days: Day[] = emptyDays(content.days);
+  for (const { dayIndex, ...details } of content.dayDetails ?? []) {
+    days[dayIndex] = { ...withoutUnset(details), stops: [] };
+  }
+  let firstDay = 0;
+  const stays = byOrder(content.cities).map(({ id, cityId, nights, stops }) => {
+    for (const stop of byOrder(stops)) {
+      days[stop.dayIndex]?.stops.push(bareStop(stop));
+    }
+    firstDay += nights;
+    return { id, cityId, days: days.slice(firstDay - nights, firstDay) };
+  });
+  return { ...settingsOf(content), stays, setAside: content.setAside ?? [] };
+}
+
+/** The plan as the API carries it. */
+export function toContent(plan: Plan): ItineraryContent {
+  const days = daysOf(plan);
+  return {
+    ...settingsOf(plan),
+    days: days.length,
+    cities: plan.stays.map((stay, order) => ({
+      id: stay.id,
+      cityId: stay.cityId,
+      order,
+      nights: stay.days.length,
+      stops: days
+        .filter(each => each.stay === stay)
+        .flatMap(({ day, dayIndex }) =>
+          day.stops.map((stop, position) => ({ ...stop, dayIndex, order: position })),
+        ),
+    })),
+    dayDetails: days
+      .filter(({ day }) => day.theme || day.startTime)
+      .map(({ day: { theme, startTime }, dayIndex }) =>
+        withoutUnset({ dayIndex, theme, startTime }),
+      ),
+    setAside: plan.setAside,
+  };
+}
+
+export function samePlan(a: Plan, b: Plan): boolean {
+  return a === b || sameValue(a, b);
+}
+
+/** Equality of JSON values, whatever the order of their keys. Shared parts are not walked. */
+function sameValue(a: unknown, b: unknown): boolean {
+  if (a === b) {
+    return true;
+  }
+  if (typeof a !== 'object' || typeof b !== 'object' || !a || !b) {
+    return false;
+  }
+  const [first, second] = [a, b] as [Record<string, unknown>, Record<string, unknown>];
+  return Object.keys({ ...first, ...second }).every(key => sameValue(first[key], second[key]));
+}
+
+/**
+ * What anyone but the owner may see. It is an allow-list, so a new field stays private until it is
+ * named here. Dates say when a home is empty, and show only through the share link.
+ */
+export function toPublicItinerary(itinerary: Itinerary, showDates: boolean): Itinerary {
+  const curated = itinerary.kind === 'curated';
+  return withoutUnset({
+    id: itinerary.id,
+    kind: itinerary.kind,
+    visibility: itinerary.visibility,
+    version: itinerary.version,
+    updatedAt: itinerary.updatedAt,
+    countryCodes: itinerary.countryCodes,
+    authorName: itinerary.authorName,
+    title: itinerary.title,
+    summary: curated ? itinerary.summary : undefined,
+    startDate: showDates ? itinerary.startDate : null,
+    days: itinerary.days,
+    dayDetails: itinerary.dayDetails?.map(({ dayIndex, startTime, theme }) =>
+      withoutUnset({ dayIndex, startTime, theme: curated ? theme : undefined }),
+    ),
+    cities: itinerary.cities.map(({ id, cityId, order, nights, stops }) => ({
+      id,
+      cityId,
+      order,
+      nights,
+      stops: stops.map(stop =>
+        withoutUnset({
+          id: stop.id,
+          attractionId: stop.attractionId,
+          own: stop.own && { name: stop.own.name },
+          dayIndex: stop.dayIndex,
+          order: stop.order,
+          visitMinutes: stop.visitMinutes,
+          fixedTime: stop.fixedTime,
+        }),
+      ),
+    })),
+  });
+}

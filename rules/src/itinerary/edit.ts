@@ -1,0 +1,63 @@
+import type { DayDetails, Stop, TripSettings } from '../contract';
+import type { Plan } from './plan';
+
+export type StopChanges = Partial<Pick<Stop, 'note' | 'visitMinutes' | 'fixedTime' | 'own'>>;
+
+/** `position` counts in the day as it is once the stop has left; without one the stop goes last. */
+export type StopEdit =
+  | { type: 'addStop'; stop: Stop; dayIndex: number; position?: number }
+  | { type: 'addAside'; stop: Stop; cityId: string }
+  | { type: 'removeStop'; stopId: string }
+  | { type: 'moveStop'; stopId: string; dayIndex: number; position?: number }
+  | { type: 'setAside'; stopId: string }
+  | { type: 'replaceStop'; stopId: string; stop: Stop }
+  | { type: 'changeStop'; stopId: string; changes: StopChanges };
+
+export type DayEdit =
+  | { type: 'reorderDay'; dayIndex: number; stopIds: readonly string[] }
+  | { type: 'swapDays'; dayIndex: number; otherDayIndex: number }
+  | { type: 'changeDay'; dayIndex: number; changes: DayDetails };
+
+export type StayEdit =
+  | {
+      type: 'addCity';
+      stayId: string;
+      cityId: string;
+      nights: number;
+      nightsFrom: 'longestStay' | 'longerTrip';
+      position?: number;
+    }
+  | { type: 'removeCity'; stayId: string }
+  | { type: 'moveCity'; stayId: string; position: number }
+  | { type: 'moveNight'; fromStayId: string; toStayId: string }
+  /** Lengthens or shortens the trip. */
+  | { type: 'setNights'; stayId: string; nights: number }
+  | { type: 'setLength'; days: number };
+
+/** In `changes`, a field given as undefined is cleared. */
+export type Edit =
+  | StopEdit
+  | DayEdit
+  | StayEdit
+  | { type: 'changeTrip'; changes: Partial<TripSettings> }
+  /** Several edits as one step: all or nothing. */
+  | { type: 'batch'; name: string; edits: readonly Edit[] };
+
+export interface Refusal {
+  ok: false;
+  message: string;
+  /** Set when a day limit refused a stop. Null means that no day of its city has room. */
+  dayWithRoom?: number | null;
+}
+
+export interface Applied {
+  ok: true;
+  /** The very plan that went in, when the edit changed nothing. */
+  plan: Plan;
+  /** Reads after "Undo": "remove Pantheon". */
+  name: string;
+  /** How many stops lost their day and went to "Set aside". */
+  displaced: number;
+}
+
+export type EditResult = Applied | Refusal;
