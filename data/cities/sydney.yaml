@@ -1,0 +1,564 @@
+id: sydney
+name: Sydney
+countryCode: AU
+lat: -33.8688
+lon: 151.2093
+timeZone: Australia/Sydney
+summary: A city wrapped round a great harbour, where ferries, surf beaches and cliff walks are part of an ordinary day.
+signatureId: sydney-opera-house
+roomPrices: { backpacker: 140, comfort: 290, luxury: 700 }
+districts:
+  - { name: The Rocks, lat: -33.8595, lon: 151.2080 }
+  - { name: City Centre, lat: -33.8700, lon: 151.2075 }
+  - { name: Darling Harbour, lat: -33.8730, lon: 151.1995 }
+  - { name: Surry Hills, lat: -33.8850, lon: 151.2115 }
+  - { name: Potts Point, lat: -33.8705, lon: 151.2255 }
+  - { name: Bondi, lat: -33.8905, lon: 151.2730 }
+  - { name: Manly, lat: -33.7975, lon: 151.2865 }
+attractions:
+  - id: sydney-opera-house
+    name: Sydney Opera House
+    category: architecture
+    kind: theatre
+    lat: -33.8568
+    lon: 151.2153
+    address: Bennelong Point
+    visitMinutes: 75
+    popularity: 5
+    paid: true
+    price: 50
+    hours: 'Mo-Su 09:00-17:00; Dec 25 off'
+    stepFree: partial
+    website: https://www.sydneyoperahouse.com
+    description: >-
+      Jørn Utzon won the competition in 1957 with sketches that nobody yet knew how to build, and
+      had resigned long before the opening in 1973. Close up, the white sails turn out to be more
+      than a million cream and white tiles laid in chevrons. Walking round the outside is free; the
+      hour's tour takes you under the concrete ribs and, rehearsals permitting, into the halls.
+    highlights:
+      - The tiled shells from the top of the steps
+      - The timber-lined Concert Hall
+      - The harbour from the northern foyers
+    tips:
+      - The price and hours are for the guided tour, which should be booked.
+      - A cheap seat at a performance can cost little more.
+    wikidata: Q45178
+  - id: sydney-harbour-bridge
+    name: Sydney Harbour Bridge
+    aliases:
+      - Sydney Harbour Bridge Walk
+      - BridgeClimb
+    category: architecture
+    kind: bridge
+    lat: -33.8523
+    lon: 151.2108
+    wide: true
+    address: Bridge Stairs, Cumberland Street, The Rocks
+    visitMinutes: 60
+    popularity: 5
+    paid: false
+    hours: '24/7'
+    stepFree: full
+    description: >-
+      The steel arch known as the Coathanger opened in 1932, held together by some six million
+      rivets, and its top stands 134 metres above the water. A free footway on the eastern side
+      crosses to Milsons Point in about twenty minutes, looking down on the Opera House and the
+      ferries. You can pay a little to climb the south-east pylon, or a great deal to be led over
+      the arch.
+    highlights:
+      - The Opera House from mid-span
+      - The Pylon Lookout
+    tips:
+      - Lifts serve both ends of the footway.
+      - BridgeClimb takes about three hours and must be booked.
+  - id: sydney-bondi-beach
+    name: Bondi Beach
+    category: beaches
+    kind: beach
+    lat: -33.8915
+    lon: 151.2767
+    wide: true
+    address: Campbell Parade, Bondi
+    visitMinutes: 120
+    popularity: 5
+    paid: false
+    hours: '24/7'
+    stepFree: partial
+    description: >-
+      A kilometre of pale sand curves between two sandstone headlands only seven kilometres from
+      the city centre. Surfers keep to the southern end, families to the gentler north, and
+      lifeguards are kept busy by the rips in between. Waves break over the wall of the Icebergs
+      pool, which anyone can use for a small fee. It is crowded on any warm weekend, and that is
+      part of the show.
+    highlights:
+      - The Icebergs ocean pool
+      - The 1920s Bondi Pavilion
+      - Sunset from the grass at North Bondi
+    tips:
+      - Swim only between the red and yellow flags.
+      - Take the 333 bus from the city, as parking is scarce.
+  - id: sydney-bondi-to-coogee-walk
+    name: Bondi to Coogee Walk
+    category: nature
+    kind: hill
+    lat: -33.8990
+    lon: 151.2745
+    wide: true
+    address: Starts at Notts Avenue, Bondi
+    visitMinutes: 120
+    popularity: 4
+    paid: false
+    hours: '24/7'
+    stepFree: none
+    description: >-
+      This six-kilometre path follows the cliffs south from Bondi, dropping to a new beach every
+      twenty minutes or so. It passes little Tamarama, Bronte with its rock pool and cafés, the
+      marble angels of Waverley Cemetery and the narrow inlet at Clovelly. There are plenty of
+      steps but nothing difficult, and between May and November you have a fair chance of seeing
+      humpback whales offshore.
+    highlights:
+      - Bronte's ocean baths
+      - Waverley Cemetery on the cliff edge
+      - Snorkelling at Gordons Bay
+    tips:
+      - There is almost no shade, so take a hat, water and swimming things.
+  - id: sydney-coogee-beach
+    name: Coogee Beach
+    category: beaches
+    kind: beach
+    lat: -33.9205
+    lon: 151.2580
+    wide: true
+    address: Arden Street, Coogee
+    visitMinutes: 90
+    popularity: 3
+    paid: false
+    hours: '24/7'
+    stepFree: partial
+    description: >-
+      A rocky islet offshore takes the edge off the swell, so Coogee is better for swimming than
+      surfing and draws more families than Bondi. Lawns and free barbecues back the sand, with
+      large pubs across the road. On the rocks to the south are two historic sea pools: Wylie's
+      Baths, under its timber deck of 1907, and McIver's, which is reserved for women and children.
+    highlights:
+      - Wylie's Baths
+      - The view from the northern headland
+    tips:
+      - The beach shelves steeply and waves can dump at the shore.
+  - id: sydney-manly-beach
+    name: Manly Beach
+    category: beaches
+    kind: beach
+    lat: -33.7970
+    lon: 151.2890
+    wide: true
+    address: North Steyne, Manly
+    visitMinutes: 150
+    popularity: 4
+    paid: false
+    hours: '24/7'
+    stepFree: partial
+    description: >-
+      Half the pleasure is the thirty-minute ferry from Circular Quay, which passes the Opera House
+      and rolls across the harbour mouth. From the wharf, the pedestrian Corso leads to a long
+      ocean beach lined with Norfolk Island pines, where the first official world surfing
+      championships were held in 1964. A level seaside path continues to Shelly Beach, a sheltered
+      cove with good snorkelling.
+    highlights:
+      - The ferry ride
+      - The walk to Shelly Beach
+      - A beginner's surf lesson
+    tips:
+      - Tap a bank card at the ferry gates.
+      - Time the trip back for sunset.
+  - id: sydney-balmoral-beach
+    name: Balmoral Beach
+    category: beaches
+    kind: beach
+    lat: -33.8255
+    lon: 151.2517
+    wide: true
+    address: The Esplanade, Mosman
+    visitMinutes: 120
+    popularity: 2
+    paid: false
+    hours: '24/7'
+    stepFree: partial
+    description: >-
+      Facing the Heads from inside Middle Harbour, Balmoral has barely a ripple on most days, which
+      makes it a favourite with small children and long-distance swimmers. Two arcs of sand meet at
+      a rocky island reached by a little bridge. Fig trees shade the 1930s promenade, with its
+      white rotunda and bathing pavilion, and there is an enclosed swimming area and fish and chips
+      nearby.
+  - id: sydney-the-rocks
+    name: The Rocks
+    category: history
+    kind: street
+    lat: -33.8590
+    lon: 151.2081
+    wide: true
+    address: George Street and Argyle Street
+    visitMinutes: 75
+    popularity: 5
+    paid: false
+    hours: '24/7'
+    stepFree: partial
+    description: >-
+      Convicts of the First Fleet built their huts on this sandstone ridge in 1788, on Gadigal
+      land, and it grew into a rough port quarter. Union bans saved it from demolition in the
+      1970s. The lanes, worn stairs and warehouses under the bridge now hold shops and some of the
+      city's oldest pubs, and a small free museum shows what archaeologists have dug up.
+    highlights:
+      - Cadman's Cottage of 1816
+      - The Argyle Cut
+      - Nurses Walk and the Suez Canal lane
+    tips:
+      - A craft and food market fills the streets on Saturdays and Sundays.
+  - id: sydney-royal-botanic-garden
+    name: Royal Botanic Garden
+    category: nature
+    kind: garden
+    lat: -33.8642
+    lon: 151.2166
+    wide: true
+    address: Mrs Macquaries Road
+    visitMinutes: 75
+    popularity: 4
+    paid: false
+    hours: 'Oct-Mar Mo-Su 07:00-19:30; Apr,Sep Mo-Su 07:00-18:00; May-Aug Mo-Su 07:00-17:00'
+    stepFree: partial
+    website: https://www.botanicgardens.org.au
+    description: >-
+      Founded in 1816 on the site of the colony's first farm, these thirty hectares slope down to
+      the harbour right beside the Opera House. Paths wind among giant figs, palms and a Wollemi
+      pine, a tree known only from fossils until 1994, while cockatoos screech overhead. Visitors
+      are encouraged to walk on the grass, and the sea wall round Farm Cove is the loveliest stroll
+      in the centre.
+    highlights:
+      - The Farm Cove sea wall
+      - The Palm Grove
+      - The Cadi Jam Ora garden on Aboriginal plant use
+    tips:
+      - The gates shut at about sunset.
+  - id: sydney-mrs-macquaries-chair
+    name: Mrs Macquarie's Chair
+    category: viewpoints
+    kind: harbour
+    lat: -33.8597
+    lon: 151.2226
+    address: Mrs Macquaries Road, The Domain
+    visitMinutes: 25
+    popularity: 4
+    paid: false
+    hours: '24/7'
+    stepFree: partial
+    description: >-
+      Convicts cut this bench into the sandstone in the 1810s for Elizabeth Macquarie, the
+      governor's wife, who liked to sit and watch for ships. The seat itself is a minor curiosity.
+      People come for the western side of the point, where the Opera House lines up in front of the
+      Harbour Bridge and both fit in one photograph. Fort Denison sits on its islet just offshore.
+    highlights:
+      - The Opera House and bridge together
+      - Naval ships at Garden Island
+    tips:
+      - The sun is behind you in the morning and sets behind the bridge.
+  - id: sydney-art-gallery-of-new-south-wales
+    name: Art Gallery of New South Wales
+    category: museums
+    kind: gallery
+    lat: -33.8687
+    lon: 151.2173
+    address: Art Gallery Road, The Domain
+    visitMinutes: 100
+    popularity: 4
+    paid: false
+    hours: 'Mo-Su 10:00-17:00; We 10:00-22:00; Dec 25 off'
+    stepFree: full
+    website: https://www.artgallery.nsw.gov.au
+    description: >-
+      The state collection occupies two buildings: a columned sandstone temple and a cascade of
+      glass pavilions by the Japanese firm SANAA, opened in 2022. The older one has the sunlit bush
+      scenes of Streeton and Roberts and the work of Sidney Nolan and Brett Whiteley. The newer
+      begins with Aboriginal and Torres Strait Islander art and descends to a wartime oil tank used
+      for installations.
+    highlights:
+      - The Yiribana Gallery
+      - The Grand Courts
+      - The Tank
+    tips:
+      - Only the big temporary shows charge, and it stays open late on Wednesdays.
+    wikidata: Q705551
+  - id: sydney-taronga-zoo
+    name: Taronga Zoo
+    category: family
+    kind: zoo
+    lat: -33.8433
+    lon: 151.2411
+    wide: true
+    address: Bradleys Head Road, Mosman
+    visitMinutes: 210
+    popularity: 4
+    paid: true
+    price: 55
+    hours: 'Sep-Apr Mo-Su 09:30-17:00; May-Aug Mo-Su 09:30-16:30'
+    stepFree: partial
+    website: https://taronga.org.au
+    description: >-
+      Twelve minutes by ferry from Circular Quay, the zoo runs down a wooded hillside where the
+      giraffes have the city skyline behind them. For overseas visitors the draw is the native
+      wildlife, with koalas, kangaroos, Tasmanian devils and a platypus all in one place. Keepers
+      give talks through the day, and the free-flight bird show takes place in an amphitheatre high
+      above the harbour.
+    highlights:
+      - The Australian animals
+      - The bird show
+      - Giraffes against the skyline
+    tips:
+      - Take the bus from the wharf to the top gate and walk downhill.
+      - Tickets are cheaper online.
+    wikidata: Q1064813
+  - id: sydney-darling-harbour
+    name: Darling Harbour
+    category: neighbourhoods
+    kind: harbour
+    lat: -33.8724
+    lon: 151.2010
+    wide: true
+    address: Cockle Bay and Tumbalong Park
+    visitMinutes: 60
+    popularity: 3
+    paid: false
+    hours: '24/7'
+    stepFree: full
+    website: https://www.darlingharbour.com
+    description: >-
+      Old railway yards and docks on the west side of the centre were remade in 1988 as a
+      waterfront for pleasure, and have been rebuilt piecemeal ever since. Promenades of
+      restaurants ring the bay, crossed by the swinging Pyrmont Bridge of 1902. It is commercial,
+      but useful with children, since the aquarium, the maritime museum and a big free water
+      playground are all within ten minutes' walk.
+    highlights:
+      - Pyrmont Bridge
+      - The Darling Quarter playground
+      - The walled Chinese Garden of Friendship
+    tips:
+      - Arrive by ferry from Circular Quay, which passes under the Harbour Bridge.
+  - id: sydney-sea-life-aquarium
+    name: Sea Life Sydney Aquarium
+    category: family
+    kind: aquarium
+    lat: -33.8695
+    lon: 151.2021
+    address: 1-5 Wheat Road, Darling Harbour
+    visitMinutes: 90
+    popularity: 2
+    paid: true
+    price: 50
+    hours: 'Mo-Su 10:00-17:00'
+    stepFree: full
+    website: https://www.visitsealife.com
+    description: >-
+      A one-way route leads through Australia's waters, from southern rock pools to a big Great
+      Barrier Reef tank. The best parts are the clear tunnels that run below the level of the
+      harbour, with grey nurse sharks and huge rays sliding overhead, and there is a colony of king
+      and gentoo penguins. It is dear for its size, but a dependable wet-weather choice with young
+      children.
+    wikidata: Q2591764
+  - id: sydney-maritime-museum
+    name: Australian National Maritime Museum
+    category: museums
+    kind: boat
+    lat: -33.8692
+    lon: 151.1987
+    address: 2 Murray Street, Darling Harbour
+    visitMinutes: 120
+    popularity: 2
+    paid: true
+    price: 35
+    hours: 'Mo-Su 10:00-16:00; Dec 25 off'
+    stepFree: partial
+    website: https://www.sea.museum
+    description: >-
+      The galleries deal with Aboriginal seafaring, migration and the navy, but the real exhibits
+      are tied up outside. You can duck through the hatches of the Cold War submarine Onslow, walk
+      the decks of the destroyer Vampire and, when it is in port, stoop below on a full-size
+      replica of Cook's Endeavour. Volunteers on board, many of them former sailors, are glad to
+      talk.
+    wikidata: Q844329
+  - id: sydney-queen-victoria-building
+    name: Queen Victoria Building
+    aliases:
+      - QVB
+    category: shopping
+    kind: shops
+    lat: -33.8718
+    lon: 151.2067
+    address: 455 George Street
+    visitMinutes: 40
+    popularity: 3
+    paid: false
+    hours: 'Mo-Sa 09:00-18:00; Th 09:00-21:00; Su 11:00-17:00'
+    stepFree: full
+    website: https://www.qvb.com.au
+    description: >-
+      Built as a market in 1898, partly to give work to craftsmen during a slump, this Romanesque
+      pile fills a city block under a cluster of copper domes. It was nearly pulled down for a car
+      park before its restoration in the 1980s. Galleries of shops and tea rooms rise above tiled
+      floors, lit by stained glass, with two elaborate mechanical clocks hanging from the roof.
+    highlights:
+      - The central dome
+      - The Royal Clock and the Great Australian Clock
+    tips:
+      - The Strand Arcade, five minutes north, has more Australian designers.
+  - id: sydney-hyde-park-barracks
+    name: Hyde Park Barracks
+    category: history
+    kind: building
+    lat: -33.8696
+    lon: 151.2127
+    address: Queens Square, Macquarie Street
+    visitMinutes: 90
+    popularity: 3
+    paid: false
+    hours: 'Mo-Su 10:00-18:00; Dec 25 off'
+    stepFree: full
+    website: https://mhnsw.au
+    description: >-
+      Francis Greenway, himself transported for forgery, designed this plain brick barracks of 1819
+      to house male convicts; it later took in Irish orphan girls and destitute women. An audio
+      guide that follows you from room to room tells their stories, and what the colony meant for
+      Aboriginal people. Many of the small objects on show survived because rats dragged them under
+      the floorboards.
+    highlights:
+      - The dormitory of hammocks
+      - Belongings recovered from rats' nests
+    tips:
+      - Reserve a time online, and allow the full 90 minutes for the audio route.
+    wikidata: Q1577600
+  - id: sydney-chinatown
+    name: Chinatown
+    aliases:
+      - Haymarket
+    category: food
+    kind: restaurants
+    lat: -33.8785
+    lon: 151.2042
+    wide: true
+    address: Dixon Street, Haymarket
+    visitMinutes: 75
+    popularity: 3
+    paid: false
+    hours: 'Mo-Su 11:00-23:00'
+    stepFree: partial
+    description: >-
+      Ceremonial gates mark each end of Dixon Street, the centre of Chinese Sydney since the 1920s.
+      The surrounding blocks of Haymarket now take in Thai, Malaysian, Korean and Japanese kitchens
+      as well, many of them up escalators or in basement food courts. This is the best-value eating
+      in the centre and among the latest to close, with yum cha trolleys at lunchtime and hotpot at
+      night.
+    highlights:
+      - Yum cha
+      - Hot custard puffs from the hatch on Dixon Street
+      - Thai Town on Campbell Street
+    tips:
+      - Many restaurants let you bring your own wine for a small charge.
+  - id: sydney-fish-market
+    name: Sydney Fish Market
+    category: food
+    kind: market
+    lat: -33.8755
+    lon: 151.1915
+    address: Bridge Road, Blackwattle Bay
+    visitMinutes: 75
+    popularity: 3
+    paid: false
+    hours: 'Mo-Su 07:00-16:00; Dec 25 off'
+    stepFree: full
+    website: https://www.sydneyfishmarket.com.au
+    description: >-
+      The city's wholesale fish auction takes place at dawn on Blackwattle Bay, and for the rest of
+      the day the retailers sell to everyone else. Counters are piled with Sydney rock oysters,
+      king prawns, mud crabs and the flat lobsters called Balmain bugs, and will shuck, slice or
+      grill your choice on the spot. It is busy and not especially cheap, but the seafood could
+      hardly be fresher.
+    highlights:
+      - Sydney rock oysters
+      - Sashimi cut to order
+    tips:
+      - Come before noon, and guard your plate from the gulls.
+  - id: sydney-newtown
+    name: Newtown and Enmore Road
+    category: nightlife
+    kind: bars
+    lat: -33.8975
+    lon: 151.1785
+    wide: true
+    address: King Street and Enmore Road
+    visitMinutes: 150
+    popularity: 3
+    paid: false
+    hours: 'Mo-Su 17:00-24:00'
+    evening: true
+    stepFree: partial
+    description: >-
+      Ten minutes by train from the centre, King Street is a long run of Victorian shopfronts
+      holding pubs, Thai restaurants, bookshops and vegan cafés, with murals down the side streets.
+      The crowd is a mix of students, musicians and a large queer community, and nobody dresses up.
+      Enmore Road, branching off by the station, has the best small bars and an Art Deco theatre
+      for touring bands.
+    highlights:
+      - Small bars on Enmore Road
+      - A gig at the Enmore Theatre
+    tips:
+      - Carry your passport, as bars ask for ID.
+  - id: sydney-watsons-bay
+    name: Watsons Bay and South Head
+    aliases:
+      - The Gap
+      - Hornby Lighthouse
+    category: viewpoints
+    kind: lighthouse
+    lat: -33.8432
+    lon: 151.2822
+    wide: true
+    address: Military Road, Watsons Bay
+    visitMinutes: 150
+    popularity: 3
+    paid: false
+    hours: 'Mo-Su 06:00-20:00'
+    stepFree: partial
+    description: >-
+      This former fishing village sits on the thin peninsula that closes the harbour, with calm
+      water on one side and the ocean cliffs of the Gap a few minutes' walk away on the other. A
+      trail leads past Camp Cove beach and old gun emplacements to the red-and-white striped Hornby
+      Lighthouse. Most people finish with fish and chips by the wharf, looking back at the distant
+      skyline.
+    highlights:
+      - Hornby Lighthouse
+      - The cliffs at the Gap
+      - A swim at Camp Cove
+    tips:
+      - Come by ferry from Circular Quay, and check the time of the last one back.
+  - id: sydney-museum-of-contemporary-art
+    name: Museum of Contemporary Art Australia
+    aliases:
+      - MCA
+    category: museums
+    kind: gallery
+    lat: -33.8599
+    lon: 151.2090
+    address: 140 George Street, The Rocks
+    visitMinutes: 75
+    popularity: 2
+    paid: true
+    price: 20
+    hours: 'We-Mo 10:00-17:00; Tu off; Dec 25 off'
+    stepFree: full
+    website: https://www.mca.com.au
+    description: >-
+      The sandstone former offices of the Maritime Services Board, with a boxy black-and-white wing
+      added in 2012, look across Circular Quay to the Opera House. The collection is of work by
+      living Australian artists and is especially strong in Aboriginal bark painting, photography
+      and video. Large international shows come in summer. The roof café has one of the best
+      harbour views for the price of a coffee.
+    wikidata: Q690242
