@@ -582,7 +582,6 @@ attractions:
   - id: lisbon-mac-ccb
     name: MAC/CCB
     localName: Museu de Arte Contemporânea do Centro Cultural de Belém
-    aliases: [Berardo Collection Museum]
     category: museums
     kind: gallery
     lat: 38.6955
@@ -601,7 +600,6 @@ attractions:
       movement, from Cubism and Surrealism to Pop and Minimalism, with works by Picasso, Mondrian,
       Bacon and Warhol along the way. It is spacious and rarely busy, and the olive-planted terrace
       is a good place to recover from Belém's queues.
-    wikidata: Q2191491
   - id: lisbon-gulbenkian-museum
     name: Calouste Gulbenkian Museum
     localName: Museu Calouste Gulbenkian
