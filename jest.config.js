@@ -1,0 +1,4 @@
+module.exports = {
+  projects: ['<rootDir>/{rules,backend,mobile}/jest.config.js'],
+  testTimeout: 30_000,
+};

@@ -1,0 +1,15 @@
+import { Platform, Share } from 'react-native';
+
+export interface SharedLink {
+  title: string;
+  url: string;
+}
+
+export type ShareOutcome = 'shared' | 'copied' | 'dismissed';
+
+export async function shareLink({ title, url }: SharedLink): Promise<ShareOutcome> {
+  // Android's sheet ignores `url`, so there the link travels as the message.
+  const content = Platform.OS === 'ios' ? { url } : { title, message: url };
+  const { action } = await Share.share(content, { subject: title, dialogTitle: title });
+  return action === Share.dismissedAction ? 'dismissed' : 'shared';
+}

@@ -1,0 +1,36 @@
+import path from 'node:path';
+import { defineConfig } from 'vite';
+import { worklets } from './web/worklets.mjs';
+
+const fromHere = relative => path.join(import.meta.dirname, relative);
+
+const PLAIN_EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
+const extensions = [...PLAIN_EXTENSIONS.map(each => `.web${each}`), ...PLAIN_EXTENSIONS, '.json'];
+
+export default defineConfig({
+  root: fromHere('web'),
+  base: '/app/',
+  plugins: [worklets(fromHere('../node_modules/.cache/worklets'))],
+  define: { __DEV__: 'false', global: 'globalThis' },
+  resolve: {
+    extensions,
+    alias: [
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      { find: /^@trip-planner\/rules$/, replacement: fromHere('../rules/src/index.ts') },
+      {
+        find: /^(@react-native-vector-icons\/(ionicons|material-design-icons))$/,
+        replacement: '$1/static',
+      },
+    ],
+  },
+  build: {
+    outDir: fromHere('dist'),
+    emptyOutDir: true,
+    assetsInlineLimit: 0,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 3000,
+    rolldownOptions: {
+      checks: { importIsUndefined: false, moduleLevelDirective: false, pluginTimings: false },
+    },
+  },
+});
