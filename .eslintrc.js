@@ -43,7 +43,14 @@ module.exports = {
   parser: '@typescript-eslint/parser',
   env: { es2022: true, node: true },
   extends: ['eslint:recommended', 'plugin:@typescript-eslint/recommended'],
-  ignorePatterns: ['dist/', 'coverage/', 'playwright-report/', 'mobile/android/', 'mobile/ios/'],
+  ignorePatterns: [
+    'dist/',
+    'coverage/',
+    'playwright-report/',
+    'mobile/android/',
+    'mobile/ios/',
+    'mobile/bundled/',
+  ],
   reportUnusedDisableDirectives: true,
   rules: {
     curly: ['error', 'all'],
@@ -62,6 +69,8 @@ module.exports = {
       },
     },
     { files: ['*.js', '*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+    // Playwright reads a fixture's needs from its destructured parameter, even an empty one.
+    { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
     { files: ['jest.setup.js'], env: { jest: true } },
     {
       files: ['mobile/**/*.{ts,tsx}'],

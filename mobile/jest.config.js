@@ -15,7 +15,7 @@ module.exports = {
   displayName: 'mobile',
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
-  modulePathIgnorePatterns: ['<rootDir>/(dist|android|ios)/'],
+  modulePathIgnorePatterns: ['<rootDir>/(dist|bundled|android|ios)/'],
   moduleNameMapper: {
     '^@trip-planner/rules$': '<rootDir>/../rules/src/index.ts',
     '^(@react-native-vector-icons/(ionicons|material-design-icons))$': '$1/static',

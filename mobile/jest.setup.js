@@ -38,6 +38,10 @@ jest.mock('@maplibre/maplibre-react-native', () => {
     GeoJSONSource: View,
     Camera: () => null,
     Layer: () => null,
+    LocationManager: {
+      requestPermissions: jest.fn(async () => false),
+      getCurrentPosition: jest.fn(),
+    },
   };
 });
 

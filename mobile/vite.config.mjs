@@ -10,6 +10,8 @@ const extensions = [...PLAIN_EXTENSIONS.map(each => `.web${each}`), ...PLAIN_EXT
 export default defineConfig({
   root: fromHere('web'),
   base: '/app/',
+  publicDir: fromHere('bundled'),
+  worker: { format: 'es' },
   plugins: [worklets(fromHere('../node_modules/.cache/worklets'))],
   define: { __DEV__: 'false', global: 'globalThis' },
   resolve: {
