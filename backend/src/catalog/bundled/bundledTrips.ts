@@ -1,0 +1,51 @@
+import { createHash } from 'node:crypto';
+import { withoutUnset, type Plan, type Stop } from '@trip-planner/rules';
+import { BUNDLED_DATA, readDataFolder } from './dataFiles';
+import { tripFileSchema, type TripFile, type TripFileStop } from './fileSchemas';
+
+export interface BundledTrip {
+  id: string;
+  plan: Plan;
+}
+
+/** A UUID that is the same on every reading of the file. */
+function derivedId(...path: (string | number)[]): string {
+  return createHash('sha256')
+    .update(path.join('/'))
+    .digest('hex')
+    .replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+}
+
+function toStop(id: string, written: TripFileStop): Stop {
+  if (typeof written === 'string') {
+    return { id, attractionId: written };
+  }
+  const place = 'own' in written ? { own: { name: written.own } } : { attractionId: written.id };
+  return withoutUnset({ id, ...place, visitMinutes: written.minutes });
+}
+
+function toTrip({ id, title, summary, stays }: TripFile): BundledTrip {
+  const plan: Plan = {
+    title,
+    summary,
+    startDate: null,
+    setAside: [],
+    stays: stays.map((stay, stayAt) => ({
+      id: derivedId(id, stayAt),
+      cityId: stay.city,
+      days: stay.days.map((day, dayAt) =>
+        withoutUnset({
+          theme: day.theme,
+          startTime: day.start,
+          stops: day.stops.map((stop, at) => toStop(derivedId(id, stayAt, dayAt, at), stop)),
+        }),
+      ),
+    })),
+  };
+  return { id, plan };
+}
+
+/** The ready-made trips, in the order of their files' names. */
+export function readBundledTrips(root = BUNDLED_DATA): BundledTrip[] {
+  return readDataFolder(root, 'trips', tripFileSchema).map(toTrip);
+}

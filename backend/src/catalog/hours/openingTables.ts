@@ -1,0 +1,43 @@
+import type { OpeningTable } from '@trip-planner/rules';
+import { dailyHours, type DateSpan } from './dailyHours';
+import { toOpeningTable } from './seasons';
+
+const MONTHS_AHEAD = 24;
+
+/** From the start of last month to the end of the month two years on. */
+export function tableSpan(now: Date): DateSpan {
+  const date = (months: number, day: number): string =>
+    new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + months, day))
+      .toISOString()
+      .slice(0, 10);
+  return { from: date(-1, 1), until: date(MONTHS_AHEAD + 1, 0) };
+}
+
+export function compileHours(
+  hours: string,
+  countryCode: string,
+  span: DateSpan,
+): OpeningTable | null {
+  const daily = dailyHours(hours, countryCode, span);
+  return daily && toOpeningTable(daily, span);
+}
+
+/** The tables of one span, each compiled when it is first asked for. */
+export class OpeningTables {
+  private readonly compiled = new Map<string, OpeningTable | null>();
+
+  constructor(readonly span: DateSpan) {}
+
+  of(hours: string | undefined, countryCode: string): OpeningTable | null {
+    if (!hours) {
+      return null;
+    }
+    const key = /[PS]H|holiday/i.test(hours) ? `${countryCode} ${hours}` : hours;
+    let table = this.compiled.get(key);
+    if (table === undefined) {
+      table = compileHours(hours, countryCode, this.span);
+      this.compiled.set(key, table);
+    }
+    return table;
+  }
+}

@@ -1,0 +1,67 @@
+import {
+  createCatalog,
+  type Attraction,
+  type Catalog,
+  type City,
+  type Country,
+  type OpeningTable,
+  type Photo,
+} from '@trip-planner/rules';
+import type { Places } from './bundled/bundledPlaces';
+import type { OpeningTables } from './hours/openingTables';
+import type { Place } from './place';
+
+/** The catalogue at one moment. It never changes, so what is derived from it can be kept by it. */
+export interface CatalogSnapshot {
+  catalog: Catalog;
+  countries: readonly Country[];
+  cities: readonly City[];
+  /** Withdrawn ones too. Reading `openingTable` compiles it, so do not spread or copy them all. */
+  attractions: readonly Attraction[];
+}
+
+/** What the database holds beside the places, by attraction id. */
+export interface PlaceExtras {
+  photos?: ReadonlyMap<string, Photo[]>;
+  shortestVisits?: ReadonlyMap<string, number>;
+}
+
+function toAttraction(
+  place: Place,
+  city: City,
+  tables: OpeningTables,
+  extras: PlaceExtras,
+): Attraction {
+  const shortest = extras.shortestVisits?.get(place.id) ?? place.visitMinutes;
+  const attraction: Omit<Attraction, 'openingTable'> = {
+    ...place,
+    aliases: place.aliases ?? [],
+    address: place.address ?? city.name,
+    description: place.description ?? '',
+    highlights: place.highlights ?? [],
+    tips: place.tips ?? [],
+    hours: place.hours ?? null,
+    price: place.paid ? (place.price ?? null) : null,
+    currency: city.currency,
+    osmRef: place.osmRef ?? null,
+    photos: extras.photos?.get(place.id) ?? [],
+    ...(shortest < place.visitMinutes && { shortestVisitMinutes: shortest }),
+  };
+  return Object.defineProperty(attraction as Attraction, 'openingTable', {
+    enumerable: true,
+    get: (): OpeningTable | null => tables.of(place.hours, city.countryCode),
+  });
+}
+
+export function createSnapshot(
+  { countries, cities, places }: Places,
+  tables: OpeningTables,
+  extras: PlaceExtras = {},
+): CatalogSnapshot {
+  const citiesById = new Map(cities.map(city => [city.id, city]));
+  const attractions = places.flatMap(place => {
+    const city = citiesById.get(place.cityId);
+    return city ? [toAttraction(place, city, tables, extras)] : [];
+  });
+  return { catalog: createCatalog(cities, attractions), countries, cities, attractions };
+}

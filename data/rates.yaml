@@ -1,0 +1,47 @@
+# How much of each currency one euro buys: market rates of that day, rounded to three figures.
+# Good for a budget and not for a bill. `rates import` replaces the table.
+base: EUR
+date: 2026-09-29
+rates:
+  EUR: 1
+  AED: 4.17
+  ARS: 1730
+  AUD: 1.62
+  BRL: 5.94
+  CAD: 1.61
+  CHF: 0.947
+  CLP: 1100
+  CNY: 7.62
+  COP: 3830
+  CZK: 24.4
+  DKK: 7.48
+  EGP: 59.1
+  GBP: 0.858
+  HKD: 8.91
+  HUF: 367
+  IDR: 20500
+  ILS: 3.49
+  INR: 109
+  ISK: 137
+  JPY: 179
+  KRW: 1540
+  MAD: 11
+  MXN: 20.5
+  MYR: 4.64
+  NOK: 10.8
+  NZD: 2.01
+  PEN: 3.88
+  PHP: 71
+  PLN: 4.37
+  RON: 5.28
+  RSD: 118
+  SAR: 4.26
+  SEK: 11.3
+  SGD: 1.45
+  THB: 38.2
+  TRY: 55.7
+  TWD: 36.2
+  UAH: 51
+  USD: 1.14
+  VND: 29500
+  ZAR: 18.7
