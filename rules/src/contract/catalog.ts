@@ -159,6 +159,8 @@ export const attractionSchema = pointSchema.extend({
   /** Null where entry is free or the price is unknown. */
   price: z.number().nullable(),
   currency: currencySchema,
+  /** Attractions with the same value are covered by one ticket. */
+  sharedTicket: slugSchema.optional(),
   evening: z.boolean().optional(),
   stepFree: z.enum(['full', 'partial', 'none']).optional(),
   website: z.string().optional(),

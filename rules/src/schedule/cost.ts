@@ -1,5 +1,5 @@
 import type { Attraction, RateTable } from '../contract';
-import { convertToMinor } from '../money';
+import { convertToMinor, formatMoney, toMinor } from '../money';
 import type { TimedDay } from './timeline';
 
 /** One ticket in minor units of `currency`: 0 when free, and null when the price is unknown. */
@@ -16,10 +16,36 @@ export function ticketCost(
     : convertToMinor(attraction.price, attraction.currency, currency, rates);
 }
 
+/** Whether a stop earlier in the day has already paid for this one. */
+export function isCoveredByEarlierTicket(day: TimedDay, position: number): boolean {
+  const ticket = day.visits[position]?.attraction?.sharedTicket;
+  return (
+    ticket !== undefined &&
+    day.visits.slice(0, position).some(visit => visit.attraction?.sharedTicket === ticket)
+  );
+}
+
 /** One person's tickets for the day, in minor units: the sum of the prices on its rows. */
 export function dayCost(day: TimedDay, currency: string, rates: RateTable): number {
-  return day.visits.reduce(
-    (sum, { attraction }) => sum + ((attraction && ticketCost(attraction, currency, rates)) ?? 0),
-    0,
-  );
+  return day.visits.reduce((sum, { attraction }, position) => {
+    const pays = attraction && !isCoveredByEarlierTicket(day, position);
+    return sum + (pays ? (ticketCost(attraction, currency, rates) ?? 0) : 0);
+  }, 0);
+}
+
+/** "Free", "€18", or "Paid" where the price is unknown. */
+export function describePrice(
+  attraction: Attraction,
+  currency: string,
+  rates: RateTable | undefined,
+): string {
+  if (!attraction.paid) {
+    return 'Free';
+  }
+  const converted = rates ? ticketCost(attraction, currency, rates) : null;
+  if (converted !== null) {
+    return formatMoney(converted, currency);
+  }
+  const { price, currency: local } = attraction;
+  return price === null ? 'Paid' : formatMoney(toMinor(price, local), local);
 }

@@ -1,0 +1,67 @@
+import { countOf, formatTripDates, type City, type ItinerarySummary } from '@trip-planner/rules';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space } from '../../theme';
+import { CityPicture } from '../place/CityPicture';
+import { Card, Text } from '../ui';
+
+const POSTER_WIDTH = 236;
+
+export type TripOutline = Pick<
+  ItinerarySummary,
+  'title' | 'startDate' | 'days' | 'cityIds' | 'stopCount' | 'authorName'
+>;
+
+interface TripCardProps {
+  trip: TripOutline;
+  cities: readonly City[] | undefined;
+  /** A poster belongs in a sideways strip, and a row in a list. */
+  layout?: 'poster' | 'row';
+  onPress: () => void;
+  /** Badges, under the words. */
+  children?: ReactNode;
+}
+
+export function TripCard({
+  trip,
+  cities,
+  layout = 'row',
+  onPress,
+  children,
+}: TripCardProps): ReactElement {
+  const route = trip.cityIds.flatMap(id => cities?.find(city => city.id === id)?.name ?? []);
+  const facts = [
+    trip.startDate && formatTripDates(trip.startDate, trip.days),
+    countOf(trip.days, 'day'),
+    countOf(trip.stopCount, 'stop'),
+    trip.authorName && `by ${trip.authorName}`,
+  ];
+  const poster = layout === 'poster';
+  return (
+    <Card onPress={onPress} style={poster ? styles.poster : styles.row}>
+      <CityPicture
+        cityId={trip.cityIds[0] ?? ''}
+        style={poster ? styles.posterPicture : styles.rowPicture}
+      />
+      <View style={poster ? styles.posterWords : styles.rowWords}>
+        <Text variant="strong" numberOfLines={2}>
+          {trip.title}
+        </Text>
+        <Text variant="caption" color="body" numberOfLines={2}>
+          {route.join(' → ')}
+        </Text>
+        <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
+        {children}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  poster: { width: POSTER_WIDTH, padding: space.xs, borderRadius: radius.sheet },
+  posterPicture: { height: 156, borderRadius: radius.sheet - 6 },
+  posterWords: { gap: space.xxs, padding: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.sm },
+  rowPicture: { width: 84, height: 84, borderRadius: radius.control },
+  rowWords: { flex: 1, gap: space.xxs },
+});

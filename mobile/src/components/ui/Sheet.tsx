@@ -1,0 +1,100 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, size, space, ToneContext } from '../../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { ToastOutlet } from './ToastOutlet';
+
+const RISE = { distance: 48, duration: 180 };
+
+interface SheetHeadingProps {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+}
+
+export function SheetHeading({ title, subtitle, onClose }: SheetHeadingProps): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <View style={styles.titles}>
+        <Text variant="heading" role="heading" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </View>
+      <IconButton icon="close-outline" label="Close" variant="soft" onPress={onClose} />
+    </View>
+  );
+}
+
+interface SheetProps extends SheetHeadingProps {
+  children?: ReactNode;
+  /** Stays in view under the scrolling content. */
+  footer?: ReactNode;
+}
+
+/** A white sheet that rises over the screen for as long as it is rendered. */
+export function Sheet({ children, footer, ...heading }: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(RISE.distance);
+  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: offset.value }] }));
+  useEffect(() => {
+    offset.value = withTiming(0, { duration: RISE.duration });
+  }, [offset]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={heading.title}
+      onRequestClose={heading.onClose}>
+      <ToneContext value="light">
+        <KeyboardAvoidingView behavior="padding" style={styles.window}>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={heading.onClose}
+            style={[styles.backdrop, { minHeight: insets.top + size.tabBar }]}
+          />
+          <Animated.View
+            style={[styles.sheet, { paddingBottom: insets.bottom + space.sm }, rising]}>
+            <SheetHeading {...heading} />
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </ToneContext>
+      <ToastOutlet atTop />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, backgroundColor: colors.scrim },
+  backdrop: { flexGrow: 1 },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.white,
+  },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.xl,
+    paddingTop: space.lg,
+    paddingBottom: space.sm,
+  },
+  titles: { flex: 1 },
+  content: { gap: space.lg, paddingHorizontal: space.xl, paddingVertical: space.sm },
+  footer: { gap: space.sm, paddingHorizontal: space.xl, paddingVertical: space.sm },
+});

@@ -1,0 +1,59 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { AttractionDetailScreen } from '../screens/AttractionDetail/AttractionDetailScreen';
+import { BlogListScreen } from '../screens/BlogList/BlogListScreen';
+import { BlogPostScreen } from '../screens/BlogPost/BlogPostScreen';
+import { CityPlannerScreen } from '../screens/CityPlanner/CityPlannerScreen';
+import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
+import { ExploreScreen } from '../screens/Explore/ExploreScreen';
+import { HomeScreen } from '../screens/Home/HomeScreen';
+import { ItineraryDetailScreen } from '../screens/ItineraryDetail/ItineraryDetailScreen';
+import { PreferencesScreen } from '../screens/Preferences/PreferencesScreen';
+import { ProfileScreen } from '../screens/Profile/ProfileScreen';
+import { RecommendationsScreen } from '../screens/Recommendations/RecommendationsScreen';
+import { SignInScreen } from '../screens/SignIn/SignInScreen';
+import { navigationTheme } from '../theme';
+import { FloatingTabs } from './FloatingTabs';
+import { linking } from './linking';
+import type { StackRoutes, TabRoutes } from './routes';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const DOCUMENT_TITLE = { formatter: (): string => 'Trip Planner' };
+
+function renderTabs(props: BottomTabBarProps): ReactElement {
+  return <FloatingTabs {...props} />;
+}
+
+function TabNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator tabBar={renderTabs} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Explore" component={ExploreScreen} />
+      <Tabs.Screen name="Dashboard" component={DashboardScreen} />
+      <Tabs.Screen name="Profile" component={ProfileScreen} />
+    </Tabs.Navigator>
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  return (
+    <NavigationContainer theme={navigationTheme} linking={linking} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="ItineraryDetail" component={ItineraryDetailScreen} />
+        <Stack.Screen name="SharedItinerary" component={ItineraryDetailScreen} />
+        <Stack.Screen name="CityPlanner" component={CityPlannerScreen} />
+        <Stack.Screen name="AttractionDetail" component={AttractionDetailScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="Preferences" component={PreferencesScreen} />
+        <Stack.Screen name="Recommendations" component={RecommendationsScreen} />
+        <Stack.Screen name="BlogList" component={BlogListScreen} />
+        <Stack.Screen name="BlogPost" component={BlogPostScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,33 @@
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import type { StackRoutes } from './routes';
+
+const BASE_PATH = 'app';
+
+/** The same paths serve the browser's address bar and deep links on a phone. */
+export const linking: LinkingOptions<StackRoutes> = {
+  prefixes: ['tripplanner://'],
+  config: {
+    path: BASE_PATH,
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: { Home: '', Explore: 'explore', Dashboard: 'dashboard', Profile: 'profile' },
+      },
+      ItineraryDetail: 'itineraries/:itineraryId',
+      SharedItinerary: 'share/:token',
+      CityPlanner: 'itineraries/:itineraryId/edit',
+      AttractionDetail: 'attractions/:attractionId',
+      SignIn: 'sign-in',
+      Preferences: 'preferences',
+      Recommendations: 'recommendations/:preferenceId',
+      BlogList: 'blog',
+      BlogPost: 'blog/:postId',
+    },
+  },
+  // A deep link may leave the base out: tripplanner://itineraries/… is tripplanner://app/itineraries/….
+  getStateFromPath: (path, options) =>
+    getStateFromPath(
+      path.replace(new RegExp(`^/?(${BASE_PATH}(/|$))?`), `/${BASE_PATH}/`),
+      options,
+    ),
+};

@@ -1,0 +1,35 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Home: undefined;
+  Explore: undefined;
+  Dashboard: undefined;
+  Profile: undefined;
+};
+
+/** Parameters are ids, so that every screen can be opened from a link. */
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  ItineraryDetail: { itineraryId: string };
+  SharedItinerary: { token: string };
+  CityPlanner: { itineraryId: string };
+  /** `itineraryId` or `token` names the trip that it was opened from, and `stopId` the visit. */
+  AttractionDetail: { attractionId: string; itineraryId?: string; token?: string; stopId?: string };
+  SignIn: undefined;
+  Preferences: undefined;
+  Recommendations: { preferenceId: string };
+  BlogList: undefined;
+  BlogPost: { postId: string };
+};
+
+export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  NativeStackScreenProps<StackRoutes>
+>;

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/ui';
+
+export function RecommendationsScreen(): ReactElement {
+  return <Screen title="Recommendations">{null}</Screen>;
+}

@@ -1,0 +1,33 @@
+export const colors = {
+  black: '#000000',
+  white: '#FFFFFF',
+  raised: '#1A1A1A',
+  lineOnDark: '#2F3437',
+  mutedOnDark: '#9CA3AF',
+  bodyOnDark: '#D1D5DB',
+  dangerOnDark: '#FF4444',
+  warningOnDark: '#F5B84B',
+  accentOnDark: '#8AB4F8',
+  card: '#F9FAFB',
+  fill: '#F3F4F6',
+  line: '#E5E7EB',
+  ink: '#111827',
+  body: '#4B5563',
+  muted: '#69707F',
+  inputBorder: '#949494',
+  accent: '#286AE1',
+  accentFill: '#EFF6FF',
+  warning: '#9E6300',
+  warningFill: '#FFF8EB',
+  danger: '#E10324',
+  dangerFill: '#FFF7F7',
+  scrim: 'rgba(0, 0, 0, 0.6)',
+  transparent: 'transparent',
+} as const;
+
+export const mapColors = {
+  land: '#212121',
+  water: '#000000',
+  road: '#2C2C2C',
+  label: '#939393',
+} as const;

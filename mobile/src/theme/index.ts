@@ -1,0 +1,5 @@
+export * from './colors';
+export * from './libraryThemes';
+export * from './scales';
+export * from './tone';
+export * from './type';

@@ -1,0 +1,43 @@
+import { createContext, useContext } from 'react';
+import { colors } from './colors';
+
+/** Content sits on the black ground or on a white sheet, and takes its colours from which. */
+export type Tone = 'light' | 'dark';
+
+export type InkRole = 'ink' | 'body' | 'muted' | 'accent' | 'warning' | 'danger' | 'inverse';
+export type Palette = Record<InkRole | 'ground' | 'card' | 'fill' | 'line', string>;
+
+export const palettes: Record<Tone, Palette> = {
+  light: {
+    ground: colors.white,
+    card: colors.card,
+    fill: colors.fill,
+    line: colors.line,
+    ink: colors.ink,
+    body: colors.body,
+    muted: colors.muted,
+    accent: colors.accent,
+    warning: colors.warning,
+    danger: colors.danger,
+    inverse: colors.white,
+  },
+  dark: {
+    ground: colors.black,
+    card: colors.raised,
+    fill: colors.raised,
+    line: colors.lineOnDark,
+    ink: colors.white,
+    body: colors.bodyOnDark,
+    muted: colors.mutedOnDark,
+    accent: colors.accentOnDark,
+    warning: colors.warningOnDark,
+    danger: colors.dangerOnDark,
+    inverse: colors.black,
+  },
+};
+
+export const ToneContext = createContext<Tone>('dark');
+
+export function usePalette(): Palette {
+  return palettes[useContext(ToneContext)];
+}
