@@ -1,0 +1,33 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
+import { ThrottlerModule } from '@nestjs/throttler';
+import { AccountModule } from './account/account.module';
+import { AccessGuard } from './auth/access.guard';
+import { AuthModule } from './auth/auth.module';
+import { Clock } from './common/clock';
+import { CoreModule } from './common/core.module';
+import { ErrorFilter } from './common/error.filter';
+import { RateLimitGuard, rateLimitOptions } from './common/rate-limit.guard';
+import { Settings } from './common/settings';
+import { ContractPipe } from './common/validation';
+import { SiteController } from './site/site.controller';
+
+@Module({
+  imports: [
+    ThrottlerModule.forRootAsync({ inject: [Settings], useFactory: rateLimitOptions }),
+    AuthModule,
+    AccountModule,
+  ],
+  controllers: [SiteController],
+  providers: [
+    { provide: APP_GUARD, useClass: AccessGuard },
+    { provide: APP_GUARD, useClass: RateLimitGuard },
+    { provide: APP_PIPE, useClass: ContractPipe },
+    { provide: APP_FILTER, useClass: ErrorFilter },
+  ],
+})
+export class AppModule {
+  static with(settings: Settings, clock: Clock = new Clock()): DynamicModule {
+    return { module: AppModule, imports: [CoreModule.with(settings, clock)] };
+  }
+}

@@ -1,0 +1,50 @@
+import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
+import { Reflector } from '@nestjs/core';
+import type { User } from '@trip-planner/rules';
+import type { Request } from 'express';
+import passport from 'passport';
+import { ACCESS, type Access } from '../common/access';
+import { ApiError } from '../common/api-error';
+import { SessionStrategy } from './session.strategy';
+
+@Injectable()
+export class AccessGuard implements CanActivate {
+  constructor(
+    private readonly reflector: Reflector,
+    private readonly strategy: SessionStrategy,
+  ) {}
+
+  async canActivate(context: ExecutionContext): Promise<boolean> {
+    const request = context.switchToHttp().getRequest<Request>();
+    const access = this.reflector.getAllAndOverride<Access | undefined>(ACCESS, [
+      context.getHandler(),
+      context.getClass(),
+    ]);
+    if (!access) {
+      throw ApiError.forbidden('This call is open to nobody.');
+    }
+    if (access === 'public' || (access === 'guests-too' && !request.headers.authorization)) {
+      return true;
+    }
+    const user = await this.identify(request);
+    if (!user) {
+      throw ApiError.notSignedIn();
+    }
+    if (access === 'editors' && user.role !== 'editor') {
+      throw ApiError.forbidden('Only editors can do this.');
+    }
+    request.user = user;
+    return true;
+  }
+
+  // Passport's registry of names is global. Passing the strategy keeps two servers in a test apart.
+  private identify(request: Request): Promise<User | false> {
+    return new Promise((resolve, reject) => {
+      passport.authenticate(
+        this.strategy,
+        { session: false },
+        (error: unknown, user: User | false) => (error ? reject(error) : resolve(user)),
+      )(request, request.res, reject);
+    });
+  }
+}

@@ -1,0 +1,27 @@
+import { Command } from 'commander';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { addAccountCommands } from '../account/account.command';
+import { PRODUCT_ROOT } from '../common/settings';
+import { serve } from '../serve';
+import { loadSettings } from './load-settings';
+
+/** Each feature's `*.command.ts`, in the order of `--help`. */
+const COMMANDS: ((program: Command) => void)[] = [addAccountCommands];
+
+export function createProgram(): Command {
+  const { version } = JSON.parse(readFileSync(join(PRODUCT_ROOT, 'package.json'), 'utf8'));
+  const program = new Command('trip-planner')
+    .description('The server of Automated Trip Planner. With no command, it serves.')
+    .version(version)
+    .addHelpText(
+      'after',
+      '\nSettings come from the environment or a .env file:\n  PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL, TRUST_PROXY, RATE_LIMIT',
+    );
+  program
+    .command('serve')
+    .description('serve the API, and the app at /app/')
+    .action(async () => serve(await loadSettings()));
+  COMMANDS.forEach(addCommands => addCommands(program));
+  return program;
+}

@@ -1,0 +1,50 @@
+import { Catch, Logger, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
+import { ERROR_CODES } from '@trip-planner/rules';
+import type { Request, Response } from 'express';
+import { isMissingParent } from '../database/constraints';
+import { ApiError } from './api-error';
+
+/** Express, its body parsers and Nest put a status on what they refuse. */
+function refusalOf(error: unknown): ApiError | undefined {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  if (isMissingParent(error)) {
+    return ApiError.notFound('What this belongs to has been deleted.');
+  }
+  const status = (error as { status?: number } | undefined)?.status ?? 500;
+  switch (status) {
+    case 404:
+      return ApiError.notFound();
+    case 413:
+      return ApiError.tooLarge('This is too large to send.');
+    case 429:
+      return new ApiError(429, ERROR_CODES.tooFast, 'Too many tries. Wait a minute and try again.');
+    default:
+      return status < 500
+        ? new ApiError(status, ERROR_CODES.malformed, 'The address or the body cannot be read.')
+        : undefined;
+  }
+}
+
+@Catch()
+export class ErrorFilter implements ExceptionFilter {
+  private readonly logger = new Logger('Request');
+
+  catch(error: unknown, host: ArgumentsHost): void {
+    const request = host.switchToHttp().getRequest<Request>();
+    const response = host.switchToHttp().getResponse<Response>();
+    const refusal = refusalOf(error);
+    if (!refusal) {
+      // The route's pattern and the stack only: addresses, bodies and rows can hold secrets.
+      this.logger.error(`${request.method} ${request.route?.path}: ${(error as Error)?.stack}`);
+    }
+    if (response.headersSent) {
+      response.destroy();
+      return;
+    }
+    const { status, code, message } =
+      refusal ?? new ApiError(500, 'server_error', 'Something went wrong on our side. Try again.');
+    response.status(status).type('json').set('Cache-Control', 'no-store').json({ code, message });
+  }
+}

@@ -1,0 +1,42 @@
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import { LIMITS } from '@trip-planner/rules';
+import compression from 'compression';
+import type { NextFunction, Request, Response } from 'express';
+import { ApiError } from './common/api-error';
+import { OperatorError } from './common/operator-error';
+import { Settings } from './common/settings';
+import { serveOpenApi } from './site/openapi';
+import { securityHeaders } from './site/security-headers';
+import { serveWebApp } from './site/web-app';
+
+function trustProxies(app: NestExpressApplication, proxies: string): void {
+  try {
+    app.set('trust proxy', /^\d+$/.test(proxies) ? Number(proxies) : proxies);
+  } catch {
+    throw new OperatorError(
+      'TRUST_PROXY is not valid: use a number of proxies, or their addresses with commas between.',
+    );
+  }
+}
+
+function beginApiCall(request: Request, response: Response, next: NextFunction): void {
+  // A reply belongs to one account unless its route says otherwise.
+  response.setHeader('Cache-Control', 'no-store');
+  // PostgreSQL cannot even compare against a NUL.
+  next(request.url.includes('%00') ? ApiError.malformed('The address holds a NUL.') : undefined);
+}
+
+/** Everything in front of the controllers, for the real server and the tests alike. */
+export function configureHttp(app: NestExpressApplication): void {
+  const settings = app.get(Settings);
+  if (settings.trustProxy) {
+    trustProxies(app, settings.trustProxy);
+  }
+  app.disable('x-powered-by');
+  app.set('etag', false);
+  app.use(securityHeaders());
+  serveWebApp(app, settings.webAppDir);
+  app.use(compression({ level: 1 }), beginApiCall);
+  app.useBodyParser('json', { limit: LIMITS.requestBytes });
+  serveOpenApi(app);
+}

@@ -1,0 +1,28 @@
+import { Migrator } from 'kysely';
+import { OperatorError } from '../common/operator-error';
+import type { Database } from './database';
+import { readFact, writeFact } from './facts';
+import { FORMAT_VERSION, MIGRATIONS } from './migrations';
+
+/** Brings the database to this release's format. Data from a newer release is left untouched. */
+export async function migrate(db: Database): Promise<void> {
+  const migrator = new Migrator({
+    db,
+    provider: { getMigrations: async () => MIGRATIONS },
+    allowUnorderedMigrations: true,
+  });
+  const isNew = (await migrator.getMigrations()).every(migration => !migration.executedAt);
+  const format = isNew ? 0 : Number((await readFact(db, 'format')) ?? 0);
+  if (format > FORMAT_VERSION) {
+    throw new OperatorError(
+      `The database has format ${format}, and this release reads up to ${FORMAT_VERSION}. Nothing was changed. Install a newer release.`,
+    );
+  }
+  const { error } = await migrator.migrateToLatest();
+  if (error) {
+    throw error;
+  }
+  if (format < FORMAT_VERSION) {
+    await writeFact(db, 'format', String(FORMAT_VERSION));
+  }
+}

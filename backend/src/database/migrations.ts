@@ -1,0 +1,12 @@
+import type { Migration } from 'kysely';
+import { authMigration } from '../auth/auth.tables';
+import { factsMigration } from './facts';
+
+/** Raise this in a release that adds a migration, and add that format's fixture to the tests. */
+export const FORMAT_VERSION = 1;
+
+/** Run in the order of their names. One that has been released is never changed. */
+export const MIGRATIONS: Record<string, Migration> = {
+  '001-facts': factsMigration,
+  '002-auth': authMigration,
+};

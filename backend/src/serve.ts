@@ -1,0 +1,51 @@
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import { once } from 'node:events';
+import { isIPv6, type AddressInfo } from 'node:net';
+import { AppModule } from './app.module';
+import { Chores } from './common/chores';
+import { OperatorError } from './common/operator-error';
+import type { Settings } from './common/settings';
+import { configureHttp } from './configure-http';
+
+const STOP_GRACE_MS = 5000;
+
+async function listen(app: NestExpressApplication, { host, port }: Settings): Promise<string> {
+  const server = app.getHttpServer();
+  try {
+    await once(server.listen(port, host), 'listening');
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    throw new OperatorError(
+      code === 'EADDRINUSE'
+        ? `Port ${port} is in use. Stop the program that has it, or set PORT to another.`
+        : `Cannot listen on ${host}:${port} (${code}). Check HOST and PORT.`,
+    );
+  }
+  const shownHost = ['0.0.0.0', '::'].includes(host) ? 'localhost' : host;
+  return `http://${isIPv6(shownHost) ? `[${shownHost}]` : shownHost}:${(server.address() as AddressInfo).port}`;
+}
+
+/** Serves until SIGTERM or SIGINT, then lets calls in flight finish. */
+export async function serve(settings: Settings): Promise<void> {
+  const app = await NestFactory.create<NestExpressApplication>(AppModule.with(settings), {
+    bodyParser: false,
+    abortOnError: false,
+    // A failed start is reported by the command line, in one line.
+    logger: false,
+  });
+  try {
+    app.useLogger(['error', 'warn']);
+    configureHttp(app);
+    await app.init();
+    const address = await listen(app, settings);
+    app.get(Chores).start();
+    const stopped = new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+    console.log(`Automated Trip Planner is running at ${address}/app/`);
+    console.log(`Data is kept in ${settings.databaseUrl ? 'PostgreSQL' : settings.dataDir}`);
+    await stopped;
+    setTimeout(() => app.getHttpServer().closeAllConnections(), STOP_GRACE_MS).unref();
+  } finally {
+    await app.close();
+  }
+}

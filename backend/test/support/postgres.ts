@@ -1,0 +1,63 @@
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { createServer, type AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { delimiter, join } from 'node:path';
+
+const DEBIAN_VERSIONS = '/usr/lib/postgresql';
+
+/** The folder of PostgreSQL's programs. Debian keeps them off the PATH. */
+export function postgresPrograms() {
+  const versions = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS) : [];
+  const folder = [
+    ...(process.env.PATH ?? '').split(delimiter),
+    ...versions.sort((a, b) => Number(b) - Number(a)).map(v => join(DEBIAN_VERSIONS, v, 'bin')),
+  ].find(candidate => existsSync(join(candidate, 'initdb')));
+  if (!folder) {
+    throw new Error(
+      'These tests need PostgreSQL: apt install postgresql, or brew install postgresql.',
+    );
+  }
+  return folder;
+}
+
+// PostgreSQL refuses to run as root.
+function clusterOwner() {
+  const idOfNobody = (flag: string) => Number(execFileSync('id', [flag, 'nobody']));
+  return process.getuid?.() === 0 ? { uid: idOfNobody('-u'), gid: idOfNobody('-g') } : undefined;
+}
+
+function run(folder: string, program: string, ...words: string[]) {
+  execFileSync(join(postgresPrograms(), program), ['-D', join(folder, 'data'), ...words], {
+    ...clusterOwner(),
+    cwd: folder,
+    env: { PATH: process.env.PATH, LC_ALL: 'C' },
+  });
+}
+
+async function freePort() {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  await once(server.close(), 'close');
+  return port;
+}
+
+export async function startCluster() {
+  const folder = mkdtempSync(join(tmpdir(), 'trip-planner-postgres-'));
+  const owner = clusterOwner();
+  if (owner) {
+    chownSync(folder, owner.uid, owner.gid);
+  }
+  const port = await freePort();
+  run(folder, 'initdb', '--auth=trust', '--username=tests', '--encoding=UTF8', '--no-sync');
+  const options = `-p ${port} -h 127.0.0.1 -k '' -c fsync=off -c max_connections=200`;
+  run(folder, 'pg_ctl', '-l', join(folder, 'log'), '-o', options, '-w', 'start');
+  return { folder, url: `postgres://tests@127.0.0.1:${port}` };
+}
+
+export function stopCluster(folder: string) {
+  run(folder, 'pg_ctl', '-m', 'immediate', '-w', 'stop');
+  rmSync(folder, { recursive: true, force: true });
+}
