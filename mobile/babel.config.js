@@ -5,10 +5,13 @@ module.exports = {
   plugins: [
     // zod's modules use `export * as`, which the preset leaves alone.
     '@babel/plugin-transform-export-namespace-from',
-    [
-      'module:react-native-dotenv',
-      { path: path.join(__dirname, '../.env'), allowlist: ['APP_SERVER_URL'] },
-    ],
     'react-native-worklets/plugin',
+  ],
+  overrides: [
+    {
+      // The plugin also inlines `process.env`, so it sees only the file that needs a setting.
+      test: file => file?.endsWith('serverAddress.ts'),
+      plugins: [['module:react-native-dotenv', { path: path.join(__dirname, '../.env') }]],
+    },
   ],
 };

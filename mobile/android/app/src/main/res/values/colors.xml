@@ -1,0 +1,3 @@
+<resources>
+    <color name="text_selection">#69707F</color>
+</resources>
