@@ -1,0 +1,152 @@
+import {
+  hashKey,
+  QueryClient,
+  type Query,
+  type QueryKey,
+  type QueryPersister,
+} from '@tanstack/react-query';
+import type * as z from 'zod';
+import { GUEST, keysUnder, parseStored, type KeyValueStorage } from '../lib/keyValueStorage';
+import { hasStatus, type ApiFailure } from './ApiFailure';
+
+type CachePolicy = {
+  /** Keeps the query on disk. What is read back is checked against this. */
+  schema?: z.ZodType;
+  /** The same for everybody, so it outlives a change of account. */
+  shared?: boolean;
+};
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: ApiFailure;
+    queryMeta: CachePolicy;
+  }
+}
+
+/** Spread into a query's options: its data then opens offline, however old, for this account. */
+export function keptOnDisk(schema: z.ZodType, shared = false): { meta: CachePolicy } {
+  return { meta: { schema, shared } };
+}
+
+interface Kept {
+  queryKey: QueryKey;
+  meta?: CachePolicy;
+}
+
+const FRESH_MS = 30_000;
+
+/**
+ * The query client with its disk cache: one key a query, under the account's own prefix. Mounted
+ * screens stay bound to one client, so it is emptied, not replaced, when the account changes.
+ */
+export class QueryStore {
+  readonly client: QueryClient;
+  private owner: string;
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    accountId: string | null,
+  ) {
+    this.owner = accountId ?? GUEST;
+    const persister: QueryPersister = (fetchData, context, query) =>
+      this.fetchThroughDisk(query, async () => fetchData(context));
+    this.client = new QueryClient({
+      defaultOptions: {
+        // By default an offline call would stay pending for ever, and a payment would be queued.
+        queries: {
+          networkMode: 'always',
+          retry: false,
+          staleTime: FRESH_MS,
+          refetchOnReconnect: 'always',
+          persister,
+        },
+        mutations: { networkMode: 'always' },
+      },
+    });
+    this.client.getQueryCache().subscribe(event => {
+      if (event.type === 'updated' && event.action.type === 'success') {
+        this.write(event.query, event.query.state.data);
+      }
+    });
+  }
+
+  /** Forgets all that the last account read, in memory and on disk. */
+  async setAccount(accountId: string | null): Promise<void> {
+    const previous = this.owner;
+    this.owner = accountId ?? GUEST;
+    if (previous !== this.owner) {
+      this.client.getMutationCache().clear();
+      this.client.resetQueries({ predicate: query => !query.meta?.shared });
+      await this.storage.removeMany(await keysUnder(this.storage, `cache/${previous}/`));
+    }
+  }
+
+  /** What is at hand without the network: in memory, or else on disk. */
+  async peek<Data>(kept: Kept): Promise<Data | undefined> {
+    return this.client.getQueryData<Data>(kept.queryKey) ?? (await this.read<Data>(kept));
+  }
+
+  async has(kept: Kept): Promise<boolean> {
+    const keys = await this.storage.getAllKeys().catch((): string[] => []);
+    return keys.includes(this.keyOf(kept));
+  }
+
+  /** Puts data in place as if it had been fetched. Null removes it. */
+  async put(kept: Kept, data: object | null): Promise<void> {
+    const filter = { queryKey: kept.queryKey, exact: true };
+    // A fetch that began earlier would bring older data.
+    this.client.cancelQueries(filter);
+    if (data) {
+      this.client.setQueryData(kept.queryKey, data);
+    } else {
+      this.client.removeQueries(filter);
+    }
+    await this.write(kept, data);
+  }
+
+  private async fetchThroughDisk(
+    query: Query,
+    fetchData: () => Promise<unknown>,
+  ): Promise<unknown> {
+    const { owner } = this;
+    const isKept = Boolean(query.meta?.schema);
+    if (isKept && query.state.data === undefined) {
+      const stored = await this.read(query);
+      if (stored !== undefined && owner === this.owner && query.state.data === undefined) {
+        query.setState({ data: stored, status: 'success', error: null });
+      }
+    }
+    try {
+      return await fetchData();
+    } catch (error) {
+      if (owner === this.owner && hasStatus(error, 403, 404)) {
+        query.setState({ data: undefined });
+        await this.write(query, null);
+      } else if (isKept && query.state.data !== undefined && !query.state.fetchMeta?.fetchMore) {
+        return query.state.data;
+      }
+      throw error;
+    }
+  }
+
+  private keyOf({ queryKey, meta }: Kept): string {
+    return `cache/${meta?.shared ? 'shared' : this.owner}/${hashKey(queryKey)}`;
+  }
+
+  // The server holds the original, so a cache that cannot be read or written is only a miss.
+  private async read<Data>(kept: Kept): Promise<Data | undefined> {
+    const key = this.keyOf(kept);
+    const texts = await this.storage.getMany([key]).catch(() => undefined);
+    return kept.meta?.schema?.safeParse(parseStored(texts?.[key])).data as Data | undefined;
+  }
+
+  private async write(kept: Kept, data: unknown): Promise<void> {
+    if (kept.meta?.schema) {
+      const key = this.keyOf(kept);
+      const done = data
+        ? this.storage.setMany({ [key]: JSON.stringify(data) })
+        : this.storage.removeMany([key]);
+      await done.catch(() => undefined);
+    }
+  }
+}

@@ -1,0 +1,162 @@
+import {
+  useQueries,
+  useQuery,
+  type QueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  attractionDetailSchema,
+  attractionSchema,
+  citySchema,
+  createCatalog,
+  pageSchema,
+  type Attraction,
+  type AttractionDetail,
+  type Catalog,
+  type City,
+} from '@trip-planner/rules';
+import type { AxiosInstance } from 'axios';
+import { useCallback, useMemo } from 'react';
+import * as z from 'zod';
+import { isRefusal, type ApiFailure } from './ApiFailure';
+import { keptOnDisk, readReply, useApi, useApiClient, type ApiClient } from './client';
+
+const CATALOG_FRESH_MS = 10 * 60_000;
+const CITY_ATTRACTIONS = ['catalog', 'attractions'];
+
+function catalogList<Item>(
+  queryKey: string[],
+  path: string,
+  item: z.ZodType<Item>,
+): (http: AxiosInstance) => UseQueryOptions<Item[]> {
+  return http => ({
+    queryKey,
+    queryFn: async () => (await readReply(pageSchema(item), http.get(path))).items,
+    staleTime: CATALOG_FRESH_MS,
+    ...keptOnDisk(z.array(item), true),
+  });
+}
+
+export const citiesQuery = catalogList(['catalog', 'cities'], '/cities', citySchema);
+
+export function cityAttractionsQuery(
+  http: AxiosInstance,
+  cityId: string,
+): UseQueryOptions<Attraction[]> {
+  const path = `/cities/${encodeURIComponent(cityId)}/attractions`;
+  return catalogList([...CITY_ATTRACTIONS, cityId], path, attractionSchema)(http);
+}
+
+export function useCities(): UseQueryResult<City[]> {
+  const http = useApi();
+  return useQuery(useMemo(() => citiesQuery(http), [http]));
+}
+
+export function useCityAttractions(cityId: string | undefined): UseQueryResult<Attraction[]> {
+  return useQuery({ ...cityAttractionsQuery(useApi(), cityId ?? ''), enabled: Boolean(cityId) });
+}
+
+function findInMemory(client: QueryClient, id: string): Attraction | undefined {
+  return client
+    .getQueriesData<Attraction[]>({ queryKey: CITY_ATTRACTIONS })
+    .flatMap(([, attractions]) => attractions ?? [])
+    .find(attraction => attraction.id === id);
+}
+
+/** An attraction's id begins with its city's. */
+async function findOnDisk(api: ApiClient, id: string): Promise<Attraction | undefined> {
+  const cities = (await api.queries.peek<City[]>(citiesQuery(api.http))) ?? [];
+  const lists = await Promise.all(
+    cities
+      .filter(city => id.startsWith(city.id))
+      .map(city => api.queries.peek<Attraction[]>(cityAttractionsQuery(api.http, city.id))),
+  );
+  return lists.flatMap(list => list ?? []).find(attraction => attraction.id === id);
+}
+
+/**
+ * Opens at once from its city's list (`isPlaceholderData`), and offline from the copy on disk.
+ * Neither holds ticket offers.
+ */
+export function useAttraction(id: string, date?: string | null): UseQueryResult<AttractionDetail> {
+  const api = useApiClient();
+  const placeholderData = useMemo(() => {
+    const listed = findInMemory(api.queries.client, id);
+    return listed && { ...listed, ticketOffers: [] };
+  }, [api, id]);
+  return useQuery({
+    queryKey: ['catalog', 'attraction', id, date ?? null],
+    queryFn: async (): Promise<AttractionDetail> => {
+      const path = `/attractions/${encodeURIComponent(id)}`;
+      try {
+        const request = api.http.get(path, { params: { date: date ?? undefined } });
+        return await readReply(attractionDetailSchema, request);
+      } catch (error) {
+        const kept = isRefusal(error)
+          ? undefined
+          : (placeholderData ?? (await findOnDisk(api, id)));
+        if (!kept) {
+          throw error;
+        }
+        return { ...kept, ticketOffers: [] };
+      }
+    },
+    placeholderData,
+    meta: { shared: true },
+  });
+}
+
+export interface TripCatalog {
+  /** Undefined until every city has loaded. */
+  catalog: Catalog | undefined;
+  /** The cities that have loaded so far, for a screen that stays up while one is added. */
+  partialCatalog: Catalog | undefined;
+  error: ApiFailure | null;
+  refetch: () => void;
+}
+
+interface CityLists {
+  lists: (Attraction[] | undefined)[];
+  error: ApiFailure | null;
+}
+
+function combineLists(results: UseQueryResult<Attraction[]>[]): CityLists {
+  return {
+    lists: results.map(result => result.data),
+    error: results.find(result => result.error && !result.data)?.error ?? null,
+  };
+}
+
+/** The same object for as long as the data is the same, whatever the order of `cityIds`. */
+export function useTripCatalog(cityIds: readonly string[]): TripCatalog {
+  const { http, queries } = useApiClient();
+  const { data: cities, error: citiesError } = useCities();
+  const joinedIds = [...new Set(cityIds)].sort().join(' ');
+  const cityQueries = useMemo(
+    () => (joinedIds ? joinedIds.split(' ') : []).map(id => cityAttractionsQuery(http, id)),
+    [http, joinedIds],
+  );
+  const { lists, error } = useQueries({ queries: cityQueries, combine: combineLists });
+  const partialCatalog = useMemo(
+    () =>
+      cities &&
+      createCatalog(
+        cities,
+        lists.flatMap(list => list ?? []),
+      ),
+    [cities, lists],
+  );
+  const refetch = useCallback(() => {
+    queries.client.refetchQueries({ queryKey: ['catalog'], type: 'active' });
+  }, [queries]);
+  return useMemo(
+    () => ({
+      catalog: lists.every(Boolean) ? partialCatalog : undefined,
+      partialCatalog,
+      error: cities ? error : citiesError,
+      refetch,
+    }),
+    [lists, partialCatalog, cities, error, citiesError, refetch],
+  );
+}

@@ -1,0 +1,132 @@
+import {
+  useMutation,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  itinerarySchema,
+  itinerarySummarySchema,
+  type Itinerary,
+  type ItineraryKind,
+  type ItinerarySummary,
+  type Visibility,
+} from '@trip-planner/rules';
+import type { AxiosInstance } from 'axios';
+import {
+  keptOnDisk,
+  readReply,
+  useApi,
+  useApiClient,
+  useUser,
+  type ApiClient,
+  type ApiFailure,
+} from './client';
+import { pagesSchema, usePagedList, type Pages } from './paging';
+import { summarise } from './summarise';
+
+/** Every list of itineraries has a key that begins with this, so that a save refreshes them. */
+export const ITINERARY_LISTS = 'itineraries';
+
+const MY_ITINERARIES = {
+  queryKey: [ITINERARY_LISTS, 'mine'],
+  ...keptOnDisk(pagesSchema(itinerarySummarySchema)),
+};
+
+export function itinerariesPath(kind: ItineraryKind): string {
+  return kind === 'curated' ? '/editor/itineraries' : '/itineraries';
+}
+
+export function itineraryQuery(http: AxiosInstance, id: string): UseQueryOptions<Itinerary> {
+  return {
+    queryKey: ['itinerary', id],
+    queryFn: () => readReply(itinerarySchema, http.get(`/itineraries/${encodeURIComponent(id)}`)),
+    ...keptOnDisk(itinerarySchema),
+  };
+}
+
+/** Pass no id to fetch nothing, as for a draft that `isNew`. */
+export function useItinerary(id: string | null | undefined): UseQueryResult<Itinerary> {
+  return useQuery({ ...itineraryQuery(useApi(), id ?? ''), enabled: Boolean(id) });
+}
+
+/** Never served from a cache, since the link dies when the itinerary goes private. */
+export function useSharedItinerary(token: string | null | undefined): UseQueryResult<Itinerary> {
+  const http = useApi();
+  return useQuery({
+    queryKey: ['shared-itinerary', token],
+    queryFn: () =>
+      readReply(itinerarySchema, http.get(`/share/${encodeURIComponent(token ?? '')}`)),
+    enabled: Boolean(token),
+    staleTime: 0,
+    gcTime: 0,
+  });
+}
+
+export function useMyItineraries(): UseInfiniteQueryResult<ItinerarySummary[]> {
+  return usePagedList({
+    queryKey: MY_ITINERARIES.queryKey,
+    path: '/itineraries',
+    item: itinerarySummarySchema,
+    enabled: useUser() !== null,
+    kept: true,
+  });
+}
+
+const NO_PAGES: Pages<ItinerarySummary> = {
+  pages: [{ items: [], nextCursor: null }],
+  pageParams: [null],
+};
+
+function withTrip(
+  list: Pages<ItinerarySummary>,
+  id: string,
+  itinerary: Itinerary | null,
+): Pages<ItinerarySummary> {
+  const added = itinerary?.kind === 'user' ? [summarise(itinerary)] : [];
+  const pages = list.pages.map((page, at) => ({
+    ...page,
+    items: [...(at === 0 ? added : []), ...page.items.filter(item => item.id !== id)],
+  }));
+  return { ...list, pages };
+}
+
+/** Shows a change that the server confirmed, with no refetch. Null means deleted. */
+export async function cacheItinerary(
+  { http, queries, session }: ApiClient,
+  id: string,
+  itinerary: Itinerary | null,
+): Promise<void> {
+  const { accountId } = session;
+  const query = itineraryQuery(http, id);
+  const [cached, list] = await Promise.all([
+    queries.peek<Itinerary>(query),
+    queries.peek<Pages<ItinerarySummary>>(MY_ITINERARIES),
+  ]);
+  // A repeated save is answered with the version that it first made, which may be old by now.
+  const isOld = itinerary && cached && cached.version > itinerary.version;
+  if (!isOld && accountId === session.accountId) {
+    await Promise.all([
+      queries.put(query, itinerary),
+      queries.put(MY_ITINERARIES, withTrip(list ?? NO_PAGES, id, itinerary)),
+    ]);
+    queries.client.invalidateQueries({ queryKey: [ITINERARY_LISTS] });
+  }
+}
+
+export function useSetVisibility(
+  id: string,
+  kind: ItineraryKind = 'user',
+): UseMutationResult<Itinerary, ApiFailure, Visibility> {
+  const api = useApiClient();
+  return useMutation({
+    mutationFn: (visibility: Visibility) =>
+      readReply(
+        itinerarySchema,
+        api.http.put(`${itinerariesPath(kind)}/${id}/visibility`, { visibility }),
+      ),
+    onSuccess: itinerary => cacheItinerary(api, id, itinerary),
+  });
+}

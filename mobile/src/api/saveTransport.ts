@@ -1,0 +1,59 @@
+import { itinerarySchema, toContent, type Itinerary } from '@trip-planner/rules';
+import type { AxiosInstance } from 'axios';
+import type { SaveOutcome, SaveRequest, SaveTransport } from '../drafts';
+import { hasStatus, isRefusal, noReply } from './ApiFailure';
+import type { ApiClient } from './client';
+import { readReply } from './http';
+import { cacheItinerary, itinerariesPath } from './itineraries';
+
+/** Resolves to the saved itinerary, or to null once it is deleted. */
+export async function sendSave(
+  http: AxiosInstance,
+  request: SaveRequest,
+): Promise<Itinerary | null> {
+  const { accountId, id, kind, sourceItineraryId, key, version, plan } = request;
+  const path = itinerariesPath(kind);
+  if (!plan) {
+    const reply = await http.delete(`${path}/${id}`, { accountId }).catch((error: unknown) => {
+      if (!hasStatus(error, 404)) {
+        throw error;
+      }
+    });
+    // A Wi-Fi portal answers anything with its own page.
+    if (reply?.data) {
+      throw noReply();
+    }
+    return null;
+  }
+  const config = { accountId, headers: { 'Idempotency-Key': key } };
+  return readReply(
+    itinerarySchema,
+    version === null
+      ? http.post(path, { ...toContent(plan), id, sourceItineraryId }, config)
+      : http.put(`${path}/${id}`, { ...toContent(plan), version }, config),
+  );
+}
+
+export function outcomeOfFailure(error: unknown): SaveOutcome {
+  if (!isRefusal(error)) {
+    return { type: 'unanswered' };
+  }
+  if (error.status === 409) {
+    return { type: 'conflict' };
+  }
+  return error.status === 404 ? { type: 'deleted' } : { type: 'refused', message: error.message };
+}
+
+export function createSaveTransport(api: ApiClient): SaveTransport {
+  return async request => {
+    try {
+      const itinerary = await sendSave(api.http, request);
+      // The draft is let go only once the cache holds the new version. Otherwise a restart in
+      // between would reopen the old one, and the next save would conflict with this one.
+      await cacheItinerary(api, request.id, itinerary);
+      return { type: 'saved', version: itinerary?.version ?? 0 };
+    } catch (error) {
+      return outcomeOfFailure(error);
+    }
+  };
+}

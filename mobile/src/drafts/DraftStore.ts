@@ -1,0 +1,235 @@
+import {
+  duplicatePlan,
+  recordStep,
+  startHistory,
+  toPlan,
+  type History,
+  type Itinerary,
+  type ItineraryKind,
+  type Plan,
+} from '@trip-planner/rules';
+import { GUEST, type KeyValueStorage } from '../lib/keyValueStorage';
+import type { Unreadable } from './draftFormat';
+import {
+  blankState,
+  isDirty,
+  isEdited,
+  isWorthKeeping,
+  pendingPlanOf,
+  viewOf,
+  type Draft,
+  type DraftState,
+} from './draftState';
+import { DraftTable } from './DraftTable';
+import { SaveSender } from './SaveSender';
+import type { DraftEnvironment } from './transport';
+
+export interface NewDraft {
+  id: string;
+  plan: Plan;
+  sourceItineraryId?: string | null;
+  kind?: ItineraryKind;
+  /** Keeps the draft even if it is never edited. */
+  keep?: boolean;
+}
+
+function basedOn(itinerary: Itinerary): Partial<DraftState> {
+  const plan = toPlan(itinerary);
+  return {
+    kind: itinerary.kind,
+    sourceItineraryId: itinerary.sourceItineraryId ?? null,
+    baseVersion: itinerary.version,
+    basePlan: plan,
+    history: startHistory(plan),
+  };
+}
+
+/** The drafts of whoever is using the app, and what they can do with them. */
+export class DraftStore {
+  readonly subscribe: DraftTable['subscribe'];
+  private owner = GUEST;
+  private readonly sender: SaveSender;
+
+  private constructor(
+    private readonly table: DraftTable,
+    private readonly environment: DraftEnvironment,
+  ) {
+    this.subscribe = table.subscribe;
+    this.sender = new SaveSender(table, () => this.owner, environment);
+  }
+
+  static async load(storage: KeyValueStorage, environment: DraftEnvironment): Promise<DraftStore> {
+    return new DraftStore(await DraftTable.load(storage, environment.now()), environment);
+  }
+
+  /** A guest's drafts pass to the account that signs in. An account's drafts stay its own. */
+  setAccount(accountId: string | null): void {
+    const owner = accountId ?? GUEST;
+    const inherited = accountId ? this.table.ownedBy(GUEST) : [];
+    this.owner = owner;
+    this.table.change(
+      inherited.map(state => ({ ...state, owner })),
+      inherited,
+    );
+    this.retry();
+  }
+
+  get(id: string): Draft | undefined {
+    return viewOf(this.stateOf(id));
+  }
+
+  /** The drafts that hold something which the server lacks, the latest first. */
+  list(): Draft[] {
+    return this.table
+      .ownedBy(this.owner)
+      .filter(isWorthKeeping)
+      .flatMap(state => viewOf(state) ?? [])
+      .sort((a, b) => b.updatedAt - a.updatedAt);
+  }
+
+  /** The itineraries whose delete is still on its way. */
+  removedIds(): string[] {
+    return this.table.ownedBy(this.owner).flatMap(state => (state.history ? [] : state.id));
+  }
+
+  unreadable(): Unreadable[] {
+    return this.table.unreadableOf(this.owner);
+  }
+
+  create({ id, plan, sourceItineraryId = null, kind = 'user', keep }: NewDraft): void {
+    if (!this.stateOf(id)) {
+      const basePlan = keep ? null : plan;
+      this.update(id, { kind, sourceItineraryId, basePlan, history: startHistory(plan) });
+    }
+  }
+
+  /** Starts from the server's copy, unless the draft holds unsent work or is as new. */
+  open(itinerary: Itinerary): void {
+    const state = this.stateOf(itinerary.id);
+    if (!state || (!isDirty(state) && itinerary.version > (state.baseVersion ?? 0))) {
+      this.update(itinerary.id, basedOn(itinerary));
+    }
+  }
+
+  setHistory(id: string, history: History): void {
+    const current = this.stateOf(id)?.history;
+    if (current && current !== history) {
+      this.update(id, { history });
+    }
+  }
+
+  save(id: string): void {
+    const state = this.stateOf(id);
+    if (!state?.history) {
+      return;
+    }
+    const problem = state.problem?.type === 'refused' ? null : state.problem;
+    const isNew = state.baseVersion === null;
+    if (isEdited(state) || (isNew && !pendingPlanOf(state))) {
+      const basePlan = isNew ? null : state.basePlan;
+      this.update(id, { queued: { plan: state.history.plan }, problem, basePlan });
+    } else if (problem !== state.problem) {
+      this.update(id, { problem });
+    }
+    this.retry();
+  }
+
+  /** Deletes the itinerary, as soon as the server can be told. It need not have a draft. */
+  remove(id: string): void {
+    const state = this.stateOf(id);
+    if (state && state.baseVersion === null && !state.sent) {
+      this.table.change([], [state]);
+    } else {
+      this.update(id, { history: null, queued: { plan: null }, problem: null, discarded: [] });
+      this.retry();
+    }
+  }
+
+  /** Throws away the edits made since the last Save. A save that is on its way still goes. */
+  discard(id: string): void {
+    const state = this.stateOf(id);
+    if (!state?.history) {
+      return;
+    }
+    const pending = state.problem ? null : pendingPlanOf(state);
+    if (pending) {
+      this.update(id, { history: startHistory(pending) });
+    } else if (state.basePlan && state.discarded.length > 0) {
+      this.update(id, { history: startHistory(state.basePlan), queued: null, problem: null });
+    } else {
+      this.table.change([], [state]);
+    }
+  }
+
+  /** Settles a conflict with the server's copy. The traveller's own edit can be brought back. */
+  reload(latest: Itinerary): void {
+    const state = this.stateOf(latest.id);
+    if (state?.history && state.problem) {
+      const discarded = [state.history.plan, ...state.discarded];
+      this.update(latest.id, { ...basedOn(latest), queued: null, problem: null, discarded });
+    }
+  }
+
+  /** Settles a conflict by saving the working plan as a new itinerary, and returns its id. */
+  saveAsCopy(id: string): string | null {
+    const state = this.stateOf(id);
+    if (!state?.history || !state.problem) {
+      return null;
+    }
+    const original = state.history.plan;
+    const plan = state.problem.type === 'deleted' ? original : duplicatePlan(original);
+    const copy: DraftState = {
+      ...blankState(this.owner, this.environment.newId(), this.environment.now()),
+      kind: state.kind,
+      sourceItineraryId: state.sourceItineraryId,
+      discarded: state.discarded,
+      history: startHistory(plan),
+      queued: { plan },
+    };
+    this.table.change([copy], [state]);
+    this.retry();
+    return copy.id;
+  }
+
+  /** Makes the edit that "Reload" replaced the working plan again, as a step that can be undone. */
+  restoreDiscarded(id: string): void {
+    const state = this.stateOf(id);
+    const [plan, ...discarded] = state?.discarded ?? [];
+    if (state?.history && plan) {
+      const history = recordStep(state.history, { plan, name: 'bring back my edit' });
+      this.update(id, { history, discarded });
+    }
+  }
+
+  forgetDiscarded(id: string): void {
+    const state = this.stateOf(id);
+    if (state) {
+      this.update(id, { discarded: state.discarded.slice(1) });
+    }
+  }
+
+  /** Tries again at once whatever could not be stored or sent. */
+  retry(): void {
+    this.table.flush();
+    this.sender.wake();
+  }
+
+  /** Resolves once every change so far is stored, or marked `writeFailed`. */
+  flush(): Promise<void> {
+    return this.table.flush();
+  }
+
+  eraseAccount(accountId: string): Promise<void> {
+    return this.table.erase(accountId);
+  }
+
+  private stateOf(id: string): DraftState | undefined {
+    return this.table.get(this.owner, id);
+  }
+
+  private update(id: string, changes: Partial<DraftState>): void {
+    const updatedAt = this.environment.now();
+    const state = this.stateOf(id) ?? blankState(this.owner, id, updatedAt);
+    this.table.change([{ ...state, ...changes, updatedAt }]);
+  }
+}

@@ -1,0 +1,47 @@
+import { itineraryKindSchema, planSchema } from '@trip-planner/rules';
+import * as z from 'zod';
+import { parseStored } from '../lib/keyValueStorage';
+
+/** Raise this when the shape changes, keep reading the older ones, and add a fixture. */
+export const DRAFT_FORMAT = 1;
+
+/** Null in place of a plan asks for the itinerary to be deleted. */
+const queuedSchema = z.object({ plan: planSchema.nullable() });
+
+const problemSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('conflict') }),
+  z.object({ type: z.literal('deleted') }),
+  z.object({ type: z.literal('refused'), message: z.string() }),
+]);
+export type DraftProblem = z.infer<typeof problemSchema>;
+
+const storedDraftSchema = z.object({
+  format: z.literal(DRAFT_FORMAT),
+  kind: itineraryKindSchema,
+  sourceItineraryId: z.string().nullable(),
+  /** The server's version that `working` grew from. Null until the itinerary is created. */
+  baseVersion: z.int().nullable(),
+  /** What `working` is compared with to tell whether it was edited. */
+  basePlan: planSchema.nullable(),
+  /** Null once the traveller has deleted the itinerary. */
+  working: planSchema.nullable(),
+  queued: queuedSchema.nullable(),
+  sent: queuedSchema.extend({ key: z.string(), version: z.int().nullable() }).nullable(),
+  problem: problemSchema.nullable(),
+  /** Plans that "Reload" replaced, the latest first. */
+  discarded: z.array(planSchema),
+  updatedAt: z.number(),
+});
+export type StoredDraft = z.infer<typeof storedDraftSchema>;
+
+export type Unreadable = 'newer' | 'damaged';
+
+const newerSchema = z.object({ format: z.number().gt(DRAFT_FORMAT) });
+
+export function readStoredDraft(text: string): StoredDraft | Unreadable {
+  const value = parseStored(text);
+  if (newerSchema.safeParse(value).success) {
+    return 'newer';
+  }
+  return storedDraftSchema.safeParse(value).data ?? 'damaged';
+}
