@@ -1,1 +1,3 @@
-export {};
+export * from './filters';
+export * from './ranking';
+export * from './sampleHotels';
