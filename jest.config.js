@@ -1,4 +1,5 @@
 module.exports = {
-  projects: ['<rootDir>/{rules,backend,mobile}/jest.config.js'],
+  projects: ['<rootDir>/{rules,backend,mobile}/jest*.config.js'],
   testTimeout: 30_000,
+  maxWorkers: 2,
 };

@@ -7,7 +7,9 @@ import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
-const BUILD = path.join(__dirname, '../../backend/dist');
+// The install check points this at an installed copy.
+const COMMAND =
+  process.env.TRIP_PLANNER_COMMAND || path.join(__dirname, '../../backend/dist/cli/main.js');
 
 async function freePort(): Promise<number> {
   const probe = createServer().listen(0, '127.0.0.1');
@@ -43,7 +45,7 @@ export class Backend {
       return;
     }
     this.output = '';
-    this.child = spawn(process.execPath, [path.join(BUILD, 'main.js')], this.processOptions);
+    this.child = spawn(process.execPath, [COMMAND, 'serve'], this.processOptions);
     for (const stream of [this.child.stdout, this.child.stderr]) {
       stream?.on('data', chunk => (this.output += chunk));
     }
@@ -72,7 +74,7 @@ export class Backend {
   async command(...args: string[]): Promise<string> {
     const { stdout } = await promisify(execFile)(
       process.execPath,
-      [path.join(BUILD, 'cli/main.js'), ...args],
+      [COMMAND, ...args],
       this.processOptions,
     );
     return stdout;
