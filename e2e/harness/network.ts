@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-const isApiCall = (url: URL): boolean => !url.pathname.startsWith('/app/');
+const isApiCall = (url: URL): boolean => !/^\/app(\/|$)/.test(url.pathname);
 
 /**
  * Aeroplane mode as a phone has it: the device reports no connection and every API call fails,
