@@ -28,6 +28,11 @@ export const colors = {
 export const mapColors = {
   land: '#212121',
   water: '#000000',
-  road: '#2C2C2C',
+  park: '#1D2620',
+  road: '#333333',
+  majorRoad: '#454545',
+  border: '#4A4A4A',
+  /** Behind text that lies on the map. */
+  veil: 'rgba(33, 33, 33, 0.8)',
   label: '#939393',
 } as const;

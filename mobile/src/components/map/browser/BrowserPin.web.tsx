@@ -1,0 +1,55 @@
+import { Marker, type Map as GlMap } from 'maplibre-gl';
+import { memo, useLayoutEffect, useState, type ReactElement } from 'react';
+import { createPortal } from 'react-dom';
+import { samePin, stackOrder, type Pin } from '../pin';
+import { PinDisc } from '../PinDisc';
+
+interface BrowserPinProps {
+  map: GlMap;
+  pin: Pin;
+  onPress?: (pin: Pin) => void;
+}
+
+const TARGET = { padding: 0, border: 0, background: 'none', cursor: 'pointer', display: 'block' };
+
+export const BrowserPin = memo(
+  function BrowserPin({ map, pin, onPress }: BrowserPinProps): ReactElement {
+    const [marker] = useState(() => new Marker({ element: document.createElement('div') }));
+    const element = marker.getElement();
+    const { lat, lon } = pin.point;
+    const order = stackOrder(pin);
+
+    useLayoutEffect(() => {
+      marker.setLngLat([lon, lat]);
+      element.style.zIndex = String(order);
+    }, [element, lat, lon, marker, order]);
+
+    useLayoutEffect(() => {
+      marker.addTo(map);
+      // The marker calls itself a button named "Map marker", around the real one.
+      element.removeAttribute('role');
+      element.removeAttribute('aria-label');
+      return () => {
+        marker.remove();
+      };
+    }, [element, map, marker]);
+
+    const disc = <PinDisc pin={pin} />;
+    return createPortal(
+      onPress ? (
+        <button
+          type="button"
+          style={TARGET}
+          aria-label={pin.label}
+          aria-current={pin.selected}
+          onClick={() => onPress(pin)}>
+          {disc}
+        </button>
+      ) : (
+        disc
+      ),
+      element,
+    );
+  },
+  (a, b) => a.map === b.map && a.onPress === b.onPress && samePin(a.pin, b.pin),
+);

@@ -1,0 +1,101 @@
+import type { Category, Point } from '@trip-planner/rules';
+import { project, samePoint, unproject, type Pixel } from './camera';
+
+/** The width of each kind of pin's disc. */
+const DISC_SIZES = {
+  stop: 30,
+  city: 30,
+  subject: 36,
+  hotel: 30,
+  place: 22,
+  otherDay: 24,
+  cluster: 36,
+  dot: 10,
+  you: 18,
+} as const;
+export type PinKind = keyof typeof DISC_SIZES;
+
+const SELECTED_SIZE = 42;
+const GAP = 2;
+const SPREAD_TRIES = 12;
+
+export interface Pin {
+  /** A stop, attraction, stay or cluster id. */
+  id: string;
+  kind: PinKind;
+  point: Point;
+  /** What a screen reader says. */
+  label: string;
+  /** Written beside the pin where there is room. */
+  name?: string;
+  /** Written on the disc, in place of the category's icon. */
+  text?: string;
+  category?: Category;
+  selected?: boolean;
+}
+
+export function discSize(pin: Pin): number {
+  return pin.selected ? SELECTED_SIZE : DISC_SIZES[pin.kind];
+}
+
+/** Pins that the traveller is working with, as against those that are only there to pick from. */
+export function isProminent(pin: Pin): boolean {
+  return pin.selected === true || ['stop', 'city', 'subject', 'hotel'].includes(pin.kind);
+}
+
+/** Higher pins are drawn over lower ones. */
+export function stackOrder(pin: Pin): number {
+  return 1 + Number(isProminent(pin)) + Number(pin.selected === true);
+}
+
+export function samePin(a: Pin, b: Pin): boolean {
+  return (
+    a.id === b.id &&
+    a.kind === b.kind &&
+    samePoint(a.point, b.point) &&
+    a.label === b.label &&
+    a.text === b.text &&
+    a.selected === b.selected
+  );
+}
+
+interface Disc extends Pixel {
+  radius: number;
+}
+
+function overlap(a: Disc, b: Disc): boolean {
+  const reach = a.radius + b.radius;
+  return (a.x - b.x) ** 2 + (a.y - b.y) ** 2 < reach * reach;
+}
+
+/** The nearest free spot beside `blocker`, trying the disc's own side of it first. */
+function stepAside(disc: Disc, blocker: Disc, taken: readonly Disc[]): Disc {
+  const bearing = Math.atan2(disc.y - blocker.y, disc.x - blocker.x);
+  const reach = disc.radius + blocker.radius + GAP;
+  for (let attempt = 0; attempt < SPREAD_TRIES; attempt++) {
+    const turns = Math.ceil(attempt / 2) * (attempt % 2 ? 1 : -1);
+    const angle = bearing + (turns * 2 * Math.PI) / SPREAD_TRIES;
+    const spot = {
+      x: blocker.x + reach * Math.cos(angle),
+      y: blocker.y + reach * Math.sin(angle),
+      radius: disc.radius,
+    };
+    if (!taken.some(other => overlap(spot, other))) {
+      return spot;
+    }
+  }
+  return disc;
+}
+
+/** Moves each pin that an earlier one would hide to just beside it, so that all can be tapped. */
+export function spreadPins(pins: readonly Pin[], zoom: number): Pin[] {
+  const taken: Disc[] = [];
+  return pins.map(pin => {
+    const { x, y } = project(pin.point, zoom);
+    const disc = { x, y, radius: DISC_SIZES[pin.kind] / 2 };
+    const blocker = taken.find(other => overlap(disc, other));
+    const spot = blocker ? stepAside(disc, blocker, taken) : disc;
+    taken.push(spot);
+    return spot === disc ? pin : { ...pin, point: unproject(spot, zoom) };
+  });
+}

@@ -1,0 +1,18 @@
+import type { Attraction, City } from '@trip-planner/rules';
+import type { Pin } from './pin';
+
+/** No closer than this, so that the coast and the borders around a trip's cities still show. */
+export const TRIP_ZOOM = 6.5;
+/** No closer than this, so that a lone stop keeps its surroundings. */
+export const DISTRICT_ZOOM = 14.5;
+
+export function cityPin(id: string, city: City, position: number): Pin {
+  const text = String(position + 1);
+  const label = `City ${text} on the map: ${city.name}`;
+  return { id, kind: 'city', point: city, text, name: city.name, label };
+}
+
+export function attractionPin(attraction: Attraction): Pin {
+  const { id, name, category } = attraction;
+  return { id, kind: 'place', point: attraction, name, category, label: `On the map: ${name}` };
+}

@@ -1,0 +1,210 @@
+import type {
+  CircleLayerSpecification,
+  FillLayerSpecification,
+  LineLayerSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
+import type { AreaKind, LineKind } from '@trip-planner/rules';
+import type { FeatureCollection } from 'geojson';
+import { colors, mapColors } from '../../../theme';
+import { COAST_GONE } from './baseStyle';
+import {
+  byZoom,
+  groundWidth,
+  LABEL_LAYOUT,
+  LABEL_PAINT,
+  LABEL_SIZE,
+  ofKind,
+  ROUND_LINE,
+  SPACED_CAPITALS,
+} from './layerParts';
+
+/**
+ * GeoJSON sources drawn over the base style, lowest first. Text has sources of its own, because a
+ * source whose glyphs fail to load draws nothing at all.
+ */
+export const OVERLAY_IDS = [
+  'glow',
+  'streets',
+  'rings',
+  'otherRoutes',
+  'route',
+  'streetNames',
+  'ringNames',
+  'districts',
+  'pinNames',
+] as const;
+export type OverlayId = (typeof OVERLAY_IDS)[number];
+export type Overlays = Partial<Record<OverlayId, FeatureCollection>>;
+
+export const NO_SHAPES: FeatureCollection = { type: 'FeatureCollection', features: [] };
+
+type OverlayLayer =
+  | Omit<CircleLayerSpecification, 'source'>
+  | Omit<FillLayerSpecification, 'source'>
+  | Omit<LineLayerSpecification, 'source'>
+  | Omit<SymbolLayerSpecification, 'source'>;
+
+const SPRITE_SIZE = 16;
+const NAME_GAP = 3;
+
+function streetLine(kind: LineKind, color: string, far: number, near: number): OverlayLayer {
+  return {
+    id: `street-${kind}`,
+    type: 'line',
+    minzoom: COAST_GONE,
+    filter: ofKind(kind),
+    layout: ROUND_LINE,
+    paint: { 'line-color': color, 'line-width': groundWidth(far, near) },
+  };
+}
+
+function streetArea(kind: AreaKind, color: string): OverlayLayer {
+  return {
+    id: `street-${kind}`,
+    type: 'fill',
+    minzoom: COAST_GONE,
+    filter: ofKind(kind),
+    paint: { 'fill-color': color },
+  };
+}
+
+export const OVERLAY_LAYERS: Record<OverlayId, OverlayLayer[]> = {
+  glow: [
+    {
+      id: 'glow',
+      type: 'circle',
+      minzoom: COAST_GONE,
+      maxzoom: 16,
+      paint: {
+        'circle-color': colors.white,
+        'circle-blur': 1,
+        'circle-opacity': byZoom([14.5, 0.04], [16, 0]),
+        'circle-radius': byZoom([COAST_GONE, 12], [15, 90]),
+      },
+    },
+  ],
+  streets: [
+    streetArea('park', mapColors.park),
+    streetArea('water', mapColors.water),
+    streetLine('waterway', mapColors.water, 1.2, 14),
+    streetLine('coast', mapColors.water, 1.5, 6),
+    streetLine('path', mapColors.road, 0.2, 3),
+    streetLine('rail', mapColors.road, 0.5, 2),
+    streetLine('minor', mapColors.road, 0.5, 10),
+    streetLine('medium', mapColors.majorRoad, 0.7, 13),
+    streetLine('major', mapColors.majorRoad, 1.3, 20),
+  ],
+  rings: [
+    {
+      id: 'ring-reach',
+      type: 'fill',
+      minzoom: 11,
+      paint: { 'fill-color': colors.white, 'fill-opacity': 0.018 },
+    },
+    {
+      id: 'ring-edge',
+      type: 'line',
+      minzoom: 11,
+      paint: { 'line-color': mapColors.label, 'line-opacity': 0.5, 'line-dasharray': [3, 4] },
+    },
+  ],
+  otherRoutes: [
+    {
+      id: 'other-routes',
+      type: 'line',
+      layout: ROUND_LINE,
+      paint: {
+        'line-color': mapColors.label,
+        'line-opacity': 0.4,
+        'line-dasharray': [0, 2],
+        'line-width': 2,
+      },
+    },
+  ],
+  route: [
+    {
+      id: 'route-casing',
+      type: 'line',
+      layout: ROUND_LINE,
+      paint: { 'line-color': colors.black, 'line-opacity': 0.5, 'line-width': 7 },
+    },
+    {
+      id: 'route-walk',
+      type: 'line',
+      filter: ofKind('walk'),
+      layout: ROUND_LINE,
+      paint: { 'line-color': colors.white, 'line-width': 3 },
+    },
+    {
+      id: 'route-ride',
+      type: 'line',
+      filter: ofKind('ride'),
+      layout: ROUND_LINE,
+      paint: { 'line-color': colors.white, 'line-width': 3, 'line-dasharray': [1.5, 2] },
+    },
+  ],
+  streetNames: [
+    {
+      id: 'street-names',
+      type: 'symbol',
+      minzoom: 14,
+      filter: ['any', ofKind('major'), ['>=', ['zoom'], 15]],
+      layout: { ...LABEL_LAYOUT, 'symbol-placement': 'line', 'text-padding': 6 },
+      paint: LABEL_PAINT,
+    },
+  ],
+  ringNames: [
+    {
+      id: 'ring-names',
+      type: 'symbol',
+      minzoom: 11,
+      layout: { ...LABEL_LAYOUT, 'symbol-placement': 'line', 'symbol-spacing': 320 },
+      paint: LABEL_PAINT,
+    },
+  ],
+  districts: [
+    {
+      id: 'districts',
+      type: 'symbol',
+      minzoom: COAST_GONE + 1,
+      layout: {
+        ...SPACED_CAPITALS,
+        'text-variable-anchor': ['center', 'top', 'bottom'],
+        'text-radial-offset': 1.2,
+      },
+      paint: LABEL_PAINT,
+    },
+  ],
+  pinNames: [
+    {
+      id: 'pin-names',
+      type: 'symbol',
+      filter: ['has', 'name'],
+      layout: {
+        ...LABEL_LAYOUT,
+        'symbol-sort-key': ['get', 'rank'],
+        'text-max-width': 8,
+        'text-justify': 'auto',
+        'text-variable-anchor': ['top', 'left', 'right', 'bottom'],
+        'text-radial-offset': ['/', ['+', ['/', ['get', 'size'], 2], NAME_GAP], LABEL_SIZE],
+        'text-padding': 1,
+      },
+      paint: {
+        ...LABEL_PAINT,
+        'text-color': ['case', ['get', 'strong'], colors.white, mapColors.label],
+      },
+    },
+    {
+      // Pins are views that the map knows nothing of. These blanks keep text from under them.
+      id: 'pin-room',
+      type: 'symbol',
+      layout: {
+        'icon-image': 'blank',
+        'icon-size': ['/', ['get', 'size'], SPRITE_SIZE],
+        'icon-padding': 0,
+        'icon-allow-overlap': true,
+      },
+    },
+  ],
+};
