@@ -1,12 +1,15 @@
+import { sceneOfCity } from '@trip-planner/data/artwork';
+import type { Photo } from '@trip-planner/rules';
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { usePalette } from '../../theme';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Picture } from './Picture';
 
 interface CityPictureProps {
   cityId: string;
+  photo?: Photo;
   style?: StyleProp<ViewStyle>;
 }
 
-export function CityPicture({ style }: CityPictureProps): ReactElement {
-  return <View style={[{ backgroundColor: usePalette().line }, style]} />;
+export function CityPicture({ cityId, photo, style }: CityPictureProps): ReactElement {
+  return <Picture scene={sceneOfCity(cityId)} photoPath={photo?.url} style={style} />;
 }

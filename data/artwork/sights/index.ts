@@ -1,0 +1,3 @@
+import type { Sketch } from '../drawing';
+
+export const SIGHTS: Record<string, Sketch | undefined> = {};

@@ -1,0 +1,28 @@
+import type { Scene } from '@trip-planner/data/artwork';
+import type { ReactElement } from 'react';
+import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { SERVER_URL } from '../../lib/serverAddress';
+import { Artwork } from './Artwork';
+
+interface PictureProps {
+  scene: Scene;
+  /** A path on our server. The scene shows until the photo has loaded, and if it never does. */
+  photoPath?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Decoration: the name beside it tells a screen reader what it shows. */
+export function Picture({ scene, photoPath, style }: PictureProps): ReactElement {
+  return (
+    <View aria-hidden style={[styles.frame, style, { backgroundColor: scene.sky }]}>
+      <Artwork scene={scene} />
+      {photoPath ? (
+        <Image source={{ uri: SERVER_URL + photoPath }} style={StyleSheet.absoluteFill} />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', pointerEvents: 'none' },
+});
