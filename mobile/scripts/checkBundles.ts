@@ -28,6 +28,7 @@ try {
       '--minify=false',
       '--entry-file=index.js',
       `--bundle-output=${script}`,
+      `--assets-dest=${scratch}`,
     ]);
     run(HERMESC, ['-O', '-w', '-emit-binary', '-out', bytecode, script]);
     console.log(`${platform}: ${(statSync(bytecode).size / 1e6).toFixed(1)} MB of Hermes bytecode`);
