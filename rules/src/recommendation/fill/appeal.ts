@@ -1,0 +1,92 @@
+import type { Attraction, Category, City, RateTable, TravelStyle } from '../../contract';
+import { daysOf, DEFAULT_STYLE, type Plan } from '../../itinerary';
+import { convertToMinor, toMajor } from '../../money';
+
+const MUST_SEE_POPULARITY = 5;
+const APPEAL_BY_POPULARITY = [0, 1, 2, 3.5, 5, 8];
+const INTEREST_APPEAL = 3.5;
+/** Below this, a free day is better. */
+export const WORTHWHILE = 2.5;
+/** A zoo or a bar street suits those who asked for one. */
+const ACQUIRED_TASTES: Partial<Record<Category, number>> = {
+  family: 2,
+  nightlife: 1,
+  shopping: 0.5,
+};
+/** The appeal lost to a ticket that costs a whole day's money. */
+const THRIFT: Record<TravelStyle, number> = { backpacker: 8, comfort: 4, luxury: 1 };
+/** The share of a day's money that one ticket may take. */
+const DEAREST_TICKET = { mustSee: 1, other: 0.6 };
+/** Without a budget, a day's money is guessed from the price of a room. */
+const ROOMS_PER_DAY = 1.3;
+const TROPICS_END = 30;
+const COLD_BEACH_APPEAL = -4.5;
+
+/** An attraction, and how much this traveller would like it. */
+export interface Wish {
+  attraction: Attraction;
+  appeal: number;
+  mustSee: boolean;
+}
+
+export function isMustSee(attraction: Attraction): boolean {
+  return attraction.popularity >= MUST_SEE_POPULARITY;
+}
+
+/** May to October in the north, the other half of the year in the south, always in the tropics. */
+export function isBeachSeason(city: City, date: string | null): boolean {
+  if (!date || Math.abs(city.lat) < TROPICS_END) {
+    return true;
+  }
+  const month = Number(date.slice(5, 7));
+  return (month >= 5 && month <= 10) === city.lat > 0;
+}
+
+/** What the traveller spends in a day, in the city's currency. */
+function dailyMoney(plan: Plan, city: City, rates: RateTable | undefined): number {
+  const { budgetPerPerson, currency = city.currency, style = DEFAULT_STYLE } = plan;
+  const usual = city.roomPrices[style] * ROOMS_PER_DAY;
+  if (budgetPerPerson === undefined) {
+    return usual;
+  }
+  const daily = budgetPerPerson / daysOf(plan).length;
+  const minor = rates ? convertToMinor(daily, currency, city.currency, rates) : null;
+  if (minor !== null) {
+    return toMajor(Math.max(1, minor), city.currency);
+  }
+  return currency === city.currency ? daily : usual;
+}
+
+/** The attractions that suit the plan's interests, style and budget, most appealing first. */
+export function wishesFor(
+  plan: Plan,
+  city: City,
+  attractions: readonly Attraction[],
+  date: string | null,
+  rates: RateTable | undefined,
+): Wish[] {
+  const interests = new Set(plan.interests);
+  const money = dailyMoney(plan, city, rates);
+  const thrift = THRIFT[plan.style ?? DEFAULT_STYLE];
+  const withChildren = interests.has('family') && !interests.has('nightlife');
+  const beachSeason = isBeachSeason(city, date);
+
+  return attractions
+    .flatMap((attraction): Wish[] => {
+      const { category, kind, popularity } = attraction;
+      const cold = category === 'beaches' && !beachSeason;
+      const mustSee = isMustSee(attraction) && !cold;
+      const dearness = (attraction.price ?? 0) / money;
+      const appeal =
+        (APPEAL_BY_POPULARITY[popularity] ?? 0) +
+        (interests.has(category) ? INTEREST_APPEAL : -(ACQUIRED_TASTES[category] ?? 0)) +
+        (cold ? COLD_BEACH_APPEAL : 0) -
+        dearness * thrift;
+      const unsuitable =
+        dearness > DEAREST_TICKET[mustSee ? 'mustSee' : 'other'] ||
+        (withChildren && category === 'nightlife' && kind === 'bars') ||
+        (!mustSee && appeal < WORTHWHILE);
+      return unsuitable ? [] : [{ attraction, appeal: Math.max(appeal, WORTHWHILE), mustSee }];
+    })
+    .sort((a, b) => b.appeal - a.appeal);
+}

@@ -1,0 +1,67 @@
+import { formatClock } from '../../calendar';
+import type { RateTable } from '../../contract';
+import { stopsOf, type Edit, type Plan } from '../../itinerary';
+import { daysInCity, type Scheduler } from '../../schedule';
+import { wishesFor } from './appeal';
+import { fillCity } from './fillCity';
+import { isAdded, type Sketch } from './sketch';
+
+/** The theme of a day that a first plan leaves empty. Filling the day clears it. */
+export const FREE_DAY_THEME = 'Free day: your best matches are on other days';
+
+export interface FillOptions {
+  newId: () => string;
+  /** Without it, a budget counts only where it is in the city's currency. */
+  rates?: RateTable;
+}
+
+function editsFor({ base, route, start }: Sketch, newId: () => string): Edit[] {
+  const { dayIndex, day } = base;
+  const edits = route.steps.flatMap(({ visit: { stop } }, position): Edit[] =>
+    isAdded(base, stop)
+      ? [{ type: 'addStop', stop: { ...stop, id: newId() }, dayIndex, position }]
+      : [],
+  );
+  if (start !== base.start) {
+    edits.push({ type: 'changeDay', dayIndex, changes: { startTime: formatClock(start) } });
+  }
+  if (edits.length > 0 && day.theme === FREE_DAY_THEME) {
+    edits.push({ type: 'changeDay', dayIndex, changes: { theme: undefined } });
+  }
+  return edits;
+}
+
+/**
+ * One edit that fills these days with what suits the plan's interests, style and budget. Stops that
+ * are there stay, in their order, and no warning is added. Null when nothing good is left that fits.
+ */
+export function fillDays(
+  plan: Plan,
+  dayIndexes: readonly number[],
+  scheduler: Scheduler,
+  { newId, rates }: FillOptions,
+): Edit | null {
+  const { catalog } = scheduler;
+  const allDays = scheduler.time(plan);
+  const asked = allDays.filter(day => dayIndexes.includes(day.dayIndex));
+  const taken = new Set(stopsOf(plan).map(place => place.stop.attractionId));
+
+  const edits = [...new Set(asked.map(day => day.cityId))].flatMap(cityId => {
+    const city = catalog.city(cityId);
+    if (!city) {
+      return [];
+    }
+    const days = daysInCity(asked, cityId);
+    const unplanned = catalog.attractionsIn(cityId).filter(({ id }) => !taken.has(id));
+    const wishes = wishesFor(plan, city, unplanned, days[0]?.date ?? null, rates);
+    const hasOtherDays = daysInCity(allDays, cityId).some(
+      day => day.visits.length === 0 && !days.includes(day),
+    );
+    return fillCity(city, days, wishes, hasOtherDays, catalog).flatMap(sketch =>
+      editsFor(sketch, newId),
+    );
+  });
+
+  const name = asked.length === 1 ? `fill day ${asked[0]!.dayIndex + 1}` : 'fill days';
+  return edits.length > 0 ? { type: 'batch', name, edits } : null;
+}

@@ -1,0 +1,51 @@
+import type { Route, RouteStep, Visit } from '../../schedule';
+
+const LUNCHTIME = { from: 11.5 * 60, best: 12.75 * 60, until: 14.25 * 60 };
+const DINNER_FROM = 17.5 * 60;
+/** On so long a visit, such as a theme park or an island, people eat where they are. */
+const OUTING_MINUTES = 240;
+const LUNCH_MINUTES = 60;
+
+export const LUNCH: Visit = {
+  stop: { id: 'lunch', own: { name: 'Lunch' }, visitMinutes: LUNCH_MINUTES },
+  attraction: undefined,
+  point: undefined,
+  minutes: LUNCH_MINUTES,
+  doors: null,
+  fixedTime: null,
+  lunch: true,
+  evening: false,
+};
+
+function atLunchtime(minute: number): boolean {
+  return minute >= LUNCHTIME.from && minute <= LUNCHTIME.until;
+}
+
+function servesLunch({ visit, start, end }: RouteStep): boolean {
+  if (visit.attraction?.category === 'food') {
+    return atLunchtime(start);
+  }
+  const outing = visit.minutes >= OUTING_MINUTES && start < LUNCHTIME.best && end > LUNCHTIME.best;
+  return outing || /\blunch\b/i.test(visit.stop.own?.name ?? '');
+}
+
+/** A day that sets out after lunchtime, as after a journey, needs no lunch. */
+export function lacksLunch({ steps }: Route): boolean {
+  const first = steps[0];
+  return first !== undefined && first.start <= LUNCHTIME.best && !steps.some(servesLunch);
+}
+
+/** The places in the day where a lunch could go, the best timed first. */
+export function lunchPositions({ steps }: Route, dayStart: number): number[] {
+  const freeAt = (position: number): number => steps[position - 1]?.end ?? dayStart;
+  const offBy = (position: number): number => Math.abs(freeAt(position) - LUNCHTIME.best);
+  return [0, ...steps.map((_, at) => at + 1)]
+    .filter(position => freeAt(position) <= LUNCHTIME.until)
+    .sort((a, b) => offBy(a) - offBy(b))
+    .slice(0, 2);
+}
+
+/** Restaurants at ten in the morning. A market or a café is good at any hour. */
+export function missesMealtime({ visit, start }: RouteStep): boolean {
+  return visit.attraction?.kind === 'restaurants' && !atLunchtime(start) && start < DINNER_FROM;
+}

@@ -1,0 +1,114 @@
+import type { Stop } from '../../contract';
+import type { Route, RouteStep, TimedDay, Visit } from '../../schedule';
+import { followRoute } from '../../schedule/route';
+import { lacksLunch, LUNCH, lunchPositions, missesMealtime } from './meals';
+
+/** Short of a day's limits, so that the traveller can still add something. */
+export const FULL_DAY = { stops: 7, minutes: 510 };
+const ENDS_BY = { beach: 18.5 * 60, sight: 19.5 * 60, evening: 23.5 * 60 };
+const LONGEST_LIE_IN = 180;
+// What each drawback is worth in minutes of travel.
+const COST = { ownLunch: 12, missedMealtime: 45, idleMinute: 0.12 };
+
+/** A day as it would be with some visits added. */
+export interface Sketch {
+  /** The day as it is in the plan. */
+  base: TimedDay;
+  /** In order. An added lunch is left out, since it moves with every change. */
+  visits: readonly Visit[];
+  start: number;
+  /** With lunch. */
+  route: Route;
+  minutes: number;
+  /** For comparing sketches, in minutes of travel; lower is better. */
+  cost: number;
+}
+
+export function isAdded(base: TimedDay, stop: Stop): boolean {
+  return !base.day.stops.includes(stop);
+}
+
+export function untouched(base: TimedDay): Sketch {
+  const { visits, start, visitMinutes: minutes, travelMinutes: cost } = base;
+  return { base, visits, start, route: base, minutes, cost };
+}
+
+/** An empty day may start later, when its first stop opens. */
+function startFor(base: TimedDay, first: Visit | undefined): number {
+  const opens = first?.evening ? undefined : first?.doors?.find(([, to]) => to > base.start)?.[0];
+  const movable = base.visits.length === 0 && !base.day.startTime;
+  return movable && opens !== undefined && opens <= base.start + LONGEST_LIE_IN
+    ? Math.max(base.start, opens)
+    : base.start;
+}
+
+function endsBy({ evening, attraction }: Visit): number {
+  if (evening) {
+    return ENDS_BY.evening;
+  }
+  return attraction?.category === 'beaches' ? ENDS_BY.beach : ENDS_BY.sight;
+}
+
+/** No new warning, nothing by day after the evening has begun, and nothing added too late. */
+function isSound(base: TimedDay, route: Route): boolean {
+  const stepIsSound = ({ visit, problem, end }: RouteStep, at: number): boolean => {
+    const before = base.steps.find(step => step.visit === visit);
+    if (before) {
+      return (!problem || problem === before.problem) && end <= Math.max(before.end, endsBy(visit));
+    }
+    const outOfTurn = visit.evening
+      ? route.steps[at + 1]?.visit.evening === false
+      : route.steps[at - 1]?.visit.evening === true;
+    return !problem && !outOfTurn && end <= endsBy(visit);
+  };
+  return route.faults <= base.faults && route.steps.every(stepIsSound);
+}
+
+function costOf(base: TimedDay, start: number, route: Route): number {
+  let cost = route.travelMinutes + (start - base.start) * COST.idleMinute;
+  for (const step of route.steps) {
+    cost += step.visit.evening ? 0 : (step.start - step.arrival) * COST.idleMinute;
+    cost += step.visit === LUNCH ? COST.ownLunch : 0;
+    cost += missesMealtime(step) ? COST.missedMealtime : 0;
+  }
+  return cost;
+}
+
+export function hasRoomFor(stops: number, minutes: number): boolean {
+  return stops <= FULL_DAY.stops && minutes <= FULL_DAY.minutes;
+}
+
+/** These visits in this very order, or null if that makes a bad day. */
+export function sketchExactly(base: TimedDay, order: readonly Visit[]): Sketch | null {
+  const start = startFor(base, order[0]);
+  return judge(base, start, followRoute(order, start, base.origin));
+}
+
+function judge(base: TimedDay, start: number, route: Route): Sketch | null {
+  const minutes = route.steps.reduce((sum, step) => sum + step.visit.minutes, 0);
+  if (!hasRoomFor(route.steps.length, minutes) || lacksLunch(route) || !isSound(base, route)) {
+    return null;
+  }
+  const visits = route.steps.map(step => step.visit).filter(visit => visit !== LUNCH);
+  return { base, visits, start, route, minutes, cost: costOf(base, start, route) };
+}
+
+export function insertedAt(visits: readonly Visit[], visit: Visit, position: number): Visit[] {
+  return [...visits.slice(0, position), visit, ...visits.slice(position)];
+}
+
+/** These visits in this order, with a lunch where one is needed, or null if that makes a bad day. */
+export function sketchDay(base: TimedDay, visits: readonly Visit[]): Sketch | null {
+  const start = startFor(base, visits[0]);
+  const route = followRoute(visits, start, base.origin);
+  if (!lacksLunch(route)) {
+    return judge(base, start, route);
+  }
+  for (const position of lunchPositions(route, start)) {
+    const sketch = sketchExactly(base, insertedAt(visits, LUNCH, position));
+    if (sketch) {
+      return sketch;
+    }
+  }
+  return null;
+}
