@@ -1,4 +1,4 @@
-const TESTS = ['**/*.spec.*', '**/*.test.*', '**/*-spec.*'];
+const TESTS = ['**/*.spec.*', '**/*.test.*', '**/*-spec.*', 'backend/test/**'];
 
 /** Matches a relative import that passes through one of these folders. */
 const folders = (...names) => names.map(name => `../**/${name}`);
@@ -35,6 +35,14 @@ const forbidImports = (files, ...patterns) => ({
   excludedFiles: TESTS,
   rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
 });
+
+const MISSING_FROM_HERMES = [
+  ...['toSorted', 'toSpliced'].map(property => ({ property })),
+  ...['Object', 'Map'].map(object => ({ object, property: 'groupBy' })),
+  ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    property => ({ object: 'Intl', property }),
+  ),
+].map(entry => ({ ...entry, message: 'Hermes, the phone’s JavaScript engine, may lack this.' }));
 
 const COLOUR = '/^(#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|(rgb|hsl)a?\\(|(black|white)$)/i';
 
@@ -97,6 +105,7 @@ module.exports = {
       files: ['mobile/App.tsx', 'mobile/src/**', 'rules/src/**'],
       excludedFiles: ['*.web.*', ...TESTS],
       rules: {
+        'no-restricted-properties': ['error', ...MISSING_FROM_HERMES],
         'no-restricted-globals': [
           'error',
           ...[
