@@ -39,10 +39,14 @@ export function itinerariesPath(kind: ItineraryKind): string {
   return kind === 'curated' ? '/editor/itineraries' : '/itineraries';
 }
 
+function fetchItinerary(http: AxiosInstance, id: string): Promise<Itinerary> {
+  return readReply(itinerarySchema, http.get(`/itineraries/${encodeURIComponent(id)}`));
+}
+
 export function itineraryQuery(http: AxiosInstance, id: string): UseQueryOptions<Itinerary> {
   return {
     queryKey: ['itinerary', id],
-    queryFn: () => readReply(itinerarySchema, http.get(`/itineraries/${encodeURIComponent(id)}`)),
+    queryFn: () => fetchItinerary(http, id),
     ...keptOnDisk(itinerarySchema),
   };
 }
@@ -50,6 +54,21 @@ export function itineraryQuery(http: AxiosInstance, id: string): UseQueryOptions
 /** Pass no id to fetch nothing, as for a draft that `isNew`. */
 export function useItinerary(id: string | null | undefined): UseQueryResult<Itinerary> {
   return useQuery({ ...itineraryQuery(useApi(), id ?? ''), enabled: Boolean(id) });
+}
+
+/** The server's copy as it is now. Unlike `useItinerary`, it never falls back on the cache. */
+export function useLatestItinerary(id: string): UseQueryResult<Itinerary> {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: ['latest-itinerary', id],
+    queryFn: async () => {
+      const itinerary = await fetchItinerary(api.http, id);
+      await api.queries.put(itineraryQuery(api.http, id), itinerary);
+      return itinerary;
+    },
+    staleTime: 0,
+    gcTime: 0,
+  });
 }
 
 /** Never served from a cache, since the link dies when the itinerary goes private. */
@@ -96,10 +115,9 @@ function withTrip(
 /** Shows a change that the server confirmed, with no refetch. Null means deleted. */
 export async function cacheItinerary(
   { http, queries, session }: ApiClient,
-  id: string,
+  { id, accountId }: { id: string; accountId: string | null },
   itinerary: Itinerary | null,
 ): Promise<void> {
-  const { accountId } = session;
   const query = itineraryQuery(http, id);
   const [cached, list] = await Promise.all([
     queries.peek<Itinerary>(query),
@@ -127,6 +145,6 @@ export function useSetVisibility(
         itinerarySchema,
         api.http.put(`${itinerariesPath(kind)}/${id}/visibility`, { visibility }),
       ),
-    onSuccess: itinerary => cacheItinerary(api, id, itinerary),
+    onSuccess: itinerary => cacheItinerary(api, { id, accountId: api.session.accountId }, itinerary),
   });
 }

@@ -7,7 +7,7 @@ import { readReply } from './http';
 import { cacheItinerary, itinerariesPath } from './itineraries';
 
 /** Resolves to the saved itinerary, or to null once it is deleted. */
-export async function sendSave(
+async function sendSave(
   http: AxiosInstance,
   request: SaveRequest,
 ): Promise<Itinerary | null> {
@@ -34,7 +34,7 @@ export async function sendSave(
   );
 }
 
-export function outcomeOfFailure(error: unknown): SaveOutcome {
+function outcomeOfFailure(error: unknown): SaveOutcome {
   if (!isRefusal(error)) {
     return { type: 'unanswered' };
   }
@@ -50,9 +50,12 @@ export function createSaveTransport(api: ApiClient): SaveTransport {
       const itinerary = await sendSave(api.http, request);
       // The draft is let go only once the cache holds the new version. Otherwise a restart in
       // between would reopen the old one, and the next save would conflict with this one.
-      await cacheItinerary(api, request.id, itinerary);
+      await cacheItinerary(api, request, itinerary);
       return { type: 'saved', version: itinerary?.version ?? 0 };
     } catch (error) {
+      if (hasStatus(error, 404)) {
+        await cacheItinerary(api, request, null);
+      }
       return outcomeOfFailure(error);
     }
   };

@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { EmptyState, Screen } from '../components/ui';
 import { keystore } from '../lib/keystore';
 import { newId } from '../lib/newId';
 import { SERVER_URL } from '../lib/serverAddress';
@@ -34,11 +35,30 @@ interface AppProvidersProps {
 /** Mounts its children once what is stored has loaded, and never again when the account changes. */
 export function AppProviders({ children }: AppProvidersProps): ReactElement | null {
   const [services, setServices] = useState<Services>();
+  const [failed, setFailed] = useState(false);
   useEffect(() => {
-    starting ??= startOnThisDevice();
-    starting.then(setServices);
-  }, []);
+    if (!failed) {
+      starting ??= startOnThisDevice();
+      starting.then(setServices, () => {
+        starting = undefined;
+        setFailed(true);
+      });
+    }
+  }, [failed]);
 
+  // Going on without the stored drafts could write over them.
+  if (failed) {
+    return (
+      <Screen title="Trip Planner">
+        <EmptyState
+          icon="alert-circle-outline"
+          title="Your trips could not be read"
+          message="The app cannot open its storage on this device. Nothing has been erased."
+          action={{ label: 'Try again', onPress: () => setFailed(false) }}
+        />
+      </Screen>
+    );
+  }
   return services ? (
     <ServicesProvider services={services}>
       <AccountSync />

@@ -4,6 +4,8 @@ import { AppState } from 'react-native';
 import { ApiFailure } from '../api/ApiFailure';
 import type { Services } from './services';
 
+const PROBE_TIMEOUT_MS = 10_000;
+
 /** Keeps `useIsOnline` true to life, and sends the queue whenever there is new hope. */
 export function watchConnection({ http, drafts }: Services): void {
   // Left alone, NetInfo asks a Google address, which says nothing about our server.
@@ -11,6 +13,7 @@ export function watchConnection({ http, drafts }: Services): void {
     reachabilityUrl: http.getUri({ url: '/health' }),
     reachabilityMethod: 'GET',
     reachabilityTest: async response => response.status === 200,
+    reachabilityRequestTimeout: PROBE_TIMEOUT_MS,
     useNativeReachability: false,
   });
   onlineManager.setEventListener(setOnline =>

@@ -1,0 +1,78 @@
+import {
+  cityName,
+  comparePlans,
+  countOf,
+  daysOf,
+  formatDate,
+  formatMoney,
+  stopName,
+  stopsOf,
+  toMinor,
+  type Catalog,
+  type Plan,
+  type Stop,
+  type StopPlace,
+} from '@trip-planner/rules';
+
+const NAMES_SHOWN = 3;
+
+type Reading = (plan: Plan, catalog: Catalog) => string | number | null | undefined;
+
+const SETTINGS: Record<string, Reading> = {
+  Title: plan => `“${plan.title}”`,
+  Start: plan => plan.startDate && formatDate(plan.startDate, 'd MMM yyyy'),
+  Cities: (plan, catalog) =>
+    plan.stays
+      .map(stay => `${cityName(stay.cityId, catalog)} (${countOf(stay.days.length, 'night')})`)
+      .join(', '),
+  Travellers: plan => plan.travellers,
+  Style: plan => plan.style,
+  Budget: ({ budgetPerPerson, currency }) =>
+    budgetPerPerson && currency && formatMoney(toMinor(budgetPerPerson, currency), currency),
+  Interests: plan => plan.interests?.join(', '),
+};
+
+/** Parts that are too long to quote, so only their name is given. */
+const OTHER_PARTS: Record<string, (plan: Plan) => unknown> = {
+  'the summary': plan => plan.summary,
+  'what is set aside': plan => plan.setAside.map(stop => stop.id),
+  'the days’ themes or start times': plan =>
+    daysOf(plan).flatMap(({ day, dayIndex }) =>
+      day.theme || day.startTime ? [dayIndex, day.theme, day.startTime] : [],
+    ),
+};
+
+function detailsOf({ note, fixedTime, visitMinutes, own }: Stop): string {
+  return JSON.stringify([note, fixedTime, visitMinutes, own?.name, own?.point]);
+}
+
+function withOtherDetails(theirs: Plan, mine: Plan): StopPlace[] {
+  const details = new Map(stopsOf(theirs).map(({ stop }) => [stop.id, detailsOf(stop)]));
+  return stopsOf(mine).filter(
+    ({ stop }) => details.has(stop.id) && details.get(stop.id) !== detailsOf(stop),
+  );
+}
+
+/** How the traveller's plan differs from the one that was saved elsewhere, a line a difference. */
+export function describeDifferences(theirs: Plan, mine: Plan, catalog: Catalog): string[] {
+  function stopLine(label: string, places: StopPlace[]): string[] {
+    const names = places.slice(0, NAMES_SHOWN).map(({ stop }) => stopName(stop, catalog));
+    const rest = places.length > NAMES_SHOWN ? ` and ${places.length - NAMES_SHOWN} more` : '';
+    return places.length > 0 ? [`${label}: ${names.join(', ')}${rest}`] : [];
+  }
+  const { added, removed, moved } = comparePlans(theirs, mine);
+  const otherParts = Object.entries(OTHER_PARTS)
+    .filter(([, read]) => JSON.stringify(read(theirs)) !== JSON.stringify(read(mine)))
+    .map(([name]) => name);
+  return [
+    ...Object.entries(SETTINGS).flatMap(([label, read]) => {
+      const [there, here] = [theirs, mine].map(plan => read(plan, catalog) || 'not set');
+      return there === here ? [] : `${label}: ${here} here, ${there} there`;
+    }),
+    ...stopLine('Only here', added),
+    ...stopLine('Only there', removed),
+    ...stopLine('Moved', moved.map(({ to }) => to)),
+    ...stopLine('Notes or times differ', withOtherDetails(theirs, mine)),
+    ...(otherParts.length > 0 ? [`Also different: ${otherParts.join(', ')}`] : []),
+  ];
+}

@@ -1,0 +1,53 @@
+import { cityIdsOf, toPlan, type Plan } from '@trip-planner/rules';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTripCatalog } from '../api/catalog';
+import { failureMessage, hasStatus } from '../api/client';
+import { useLatestItinerary } from '../api/itineraries';
+import { describeDifferences } from '../components/trip/describeDifferences';
+import { SaveProblem } from '../components/trip/SaveProblem';
+import { showToast } from '../components/ui';
+import { useDraftStore } from '../context';
+
+interface ConflictNoticeProps {
+  itineraryId: string;
+  mine: Plan;
+  onSaveAsCopy: () => void;
+}
+
+/** Fetches the version that won, to say what differs and to reload it. */
+export function ConflictNotice({
+  itineraryId,
+  mine,
+  onSaveAsCopy,
+}: ConflictNoticeProps): ReactElement {
+  const store = useDraftStore();
+  const latest = useLatestItinerary(itineraryId);
+  const theirs = useMemo(() => latest.data && toPlan(latest.data), [latest.data]);
+  const { catalog } = useTripCatalog([...cityIdsOf(mine), ...cityIdsOf(theirs ?? mine)]);
+  const [reloading, setReloading] = useState(false);
+
+  async function reload(): Promise<void> {
+    setReloading(true);
+    const { data, error } = await latest.refetch();
+    setReloading(false);
+    if (data && !error) {
+      store.reload(data);
+    } else {
+      showToast({ message: failureMessage(error) });
+    }
+  }
+
+  if (hasStatus(latest.error, 404)) {
+    const discard = (): void => store.discard(itineraryId);
+    return <SaveProblem type="deleted" onSaveAsCopy={onSaveAsCopy} onDiscard={discard} />;
+  }
+  return (
+    <SaveProblem
+      type="conflict"
+      differences={theirs && catalog && describeDifferences(theirs, mine, catalog)}
+      reloading={reloading}
+      onReload={reload}
+      onSaveAsCopy={onSaveAsCopy}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { cityIdsOf, daysOf, type ItinerarySummary, type Plan } from '@trip-planner/rules';
+import type { TripOutline } from '../../components/trip/TripCard';
+import type { Draft } from '../../drafts';
+
+export interface TripRow {
+  id: string;
+  trip: TripOutline;
+  isPublic: boolean;
+  draft: Draft | undefined;
+}
+
+export interface TripRows {
+  /** Saved, or on their way to being saved. */
+  trips: TripRow[];
+  /** Begun on this phone, and never saved. */
+  unsaved: TripRow[];
+}
+
+function outlineOf(plan: Plan): TripOutline {
+  const days = daysOf(plan);
+  return {
+    title: plan.title,
+    startDate: plan.startDate,
+    days: days.length,
+    cityIds: cityIdsOf(plan),
+    stopCount: days.reduce((count, { day }) => count + day.stops.length, 0),
+  };
+}
+
+const ownOutlines = new WeakMap<ItinerarySummary, TripOutline>();
+
+/** Leaves out one's own name. The same object each time, so that the row is not drawn again. */
+function ownOutline(summary: ItinerarySummary): TripOutline {
+  const outline = ownOutlines.get(summary) ?? { ...summary, authorName: undefined };
+  ownOutlines.set(summary, outline);
+  return outline;
+}
+
+/** The server's list as it will be once the phone's queue has been sent, unsent work first. */
+export function tripRows(
+  saved: readonly ItinerarySummary[],
+  drafts: readonly Draft[],
+  removedIds: readonly string[],
+): TripRows {
+  const listed = new Map(saved.map(summary => [summary.id, summary]));
+  const rows: TripRows = { trips: [], unsaved: [] };
+  for (const draft of drafts.filter(each => each.kind === 'user')) {
+    const summary = listed.get(draft.id);
+    listed.delete(draft.id);
+    const trip =
+      summary && !draft.pendingPlan
+        ? ownOutline(summary)
+        : outlineOf(draft.pendingPlan ?? draft.history.plan);
+    const section = draft.isNew && !draft.pendingPlan ? rows.unsaved : rows.trips;
+    section.push({ id: draft.id, trip, isPublic: summary?.visibility === 'public', draft });
+  }
+  removedIds.forEach(id => listed.delete(id));
+  for (const summary of listed.values()) {
+    const trip = ownOutline(summary);
+    rows.trips.push({ id: summary.id, trip, isPublic: summary.visibility === 'public', draft: undefined });
+  }
+  return rows;
+}
