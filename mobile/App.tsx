@@ -3,6 +3,7 @@ import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { UiProvider } from './src/components/ui';
+import { AppProviders } from './src/context/AppProviders';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { colors } from './src/theme';
 
@@ -12,7 +13,9 @@ export default function App(): ReactElement {
       <SafeAreaProvider>
         <StatusBar barStyle="light-content" />
         <UiProvider>
-          <RootNavigator />
+          <AppProviders>
+            <RootNavigator />
+          </AppProviders>
         </UiProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

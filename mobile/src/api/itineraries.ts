@@ -145,6 +145,7 @@ export function useSetVisibility(
         itinerarySchema,
         api.http.put(`${itinerariesPath(kind)}/${id}/visibility`, { visibility }),
       ),
-    onSuccess: itinerary => cacheItinerary(api, { id, accountId: api.session.accountId }, itinerary),
+    onSuccess: itinerary =>
+      cacheItinerary(api, { id, accountId: api.session.accountId }, itinerary),
   });
 }

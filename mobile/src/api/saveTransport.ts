@@ -7,10 +7,7 @@ import { readReply } from './http';
 import { cacheItinerary, itinerariesPath } from './itineraries';
 
 /** Resolves to the saved itinerary, or to null once it is deleted. */
-async function sendSave(
-  http: AxiosInstance,
-  request: SaveRequest,
-): Promise<Itinerary | null> {
+async function sendSave(http: AxiosInstance, request: SaveRequest): Promise<Itinerary | null> {
   const { accountId, id, kind, sourceItineraryId, key, version, plan } = request;
   const path = itinerariesPath(kind);
   if (!plan) {

@@ -44,15 +44,29 @@ export function SaveProblemNotice({
   }
   switch (draft.problem?.type) {
     case 'conflict':
-      return <ConflictNotice itineraryId={id} mine={draft.history.plan} onSaveAsCopy={saveAsCopy} />;
+      return (
+        <ConflictNotice itineraryId={id} mine={draft.history.plan} onSaveAsCopy={saveAsCopy} />
+      );
     case 'deleted':
-      return <SaveProblem type="deleted" onSaveAsCopy={saveAsCopy} onDiscard={() => store.discard(id)} />;
+      return (
+        <SaveProblem type="deleted" onSaveAsCopy={saveAsCopy} onDiscard={() => store.discard(id)} />
+      );
     case 'refused':
-      return <SaveProblem type="refused" message={draft.problem.message} onRetry={() => store.save(id)} />;
+      return (
+        <SaveProblem
+          type="refused"
+          message={draft.problem.message}
+          onRetry={() => store.save(id)}
+        />
+      );
     default:
       return (
         draft.discardedPlan && (
-          <SaveProblem type="discarded" onRestore={restore} onForget={() => store.forgetDiscarded(id)} />
+          <SaveProblem
+            type="discarded"
+            onRestore={restore}
+            onForget={() => store.forgetDiscarded(id)}
+          />
         )
       );
   }

@@ -18,6 +18,7 @@ import { navigationTheme } from '../theme';
 import { FloatingTabs } from './FloatingTabs';
 import { linking } from './linking';
 import type { StackRoutes, TabRoutes } from './routes';
+import { SignInPrompt } from './SignInPrompt';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -54,6 +55,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="BlogList" component={BlogListScreen} />
         <Stack.Screen name="BlogPost" component={BlogPostScreen} />
       </Stack.Navigator>
+      <SignInPrompt />
     </NavigationContainer>
   );
 }

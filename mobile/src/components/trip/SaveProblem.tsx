@@ -95,7 +95,12 @@ export function SaveProblem(props: SaveProblemProps): ReactElement {
     case 'discarded':
       return (
         <Notice message="This is the version from your other device. Your own edit is kept too.">
-          <Button compact variant="secondary" label="Bring back my edit" onPress={props.onRestore} />
+          <Button
+            compact
+            variant="secondary"
+            label="Bring back my edit"
+            onPress={props.onRestore}
+          />
           <DiscardButton label="Forget it" onDiscard={props.onForget} />
         </Notice>
       );

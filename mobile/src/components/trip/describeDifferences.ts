@@ -71,7 +71,10 @@ export function describeDifferences(theirs: Plan, mine: Plan, catalog: Catalog):
     }),
     ...stopLine('Only here', added),
     ...stopLine('Only there', removed),
-    ...stopLine('Moved', moved.map(({ to }) => to)),
+    ...stopLine(
+      'Moved',
+      moved.map(({ to }) => to),
+    ),
     ...stopLine('Notes or times differ', withOtherDetails(theirs, mine)),
     ...(otherParts.length > 0 ? [`Also different: ${otherParts.join(', ')}`] : []),
   ];

@@ -12,6 +12,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './LoadState';
 export * from './Notice';
+export * from './PasswordField';
 export * from './PickerField';
 export * from './Screen';
 export * from './SearchPill';

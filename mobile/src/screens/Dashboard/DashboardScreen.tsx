@@ -95,7 +95,9 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
     <Screen
       title="Dashboard"
       scrolls={false}
-      actions={<IconButton icon="add-outline" label="New trip" variant="soft" onPress={planTrip} />}>
+      actions={
+        <IconButton icon="add-outline" label="New trip" variant="soft" onPress={planTrip} />
+      }>
       <FlatList
         data={trips}
         keyExtractor={row => row.id}

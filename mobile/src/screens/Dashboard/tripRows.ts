@@ -57,7 +57,12 @@ export function tripRows(
   removedIds.forEach(id => listed.delete(id));
   for (const summary of listed.values()) {
     const trip = ownOutline(summary);
-    rows.trips.push({ id: summary.id, trip, isPublic: summary.visibility === 'public', draft: undefined });
+    rows.trips.push({
+      id: summary.id,
+      trip,
+      isPublic: summary.visibility === 'public',
+      draft: undefined,
+    });
   }
   return rows;
 }

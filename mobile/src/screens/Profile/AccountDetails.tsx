@@ -52,7 +52,11 @@ export function AccountDetails({ user, onSignIn }: AccountDetailsProps): ReactEl
       <CurrencySetting />
       <Section label="Account">
         <ActionRow icon="create-outline" label="Change name" onPress={() => setSheet('name')} />
-        <ActionRow icon="key-outline" label="Change password" onPress={() => setSheet('password')} />
+        <ActionRow
+          icon="key-outline"
+          label="Change password"
+          onPress={() => setSheet('password')}
+        />
         <ActionRow
           icon="log-out-outline"
           label="Sign out"
