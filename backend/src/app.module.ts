@@ -10,6 +10,7 @@ import { ErrorFilter } from './common/error.filter';
 import { RateLimitGuard, rateLimitOptions } from './common/rate-limit.guard';
 import { Settings } from './common/settings';
 import { ContractPipe } from './common/validation';
+import { ItinerariesModule } from './itineraries/itineraries.module';
 import { SiteController } from './site/site.controller';
 
 @Module({
@@ -17,6 +18,7 @@ import { SiteController } from './site/site.controller';
     ThrottlerModule.forRootAsync({ inject: [Settings], useFactory: rateLimitOptions }),
     AuthModule,
     AccountModule,
+    ItinerariesModule,
   ],
   controllers: [SiteController],
   providers: [

@@ -1,4 +1,5 @@
 import { cursorQuerySchema, type Page } from '@trip-planner/rules';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import { createZodDto } from 'nestjs-zod';
 import { ApiError } from './api-error';
 
@@ -8,6 +9,10 @@ export class CursorQueryDto extends createZodDto(cursorQuerySchema) {}
 
 /** Where a page ended: the last row's sort value, and its id to settle ties. */
 export type Position = [sortValue: string, id: string];
+
+export function toCursor(position: Position): string {
+  return Buffer.from(position.join('|')).toString('base64url');
+}
 
 export function readCursor(cursor: string | undefined): Position | undefined {
   if (!cursor) {
@@ -30,11 +35,22 @@ export function toPage<Row, Item>(
   const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
   return {
     items: rows.slice(0, PAGE_SIZE).map(row => toItem(row)),
-    nextCursor: last ? Buffer.from(positionOf(last).join('|')).toString('base64url') : null,
+    nextCursor: last ? toCursor(positionOf(last)) : null,
   };
 }
 
 /** A list that is never split. */
 export function wholePage<Item>(items: Item[]): Page<Item> {
   return { items, nextCursor: null };
+}
+
+/** Keeps the rows that follow `position` in a list that is sorted by both columns, descending. */
+export function beforePosition(
+  sortColumn: string,
+  idColumn: string,
+  position: Position | undefined,
+): Expression<SqlBool> {
+  return position
+    ? sql`(${sql.ref(sortColumn)}, ${sql.ref(idColumn)}) < (${position[0]}, ${position[1]})`
+    : sql`true`;
 }

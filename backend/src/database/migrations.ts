@@ -1,5 +1,7 @@
 import type { Migration } from 'kysely';
 import { authMigration } from '../auth/auth.tables';
+import { exploreMigration } from '../itineraries/explore/explore.tables';
+import { itinerariesMigration } from '../itineraries/itineraries.tables';
 import { factsMigration } from './facts';
 
 /** Raise this in a release that adds a migration, and add that format's fixture to the tests. */
@@ -9,4 +11,6 @@ export const FORMAT_VERSION = 1;
 export const MIGRATIONS: Record<string, Migration> = {
   '001-facts': factsMigration,
   '002-auth': authMigration,
+  '003-itineraries': itinerariesMigration,
+  '004-explore': exploreMigration,
 };

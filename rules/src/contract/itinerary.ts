@@ -84,7 +84,7 @@ export const createItinerarySchema = itineraryContentSchema.extend({
 export type CreateItineraryRequest = z.infer<typeof createItinerarySchema>;
 
 export const updateItinerarySchema = itineraryContentSchema.extend({
-  version: z.int32().min(1),
+  version: z.int().min(1).max(2_000_000_000),
 });
 export type UpdateItineraryRequest = z.infer<typeof updateItinerarySchema>;
 

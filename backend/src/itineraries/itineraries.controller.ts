@@ -1,0 +1,25 @@
+import { Controller, Get, Req } from '@nestjs/common';
+import { ApiOkResponse } from '@nestjs/swagger';
+import type { Itinerary, ItineraryKind, User } from '@trip-planner/rules';
+import type { Request } from 'express';
+import { CurrentUser, GuestsToo, SignedIn } from '../common/access';
+import { IdParam } from '../common/validation';
+import { AuthoringRoutes } from './authoring.routes';
+import { ItineraryDto } from './dto/itinerary.dto';
+
+@SignedIn()
+@Controller('itineraries')
+export class ItinerariesController extends AuthoringRoutes {
+  protected readonly kind: ItineraryKind = 'user';
+
+  @Get(':id')
+  @GuestsToo()
+  @ApiOkResponse({ type: ItineraryDto })
+  async read(
+    @CurrentUser() user: User | undefined,
+    @IdParam() id: string,
+    @Req() request: Request,
+  ): Promise<Itinerary> {
+    return this.sharing.withLink(await this.itineraries.read(user, id), request);
+  }
+}

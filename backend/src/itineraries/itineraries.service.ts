@@ -1,0 +1,69 @@
+import { Injectable } from '@nestjs/common';
+import {
+  toPublicItinerary,
+  type Itinerary,
+  type ItinerarySummary,
+  type Page,
+  type User,
+} from '@trip-planner/rules';
+import { PAGE_SIZE, readCursor, toPage, beforePosition } from '../common/paging';
+import { Database } from '../database/database';
+import { HEAD_COLUMNS, toItinerary, toOwnSummary } from './itinerary.mapper';
+import { notAvailable, ownedBy, refusalToStranger, type Author } from './ownership';
+
+/** Reads itineraries, each in the shape that its reader may see. */
+@Injectable()
+export class ItinerariesService {
+  constructor(private readonly db: Database) {}
+
+  /** In full for its owner, and for editors if it is ready-made; otherwise public or a 404. */
+  async read(user: User | undefined, id: string): Promise<Itinerary> {
+    const itinerary = await this.find('itineraries.id', id);
+    if (itinerary.kind === 'curated' ? user?.role === 'editor' : itinerary.ownerId === user?.id) {
+      return itinerary;
+    }
+    if (itinerary.visibility !== 'public') {
+      throw notAvailable();
+    }
+    return toPublicItinerary(itinerary, false);
+  }
+
+  /** A 403 or 404 unless it is the user's own. */
+  async readOwn(user: User, id: string): Promise<Itinerary> {
+    const itinerary = await this.find('itineraries.id', id);
+    if (itinerary.ownerId !== user.id) {
+      throw refusalToStranger(itinerary);
+    }
+    return itinerary;
+  }
+
+  /** Only a public itinerary has a token. */
+  async readShared(token: string): Promise<Itinerary> {
+    return toPublicItinerary(await this.find('shareToken', token), true);
+  }
+
+  /** Last saved first. */
+  async list(author: Author, cursor: string | undefined): Promise<Page<ItinerarySummary>> {
+    const rows = await this.db
+      .selectFrom('itineraries')
+      .select(HEAD_COLUMNS)
+      .where(ownedBy(author))
+      .where(beforePosition('updatedAt', 'id', readCursor(cursor)))
+      .orderBy('updatedAt', 'desc')
+      .orderBy('id', 'desc')
+      .limit(PAGE_SIZE + 1)
+      .execute();
+    return toPage(rows, row => [row.updatedAt, row.id], toOwnSummary);
+  }
+
+  private async find(column: 'itineraries.id' | 'shareToken', value: string): Promise<Itinerary> {
+    const row = await this.db
+      .selectFrom('itineraries')
+      .leftJoin('users', 'users.id', 'ownerId')
+      .selectAll('itineraries')
+      .select('displayName as authorName')
+      .where(column, '=', value)
+      .executeTakeFirstOrThrow(() => notAvailable());
+    return toItinerary(row, JSON.parse(row.content));
+  }
+}

@@ -1,0 +1,84 @@
+import type { Catalog, Itinerary, ItineraryContent, ItinerarySummary } from '@trip-planner/rules';
+import type { ItineraryRow } from './itineraries.tables';
+
+export type Outline = Pick<
+  ItinerarySummary,
+  'title' | 'summary' | 'startDate' | 'days' | 'cityIds' | 'countryCodes' | 'stopCount'
+>;
+
+/** A row without its content. */
+export type ItineraryHead = Omit<ItineraryRow, 'content'> & { authorName?: string | null };
+
+export const HEAD_COLUMNS = [
+  'itineraries.id',
+  'itineraries.ownerId',
+  'itineraries.kind',
+  'itineraries.visibility',
+  'itineraries.shareToken',
+  'itineraries.sourceItineraryId',
+  'itineraries.version',
+  'itineraries.updatedAt',
+  'itineraries.outline',
+] as const;
+
+export function toStored(
+  content: ItineraryContent,
+  catalog: Catalog,
+): Pick<ItineraryRow, 'outline' | 'content'> {
+  const { title, summary, startDate, days, cities } = content;
+  const cityIds = [...new Set(cities.map(city => city.cityId))];
+  const outline: Outline = {
+    title,
+    summary,
+    startDate,
+    days,
+    cityIds,
+    countryCodes: [...new Set(cityIds.flatMap(id => catalog.city(id)?.countryCode ?? []))],
+    stopCount: cities.reduce((sum, city) => sum + city.stops.length, 0),
+  };
+  return { outline: JSON.stringify(outline), content: JSON.stringify(content) };
+}
+
+/** Everything, as its owner sees it. Anyone else gets it through `toPublicItinerary`. */
+export function toItinerary(head: ItineraryHead, content: ItineraryContent): Itinerary {
+  return {
+    id: head.id,
+    ownerId: head.ownerId,
+    authorName: head.authorName ?? undefined,
+    kind: head.kind,
+    visibility: head.visibility,
+    shareToken: head.shareToken,
+    sourceItineraryId: head.sourceItineraryId,
+    version: head.version,
+    updatedAt: head.updatedAt,
+    countryCodes: (JSON.parse(head.outline) as Outline).countryCodes,
+    ...content,
+  };
+}
+
+/** An allow-list, like `toPublicItinerary`. */
+export function toPublicSummary(head: ItineraryHead): ItinerarySummary {
+  const { title, summary, days, cityIds, countryCodes, stopCount }: Outline = JSON.parse(
+    head.outline,
+  );
+  return {
+    id: head.id,
+    kind: head.kind,
+    visibility: head.visibility,
+    version: head.version,
+    updatedAt: head.updatedAt,
+    authorName: head.authorName ?? undefined,
+    title,
+    summary: head.kind === 'curated' ? summary : undefined,
+    startDate: null,
+    days,
+    cityIds,
+    countryCodes,
+    stopCount,
+  };
+}
+
+export function toOwnSummary(head: ItineraryHead): ItinerarySummary {
+  const { id, kind, visibility, version, updatedAt } = head;
+  return { id, kind, visibility, version, updatedAt, ...(JSON.parse(head.outline) as Outline) };
+}

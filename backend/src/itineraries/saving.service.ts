@@ -1,0 +1,195 @@
+import { Injectable } from '@nestjs/common';
+import {
+  ERROR_CODES,
+  findRuleBreak,
+  LIMITS,
+  toContent,
+  toPlan,
+  type Catalog,
+  type CreateItineraryRequest,
+  type Itinerary,
+  type ItineraryContent,
+  type UpdateItineraryRequest,
+} from '@trip-planner/rules';
+import { millisecondsInDay } from 'date-fns/constants';
+import { CatalogService } from '../catalog';
+import { ApiError } from '../common/api-error';
+import { Chores } from '../common/chores';
+import { Clock } from '../common/clock';
+import { Database, type Queries } from '../database/database';
+import { syncListing } from './explore/listings';
+import { countCopy } from './explore/trending';
+import type { ItineraryRow } from './itineraries.tables';
+import { toItinerary, toStored } from './itinerary.mapper';
+import { ownedBy, ownerIdOf, requireOwnership, type Author } from './ownership';
+import { claimReceipt } from './receipts';
+
+/** Longer than an idle session lasts, so no phone can still be repeating the save. */
+const RECEIPT_MS = 730 * millisecondsInDay;
+
+interface Save {
+  author: Author;
+  key: string | undefined;
+  id: string;
+  /** The version that the save produces. */
+  version: number;
+  request: ItineraryContent & { sourceItineraryId?: string | null };
+}
+
+/** What a save leaves as it is. */
+type Standing = Pick<ItineraryRow, 'visibility' | 'shareToken' | 'sourceItineraryId'>;
+const STANDING = ['visibility', 'shareToken', 'sourceItineraryId'] as const;
+
+@Injectable()
+export class SavingService {
+  constructor(
+    private readonly db: Database,
+    private readonly catalogs: CatalogService,
+    private readonly clock: Clock,
+    chores: Chores,
+  ) {
+    chores.add(millisecondsInDay, () =>
+      db.deleteFrom('saveReceipts').where('createdAt', '<', clock.instant(-RECEIPT_MS)).execute(),
+    );
+  }
+
+  create(author: Author, request: CreateItineraryRequest, key?: string): Promise<Itinerary> {
+    return this.save({ author, key, id: request.id, version: 1, request }, async (tx, row) => {
+      const inserted = await tx
+        .insertInto('itineraries')
+        .values(row)
+        .onConflict(conflict => conflict.column('id').doNothing())
+        .returning(STANDING)
+        .executeTakeFirst();
+      if (!inserted) {
+        throw ApiError.conflict(ERROR_CODES.idTaken, 'There is already an itinerary with this id.');
+      }
+      if (row.ownerId) {
+        await requireRoom(tx, row.ownerId);
+      }
+      if (row.ownerId && row.sourceItineraryId) {
+        await countCopy(tx, row.sourceItineraryId, row.ownerId, row.updatedAt);
+      }
+      return inserted;
+    });
+  }
+
+  update(
+    author: Author,
+    id: string,
+    request: UpdateItineraryRequest,
+    key?: string,
+  ): Promise<Itinerary> {
+    return this.save(
+      { author, key, id, version: request.version + 1, request },
+      async (tx, row) => {
+        const { version, updatedAt, outline, content } = row;
+        const updated = await tx
+          .updateTable('itineraries')
+          .set({ version, updatedAt, outline, content })
+          .where('id', '=', id)
+          .where('version', '=', request.version)
+          .where(ownedBy(author))
+          .returning(STANDING)
+          .executeTakeFirst();
+        if (!updated) {
+          await requireOwnership(tx, author, id);
+          throw ApiError.conflict(
+            ERROR_CODES.staleVersion,
+            'This itinerary was changed somewhere else after you opened it.',
+          );
+        }
+        return updated;
+      },
+    );
+  }
+
+  async remove(author: Author, id: string): Promise<void> {
+    await requireOwnership(this.db, author, id);
+    await this.db.deleteFrom('itineraries').where('id', '=', id).where(ownedBy(author)).execute();
+  }
+
+  private async save(
+    { author, key, id, version, request }: Save,
+    write: (tx: Queries, row: ItineraryRow) => Promise<Standing>,
+  ): Promise<Itinerary> {
+    const { catalog } = await this.catalogs.current();
+    const content = checkedContent(author, request, catalog);
+    const row: ItineraryRow = {
+      id,
+      ownerId: ownerIdOf(author),
+      kind: author.kind,
+      visibility: 'private',
+      shareToken: null,
+      sourceItineraryId: request.sourceItineraryId ?? null,
+      version,
+      updatedAt: this.clock.instant(),
+      ...toStored(content, catalog),
+    };
+    const authorName = row.ownerId && author.user.displayName;
+    return this.db.transaction().execute(async tx => {
+      const receipt = {
+        userId: author.user.id,
+        itineraryId: id,
+        version,
+        createdAt: row.updatedAt,
+      };
+      const earlierVersion = key && (await claimReceipt(tx, { ...receipt, key }));
+      if (earlierVersion) {
+        const first = await asFirstSaved(tx, author, { ...row, version: earlierVersion });
+        return toItinerary({ ...first, authorName }, JSON.parse(first.content));
+      }
+      const itinerary = toItinerary({ ...row, ...(await write(tx, row)), authorName }, content);
+      if (itinerary.visibility === 'public') {
+        await syncListing(tx, itinerary, catalog, row.updatedAt);
+      }
+      return itinerary;
+    });
+  }
+}
+
+/** The content in its one stored form: cities and stops sorted, and numbered from 0. */
+function checkedContent(
+  { kind }: Author,
+  request: ItineraryContent,
+  catalog: Catalog,
+): ItineraryContent {
+  const ruleBreak = findRuleBreak(request, catalog);
+  if (ruleBreak) {
+    throw ApiError.breaksRule(ruleBreak);
+  }
+  const content = toContent(toPlan(request));
+  return kind === 'curated' ? { ...content, startDate: null } : content;
+}
+
+async function requireRoom(tx: Queries, ownerId: string): Promise<void> {
+  const { count } = await tx
+    .selectFrom('itineraries')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirstOrThrow();
+  if (count > LIMITS.itinerariesPerAccount) {
+    throw ApiError.breaksRule(
+      `An account holds at most ${LIMITS.itinerariesPerAccount} itineraries. Delete one to save another.`,
+    );
+  }
+}
+
+/** Once the trip has moved on or gone, only the repeated request still holds that version's plan. */
+async function asFirstSaved(
+  tx: Queries,
+  author: Author,
+  repeated: ItineraryRow,
+): Promise<ItineraryRow> {
+  const stored = await tx
+    .selectFrom('itineraries')
+    .selectAll()
+    .where('id', '=', repeated.id)
+    .where(ownedBy(author))
+    .executeTakeFirst();
+  if (!stored || stored.version === repeated.version) {
+    return stored ?? repeated;
+  }
+  const { visibility, shareToken, sourceItineraryId } = stored;
+  return { ...repeated, visibility, shareToken, sourceItineraryId };
+}

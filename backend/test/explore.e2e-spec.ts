@@ -1,0 +1,160 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { randomUUID } from 'node:crypto';
+import { readBundledTrips } from '../src/catalog';
+import { BundledTripsService } from '../src/itineraries/bundled-trips.service';
+import { READY_MADE_PAGE_SIZE } from '../src/itineraries/explore/explore.service';
+import { startTestApp, type Account, type TestApp } from './support/test-app';
+import { createTrip, listedIds, publishTrip, ROME_IN_3_DAYS, setVisibility } from './support/trips';
+
+const EDITOR_PATH = '/editor/itineraries';
+
+let server: TestApp;
+let editor: Account;
+beforeAll(async () => (server = await startTestApp()));
+beforeEach(async () => void (editor = await server.signUpEditor()));
+afterAll(() => server.close());
+
+const explore = (query: object = {}) => listedIds(server.guest, '/explore', query);
+
+it('starts with every bundled trip and no traveller’s', async () => {
+  expect((await explore()).sort()).toEqual(
+    readBundledTrips()
+      .map(trip => trip.id)
+      .sort(),
+  );
+  expect(await explore({ kind: 'user' })).toEqual([]);
+});
+
+describe.each(['/itineraries', EDITOR_PATH])('searching trips published through %s', path => {
+  let id: string;
+  beforeAll(async () => {
+    const cities = [
+      {
+        id: randomUUID(),
+        cityId: 'rome',
+        order: 0,
+        nights: 2,
+        stops: [{ id: randomUUID(), attractionId: 'rome-vatican-museums', dayIndex: 0, order: 0 }],
+      },
+    ];
+    const title = 'Crème brûlée, extraordinarily 100% 🍮';
+    ({ id } = await publishTrip(
+      await server.signUpEditor(),
+      { title, cities, interests: ['beaches'] },
+      path,
+    ));
+  });
+
+  it.each([
+    { q: 'CREME' },
+    { q: ' brûl  crem ' },
+    { q: 'extraordinarily' },
+    { q: '🍮' },
+    { q: 'róme' },
+    { q: 'ital' },
+    { q: 'museums' },
+    { country: 'it' },
+    { interest: 'Museums' },
+    { q: 'creme', country: 'IT', interest: 'museums' },
+  ])('finds by %j', async query => expect(await explore(query)).toContain(id));
+
+  it.each([
+    { q: 'creme tokyo' },
+    { q: 'extraordinary' },
+    { q: 'c_eme' },
+    { country: 'FR' },
+    { interest: 'beaches' },
+    { q: 'creme', country: 'JP' },
+  ])('does not find by %j', async query => expect(await explore(query)).not.toContain(id));
+});
+
+it('follows a change of title', async () => {
+  const trip = await publishTrip(editor, { title: 'Aardvark' });
+  await editor
+    .put(`/itineraries/${trip.id}`)
+    .send({ ...trip, title: 'Zebra' })
+    .expect(200);
+  expect(await explore({ q: 'aardvark' })).toEqual([]);
+  expect(await explore({ q: 'zebra' })).toEqual([trip.id]);
+});
+
+it('ranks ready-made trips by the accounts that copied them in the last 30 days', async () => {
+  const [first, second] = (await explore({ kind: 'curated' })).slice(-2);
+  const copy = (account: Account, sourceItineraryId: string) =>
+    createTrip(account, { sourceItineraryId });
+  await copy(await server.signUp(), first);
+  await copy(await server.signUp(), first);
+  server.clock.advance(20 * millisecondsInDay);
+  const fan = await server.signUp();
+  await Promise.all([1, 2, 3].map(() => copy(fan, second)));
+  expect((await explore({ kind: 'curated' })).slice(0, 2)).toEqual([first, second]);
+
+  server.clock.advance(11 * millisecondsInDay);
+  await server.runChores();
+  const later = await explore({ kind: 'curated' });
+  expect([later[0], later.at(-1)]).toEqual([second, first]);
+});
+
+it('pages through ready-made trips and then travellers’, newest first, each once', async () => {
+  const [{ plan }] = readBundledTrips();
+  const readyMade = Array.from({ length: READY_MADE_PAGE_SIZE + 1 }, () => ({
+    id: randomUUID(),
+    plan: { ...plan, title: 'Paged' },
+  }));
+  await server.app.get(BundledTripsService).store(readyMade);
+  const travellers = [];
+  for (let count = 0; count < 32; count++) {
+    travellers.unshift((await publishTrip(editor, { title: 'Paged' })).id);
+  }
+  expect(await explore({ q: 'paged' })).toEqual([
+    ...readyMade.map(trip => trip.id).sort(),
+    ...travellers,
+  ]);
+  expect((await explore({ kind: 'user' })).slice(0, 32)).toEqual(travellers);
+});
+
+describe('an editor’s ready-made trip', () => {
+  it('is seen by editors alone until it is published, and has no date or owner', async () => {
+    const trip = await createTrip(editor, {}, EDITOR_PATH);
+    expect(trip).toMatchObject({ kind: 'curated', ownerId: null, startDate: null });
+    const colleague = await server.signUpEditor();
+    await colleague.get(`/itineraries/${trip.id}`).expect(200, trip);
+    expect(await listedIds(colleague, EDITOR_PATH)).toContain(trip.id);
+    expect(await listedIds(editor, '/itineraries')).toEqual([]);
+    await (await server.signUp()).get(`/itineraries/${trip.id}`).expect(404);
+    expect(await explore()).not.toContain(trip.id);
+
+    await setVisibility(colleague, trip, 'public');
+    await editor.delete('/me').expect(204);
+    await server.guest.get(`/itineraries/${trip.id}`).expect(200);
+    expect(await explore({ kind: 'curated' })).toContain(trip.id);
+  });
+
+  it('survives restarts and upgrades, which bring in only what editors left alone', async () => {
+    const bundle = readBundledTrips().filter(trip => trip.id !== ROME_IN_3_DAYS);
+    const [edited, deleted, unpublished, untouched] = await Promise.all(
+      bundle.slice(0, 4).map(async ({ id }) => (await editor.get(`/itineraries/${id}`)).body),
+    );
+    await editor
+      .put(`${EDITOR_PATH}/${edited.id}`)
+      .send({ ...edited, title: 'Edited' })
+      .expect(200);
+    await editor.delete(`${EDITOR_PATH}/${deleted.id}`).expect(204);
+    await setVisibility(editor, unpublished, 'private');
+
+    const added = { id: randomUUID(), plan: bundle[0].plan };
+    for (const title of ['Release two', 'Release three', 'Release three']) {
+      const release = [...bundle.slice(0, 4), added].map(({ id, plan }) => ({
+        id,
+        plan: { ...plan, title },
+      }));
+      await server.app.get(BundledTripsService).store(release);
+    }
+    const read = async ({ id }: { id: string }) => (await editor.get(`/itineraries/${id}`)).body;
+    expect(await read(edited)).toMatchObject({ title: 'Edited', version: 2 });
+    expect(await read(deleted)).toMatchObject({ code: 'not_found' });
+    expect(await read(unpublished)).toMatchObject({ visibility: 'private' });
+    expect(await read(untouched)).toMatchObject({ title: 'Release three', version: 3 });
+    expect((await explore({ q: 'release three' })).sort()).toEqual([untouched.id, added.id].sort());
+  });
+});
