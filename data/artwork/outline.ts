@@ -16,7 +16,7 @@ export type Shape = Outline[];
 export function trace(text: string): Shape {
   return text.split('; ').map(part => ({
     points: part.split(' ').map(word => {
-      const [x, y] = word.replace('~', '').split(',').map(Number);
+      const [x = 0, y = 0] = word.replace('~', '').split(',').map(Number);
       return { x, y, pull: word.startsWith('~') };
     }),
   }));
@@ -86,7 +86,7 @@ export function hole(...shapes: Shape[]): Shape {
 /** Overlapping outlines must wind the same way, or they would cancel each other out. */
 function wound({ points, hole: isHole = false }: Outline): Point[] {
   const area = points.reduce((sum, point, index) => {
-    const next = points[(index + 1) % points.length];
+    const next = points[(index + 1) % points.length] ?? point;
     return sum + point.x * next.y - next.x * point.y;
   }, 0);
   return area < 0 === isHole ? points : [...points].reverse();

@@ -57,7 +57,7 @@ export function diceFor(seed: string): Dice {
 }
 
 export function pick<Item>(items: readonly Item[], dice: Dice): Item {
-  return items[Math.floor(dice() * items.length)];
+  return items[Math.floor(dice() * items.length)] as Item;
 }
 
 /** Repeats along the horizon, to both sides of the subject. */
