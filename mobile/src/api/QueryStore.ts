@@ -33,6 +33,7 @@ interface Kept {
   meta?: CachePolicy;
 }
 
+const SHARED = 'shared';
 const FRESH_MS = 30_000;
 
 /**
@@ -68,16 +69,18 @@ export class QueryStore {
         this.write(event.query, event.query.state.data);
       }
     });
+    // The app may have been killed in the middle of a sign-out.
+    this.wipeOtherAccounts();
   }
 
   /** Forgets all that the last account read, in memory and on disk. */
-  async setAccount(accountId: string | null): Promise<void> {
-    const previous = this.owner;
-    this.owner = accountId ?? GUEST;
-    if (previous !== this.owner) {
+  setAccount(accountId: string | null): void {
+    const owner = accountId ?? GUEST;
+    if (owner !== this.owner) {
+      this.owner = owner;
       this.client.getMutationCache().clear();
       this.client.resetQueries({ predicate: query => !query.meta?.shared });
-      await this.storage.removeMany(await keysUnder(this.storage, `cache/${previous}/`));
+      this.wipeOtherAccounts();
     }
   }
 
@@ -91,8 +94,8 @@ export class QueryStore {
     return keys.includes(this.keyOf(kept));
   }
 
-  /** Puts data in place as if it had been fetched. Null removes it. */
-  async put(kept: Kept, data: object | null): Promise<void> {
+  /** Puts data in place as if it had been fetched. Null removes it. False if the disk failed. */
+  put(kept: Kept, data: object | null): Promise<boolean> {
     const filter = { queryKey: kept.queryKey, exact: true };
     // A fetch that began earlier would bring older data.
     this.client.cancelQueries(filter);
@@ -101,7 +104,7 @@ export class QueryStore {
     } else {
       this.client.removeQueries(filter);
     }
-    await this.write(kept, data);
+    return this.write(kept, data);
   }
 
   private async fetchThroughDisk(
@@ -109,17 +112,20 @@ export class QueryStore {
     fetchData: () => Promise<unknown>,
   ): Promise<unknown> {
     const { owner } = this;
+    const { dataUpdateCount } = query.state;
+    const isCurrent = (): boolean =>
+      owner === this.owner && dataUpdateCount === query.state.dataUpdateCount;
     const isKept = Boolean(query.meta?.schema);
     if (isKept && query.state.data === undefined) {
       const stored = await this.read(query);
-      if (stored !== undefined && owner === this.owner && query.state.data === undefined) {
+      if (stored !== undefined && isCurrent()) {
         query.setState({ data: stored, status: 'success', error: null });
       }
     }
     try {
       return await fetchData();
     } catch (error) {
-      if (owner === this.owner && hasStatus(error, 403, 404)) {
+      if (isCurrent() && hasStatus(error, 403, 404)) {
         query.setState({ data: undefined });
         await this.write(query, null);
       } else if (isKept && query.state.data !== undefined && !query.state.fetchMeta?.fetchMore) {
@@ -130,7 +136,7 @@ export class QueryStore {
   }
 
   private keyOf({ queryKey, meta }: Kept): string {
-    return `cache/${meta?.shared ? 'shared' : this.owner}/${hashKey(queryKey)}`;
+    return `cache/${meta?.shared ? SHARED : this.owner}/${hashKey(queryKey)}`;
   }
 
   // The server holds the original, so a cache that cannot be read or written is only a miss.
@@ -140,13 +146,27 @@ export class QueryStore {
     return kept.meta?.schema?.safeParse(parseStored(texts?.[key])).data as Data | undefined;
   }
 
-  private async write(kept: Kept, data: unknown): Promise<void> {
-    if (kept.meta?.schema) {
-      const key = this.keyOf(kept);
-      const done = data
-        ? this.storage.setMany({ [key]: JSON.stringify(data) })
-        : this.storage.removeMany([key]);
-      await done.catch(() => undefined);
+  private async write(kept: Kept, data: unknown): Promise<boolean> {
+    if (!kept.meta?.schema) {
+      return false;
     }
+    const key = this.keyOf(kept);
+    const written = data
+      ? this.storage.setMany({ [key]: JSON.stringify(data) })
+      : this.storage.removeMany([key]);
+    return written.then(
+      () => true,
+      () => false,
+    );
+  }
+
+  private wipeOtherAccounts(): void {
+    const isOthers = (key: string): boolean =>
+      ![SHARED, this.owner].includes(key.split('/')[1] ?? '');
+    keysUnder(this.storage, 'cache/')
+      .then(keys => keys.filter(isOthers))
+      .then(keys => (keys.length > 0 ? this.storage.removeMany(keys) : undefined))
+      // The next start tries again.
+      .catch(() => undefined);
   }
 }

@@ -112,26 +112,26 @@ function withTrip(
   return { ...list, pages };
 }
 
-/** Shows a change that the server confirmed, with no refetch. Null means deleted. */
+/**
+ * Shows a change that the server confirmed, with no refetch. Null means deleted. Resolves to
+ * whether the disk now holds it.
+ */
 export async function cacheItinerary(
   { http, queries, session }: ApiClient,
   { id, accountId }: { id: string; accountId: string | null },
   itinerary: Itinerary | null,
-): Promise<void> {
+): Promise<boolean> {
   const query = itineraryQuery(http, id);
-  const [cached, list] = await Promise.all([
-    queries.peek<Itinerary>(query),
-    queries.peek<Pages<ItinerarySummary>>(MY_ITINERARIES),
-  ]);
-  // A repeated save is answered with the version that it first made, which may be old by now.
-  const isOld = itinerary && cached && cached.version > itinerary.version;
-  if (!isOld && accountId === session.accountId) {
-    await Promise.all([
-      queries.put(query, itinerary),
-      queries.put(MY_ITINERARIES, withTrip(list ?? NO_PAGES, id, itinerary)),
-    ]);
-    queries.client.invalidateQueries({ queryKey: [ITINERARY_LISTS] });
+  const list = await queries.peek<Pages<ItinerarySummary>>(MY_ITINERARIES);
+  const cached = await queries.peek<Itinerary>(query);
+  if (accountId !== session.accountId) {
+    return false;
   }
+  // A repeated save is answered with the version that it first made, which may be old by now.
+  const newest = itinerary && cached && cached.version > itinerary.version ? cached : itinerary;
+  queries.put(MY_ITINERARIES, withTrip(list ?? NO_PAGES, id, newest));
+  queries.client.invalidateQueries({ queryKey: [ITINERARY_LISTS] });
+  return queries.put(query, newest);
 }
 
 export function useSetVisibility(

@@ -3,6 +3,7 @@ import type { Itinerary, ItinerarySummary } from '@trip-planner/rules';
 import { citiesQuery, cityAttractionsQuery } from './catalog';
 import type { ApiClient } from './client';
 import { itineraryQuery } from './itineraries';
+import { streetsQuery } from './map';
 import { ratesQuery } from './rates';
 
 /** Fetches all that a trip's screens need offline: its cities, those of set-aside stops too. */
@@ -16,7 +17,10 @@ async function keepPlaces({ http, queries }: ApiClient, itinerary: Itinerary): P
   await Promise.all([
     keep(citiesQuery(http)),
     keep(ratesQuery(http)),
-    ...[...new Set(cityIds)].map(cityId => keep(cityAttractionsQuery(http, cityId))),
+    ...[...new Set(cityIds)].flatMap(cityId => [
+      keep(cityAttractionsQuery(http, cityId)),
+      keep(streetsQuery(http, cityId)),
+    ]),
   ]);
 }
 

@@ -47,8 +47,10 @@ export function createSaveTransport(api: ApiClient): SaveTransport {
       const itinerary = await sendSave(api.http, request);
       // The draft is let go only once the cache holds the new version. Otherwise a restart in
       // between would reopen the old one, and the next save would conflict with this one.
-      await cacheItinerary(api, request, itinerary);
-      return { type: 'saved', version: itinerary?.version ?? 0 };
+      const isCached = await cacheItinerary(api, request, itinerary);
+      return isCached
+        ? { type: 'saved', version: itinerary?.version ?? 0 }
+        : { type: 'unanswered' };
     } catch (error) {
       if (hasStatus(error, 404)) {
         await cacheItinerary(api, request, null);

@@ -214,8 +214,8 @@ export class DraftStore {
     this.sender.wake();
   }
 
-  /** Resolves once every change so far is stored, or marked `writeFailed`. */
-  flush(): Promise<void> {
+  /** Resolves to whether every change so far is stored. */
+  flush(): Promise<boolean> {
     return this.table.flush();
   }
 

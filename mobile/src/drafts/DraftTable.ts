@@ -19,7 +19,7 @@ export class DraftTable extends Observable {
   private readonly unreadable = new Map<string, Unreadable>();
   private readonly storedKeys = new Set<string>();
   private readonly changedKeys = new Set<string>();
-  private writing: Promise<unknown> = Promise.resolve();
+  private writing = Promise.resolve(true);
 
   private constructor(private readonly storage: KeyValueStorage) {
     super();
@@ -61,10 +61,10 @@ export class DraftTable extends Observable {
     this.notify();
   }
 
-  /** Resolves once every change so far is stored, or marked `writeFailed`. */
-  async flush(): Promise<void> {
+  /** Resolves to true once every change so far is stored, or to false if the disk fails. */
+  flush(): Promise<boolean> {
     this.writing = this.writing.then(() => this.write());
-    await this.writing;
+    return this.writing;
   }
 
   async erase(owner: string): Promise<void> {
@@ -91,7 +91,7 @@ export class DraftTable extends Observable {
     }
   }
 
-  private async write(): Promise<void> {
+  private async write(): Promise<boolean> {
     const keys = [...this.changedKeys];
     this.changedKeys.clear();
     const batch = this.batchOf(keys);
@@ -102,7 +102,7 @@ export class DraftTable extends Observable {
     } catch {
       keys.forEach(key => this.changedKeys.add(key));
       this.markWrites(keys, key => key in batch);
-      return;
+      return false;
     }
     this.markWrites(keys, key => this.unreadable.has(key));
     const removed = Object.keys(batch).filter(key => batch[key] === REMOVED);
@@ -112,6 +112,7 @@ export class DraftTable extends Observable {
       // Only tidying: a marker that stays behind is skipped on loading.
       await this.storage.removeMany(removed).catch(() => undefined);
     }
+    return true;
   }
 
   private batchOf(keys: string[]): Record<string, string> {
