@@ -59,6 +59,13 @@ describe('sessions', () => {
     await refresh(third).expect(200);
   });
 
+  it('tells accounts apart when their calls overlap', async () => {
+    const accounts = await Promise.all([server.signUp(), server.signUp(), server.signUp()]);
+    const callers = Array(10).fill(accounts).flat();
+    const replies = await Promise.all(callers.map(account => account.get('/me')));
+    expect(replies.map(reply => reply.body.id)).toEqual(callers.map(account => account.user.id));
+  });
+
   it('stores neither a token nor a password', async () => {
     const { refreshToken } = await server.signUp();
     const successor = (await refresh(refreshToken)).body.refreshToken;

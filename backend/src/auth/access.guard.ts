@@ -37,14 +37,13 @@ export class AccessGuard implements CanActivate {
     return true;
   }
 
-  // Passport's registry of names is global. Passing the strategy keeps two servers in a test apart.
   private identify(request: Request): Promise<User | false> {
+    // Passport writes each call's callbacks on the strategy, so calls must never share one object.
+    const strategy: SessionStrategy = Object.create(this.strategy);
     return new Promise((resolve, reject) => {
-      passport.authenticate(
-        this.strategy,
-        { session: false },
-        (error: unknown, user: User | false) => (error ? reject(error) : resolve(user)),
-      )(request, request.res, reject);
+      const settle = (error: unknown, user: User | false): void =>
+        error ? reject(error) : resolve(user);
+      passport.authenticate(strategy, { session: false }, settle)(request, request.res, reject);
     });
   }
 }

@@ -40,7 +40,6 @@ export class Settings {
   readonly dataDir: string;
   readonly databaseFile: string;
   readonly databaseUrl: string | undefined;
-  readonly uploadsDir: string;
   readonly publicUrl: string | undefined;
   readonly trustProxy: string | undefined;
   readonly rateLimit: boolean;
@@ -61,7 +60,6 @@ export class Settings {
     this.dataDir = resolve(data.DATA_DIR);
     this.databaseFile = join(this.dataDir, 'trip-planner.sqlite');
     this.databaseUrl = data.DATABASE_URL;
-    this.uploadsDir = join(this.dataDir, 'uploads');
     this.publicUrl = data.PUBLIC_URL?.replace(/\/+$/, '');
     this.trustProxy = data.TRUST_PROXY;
     this.rateLimit = data.RATE_LIMIT === 'on';
