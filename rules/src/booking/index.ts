@@ -1,1 +1,6 @@
-export {};
+export * from './bookableDates';
+export * from './clashes';
+export * from './quotes';
+export * from './status';
+export * from './tripBookings';
+export * from './wording';

@@ -9,7 +9,6 @@ import {
   slugSchema,
   textSchema,
 } from './fields';
-import { cursorQuerySchema } from './list';
 
 export const MAX_BOOKING_QUANTITY = 20;
 
@@ -61,9 +60,6 @@ export type CreateBookingRequest = z.infer<typeof createBookingSchema>;
 export const testCardSchema = z.enum(['approve', 'decline', 'cancel', 'timeout']);
 export type TestCard = z.infer<typeof testCardSchema>;
 export const paymentSchema = z.object({ card: testCardSchema });
-
-export const bookingQuerySchema = cursorQuerySchema.extend({ itineraryId: idSchema.optional() });
-export type BookingQuery = z.infer<typeof bookingQuerySchema>;
 
 /** What is bought, in words and figures that stay as they were whatever the catalogue does. */
 const purchaseSchema = z.object({

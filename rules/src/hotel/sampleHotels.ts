@@ -1,3 +1,4 @@
+import { foldText } from '../catalog';
 import { TRAVEL_STYLES, type City, type Hotel, type TravelStyle } from '../contract';
 
 const STYLES: Record<TravelStyle, { noun: string; stars: number }> = {
@@ -32,13 +33,9 @@ function postedPrice(price: number): number {
   return Math.max(1, Math.round(Number(price.toPrecision(3))));
 }
 
-function slugOf(name: string): string {
-  const letters = name.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
-  return (letters.toLowerCase().match(/[a-z0-9]+/g) ?? []).join('-');
-}
-
 function sampleHotel(city: City, district: City['districts'][number], style: TravelStyle): Hotel {
-  const id = [city.id, slugOf(district.name), style].filter(Boolean).join('-');
+  const districtWords = foldText(district.name).match(/[a-z0-9]+/g) ?? [];
+  const id = [city.id, ...districtWords, style].join('-');
   const dearness = jitter(`price ${id}`);
   const nightlyPrice = postedPrice(city.roomPrices[style] * (1 + PRICE_SPREAD * dearness));
   const { noun, stars } = STYLES[style];
