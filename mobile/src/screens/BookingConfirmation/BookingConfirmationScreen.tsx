@@ -1,0 +1,78 @@
+import { explainStatus, type Booking, type BookingStatus } from '@trip-planner/rules';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMyBookings } from '../../api/bookings';
+import { BookingCard, describeChange } from '../../components/booking/BookingCard';
+import { SampleNotice } from '../../components/booking/SampleNotice';
+import { Button, EmptyState, LoadState, Screen, Section, Text } from '../../components/ui';
+import { useAccount, useIsOnline } from '../../context';
+import type { StackScreenProps } from '../../navigation/routes';
+import { space } from '../../theme';
+
+const HEADLINES: Record<BookingStatus, string> = {
+  pending: 'Not paid yet',
+  paid: 'Paid',
+  confirmed: 'You’re booked',
+  failed: 'Booking failed',
+  cancelled: 'Booking cancelled',
+};
+
+interface BookingFactsProps {
+  booking: Booking;
+}
+
+function BookingFacts({ booking }: BookingFactsProps): ReactElement {
+  return (
+    <>
+      <View aria-live="polite" style={styles.headline}>
+        <Text variant="title" role="heading">
+          {HEADLINES[booking.status]}
+        </Text>
+        <Text selectable>{explainStatus(booking)}</Text>
+      </View>
+      <BookingCard booking={booking} />
+      <Section label="Booked for">
+        <Text selectable>{`${booking.contact.name}\n${booking.contact.email}`}</Text>
+      </Section>
+      <Section label="History">
+        <Text>{booking.history.map(describeChange).join('\n')}</Text>
+      </Section>
+      <SampleNotice about="bookings" />
+    </>
+  );
+}
+
+export function BookingConfirmationScreen({
+  route,
+  navigation,
+}: StackScreenProps<'BookingConfirmation'>): ReactElement {
+  const { user } = useAccount();
+  const online = useIsOnline();
+  const query = useMyBookings();
+  const booking = query.data?.find(({ id }) => id === route.params.bookingId);
+  const missing = !user || (query.data && !query.isFetching);
+
+  const footer = (
+    <Button
+      label="Go to Dashboard"
+      onPress={() => navigation.popTo('Tabs', { screen: 'Dashboard' })}
+    />
+  );
+  return (
+    <Screen title="Booking" onBack={navigation.goBack} footer={footer}>
+      {booking && <BookingFacts booking={booking} />}
+      {!booking && !missing && <LoadState query={query} online={online} />}
+      {!booking && missing && (
+        <EmptyState
+          icon="receipt-outline"
+          title="Booking not found"
+          message="Sign in with the account that made it."
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { gap: space.xs },
+});

@@ -1,0 +1,113 @@
+import {
+  addDays,
+  adoptPlan,
+  cityIdsOf,
+  daysOf,
+  formatTripDates,
+  type City,
+  type Plan,
+} from '@trip-planner/rules';
+import { useState, type ReactElement } from 'react';
+import { useMyItineraries } from '../../api/itineraries';
+import { ActionRow, Button, DateField, LoadState, Section, Text } from '../../components/ui';
+import { useDrafts, useDraftStore, useTravellerDefaults } from '../../context';
+import { newId } from '../../lib/newId';
+import type { TicketOrderParams } from '../../navigation/routes';
+
+interface TripChooserProps {
+  order: TicketOrderParams;
+  city: City;
+  today: string;
+  /** Someone else's trip, from which the attraction was opened. */
+  source: Plan | undefined;
+  onChoose: (itineraryId: string) => void;
+}
+
+function dayTripTo(city: City, attractionId: string): Plan {
+  return {
+    title: `A day in ${city.name}`,
+    startDate: null,
+    stays: [{ id: newId(), cityId: city.id, days: [{ stops: [{ id: newId(), attractionId }] }] }],
+    setAside: [],
+  };
+}
+
+/** Finds the tickets a trip: a saved one, a draft, or one made here. */
+export function TripChooser({
+  order,
+  city,
+  today,
+  source,
+  onChoose,
+}: TripChooserProps): ReactElement {
+  const store = useDraftStore();
+  const saved = useMyItineraries();
+  const [defaults] = useTravellerDefaults();
+  const [startDate, setStartDate] = useState<string | null>(null);
+  const [dateError, setDateError] = useState<string>();
+  const drafts = useDrafts()
+    .filter(draft => draft.isNew && draft.kind === 'user')
+    .map(({ id, history: { plan } }) => ({
+      ...plan,
+      id,
+      days: daysOf(plan).length,
+      cityIds: cityIdsOf(plan),
+    }));
+  const trips = [...drafts, ...(saved.data ?? [])].flatMap(trip =>
+    trip.cityIds.includes(city.id) && trip.startDate && addDays(trip.startDate, trip.days) > today
+      ? { id: trip.id, title: trip.title, dates: formatTripDates(trip.startDate, trip.days) }
+      : [],
+  );
+
+  function saveNewTrip(): void {
+    if (!startDate) {
+      setDateError('Choose a date first.');
+      return;
+    }
+    const id = newId();
+    const plan = adoptPlan(source ?? dayTripTo(city, order.attractionId), startDate, defaults);
+    store.create({ id, plan, sourceItineraryId: source && order.itineraryId });
+    store.save(id);
+    onChoose(id);
+  }
+
+  return (
+    <>
+      <Text variant="heading" role="heading">
+        Which trip are these tickets for?
+      </Text>
+      <Section label={`Your trips to ${city.name}`}>
+        {trips.map(({ id, title, dates }) => (
+          <ActionRow
+            key={id}
+            icon="map-outline"
+            label={title}
+            detail={dates}
+            onPress={() => onChoose(id)}
+          />
+        ))}
+        {!saved.data && <LoadState query={saved} online rows={1} />}
+        {saved.data && trips.length === 0 && <Text>None coming up yet.</Text>}
+        {saved.hasNextPage && (
+          <Button
+            variant="plain"
+            label="Look through older trips"
+            busy={saved.isFetchingNextPage}
+            onPress={saved.fetchNextPage}
+          />
+        )}
+      </Section>
+      <Text variant="strong">
+        {source ? `Or make “${source.title}” your own` : 'Or start a trip with this visit'}
+      </Text>
+      <DateField
+        label={source ? 'Start date' : 'Day of the visit'}
+        value={startDate}
+        earliest={today}
+        error={startDate ? undefined : dateError}
+        onChange={setStartDate}
+      />
+      <Button label="Save and continue" onPress={saveNewTrip} />
+    </>
+  );
+}

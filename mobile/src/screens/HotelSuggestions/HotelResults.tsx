@@ -1,0 +1,100 @@
+import {
+  filterHotels,
+  hotelFiltersOf,
+  liftFilters,
+  type HotelAnchor,
+  type LiftedFilters,
+  type Stay,
+} from '@trip-planner/rules';
+import { useState, type ReactElement } from 'react';
+import { useHotels } from '../../api/hotels';
+import { useRates } from '../../api/rates';
+import { SampleNotice } from '../../components/booking/SampleNotice';
+import { LoadState, Section, Text } from '../../components/ui';
+import { useIsOnline, useMoney } from '../../context';
+import type { BookableTrip } from '../../editing/useBookableTrip';
+import type { RoomOrderParams } from '../../navigation/routes';
+import { HotelCard } from './HotelCard';
+import { HotelFilterChips, NoHotels } from './HotelFilterChips';
+import { RoomSheet } from './RoomSheet';
+
+function describeAnchor({ basis, stopsNear, stopCount }: HotelAnchor): string {
+  if (basis === 'centre') {
+    return 'Nearest the city centre first. Plan two stops or more to rank by those.';
+  }
+  if (basis === 'medoid') {
+    return `Your ${stopCount} stops are spread out, so the nearest to the middle one come first.`;
+  }
+  const share = stopsNear === stopCount ? 'your' : `${stopsNear} of your`;
+  return `Nearest to ${share} ${stopCount} stops first.`;
+}
+
+interface HotelResultsProps {
+  trip: BookableTrip;
+  stay: Stay;
+  today: string;
+  onBook: (choice: Omit<RoomOrderParams, 'itineraryId' | 'cityId'>) => void;
+}
+
+export function HotelResults({ trip, stay, today, onBook }: HotelResultsProps): ReactElement {
+  const online = useIsOnline();
+  const money = useMoney();
+  const ratesQuery = useRates();
+  const query = useHotels(stay.cityId, trip.itinerary);
+  const [lifted, setLifted] = useState<LiftedFilters>({});
+  const [openId, setOpenId] = useState<string>();
+  const { rates } = money;
+  if (!query.data || !rates) {
+    return <LoadState query={query.data ? ratesQuery : query} online={online} />;
+  }
+
+  const { items, anchor } = query.data;
+  const filters = hotelFiltersOf(trip.plan, money.currency);
+  const hotelsWith = (lift: LiftedFilters): typeof items =>
+    filterHotels(items, liftFilters(filters, lift), rates);
+  const hotels = hotelsWith(lifted);
+  const opened = hotels.find(({ id }) => id === openId);
+
+  return (
+    <>
+      {items.some(hotel => hotel.sample) && <SampleNotice about="hotels" />}
+      <HotelFilterChips filters={filters} lifted={lifted} money={money} onChange={setLifted} />
+      {hotels.length === 0 ? (
+        <NoHotels
+          lifted={lifted}
+          otherStylesFit={hotelsWith({ ...lifted, anyStyle: true }).length > 0}
+          onChange={setLifted}
+        />
+      ) : (
+        <Section label="Suggested stays">
+          <Text variant="caption">{describeAnchor(anchor)}</Text>
+          {hotels.map(hotel => (
+            <HotelCard
+              key={hotel.id}
+              hotel={hotel}
+              from={anchor.basis === 'centre' ? 'the centre' : 'your stops'}
+              travellers={filters.travellers}
+              money={money}
+              onPress={() => setOpenId(hotel.id)}
+            />
+          ))}
+        </Section>
+      )}
+      {opened && (
+        <RoomSheet
+          hotel={opened}
+          plan={trip.plan}
+          stay={stay}
+          today={today}
+          travellers={filters.travellers}
+          money={money}
+          onClose={() => setOpenId(undefined)}
+          onChoose={(roomId, dates) => {
+            setOpenId(undefined);
+            onBook({ type: 'hotel', refId: opened.id, roomId, ...dates });
+          }}
+        />
+      )}
+    </>
+  );
+}
