@@ -1,10 +1,4 @@
-import {
-  hasDates,
-  toPlan,
-  type DatedPlan,
-  type Itinerary,
-  type Plan,
-} from '@trip-planner/rules';
+import { hasDates, toPlan, type DatedPlan, type Itinerary, type Plan } from '@trip-planner/rules';
 import { useMemo } from 'react';
 import { hasStatus } from '../api/client';
 import { useItinerary } from '../api/itineraries';

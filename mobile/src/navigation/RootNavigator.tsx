@@ -5,10 +5,13 @@ import type { ReactElement } from 'react';
 import { AttractionDetailScreen } from '../screens/AttractionDetail/AttractionDetailScreen';
 import { BlogListScreen } from '../screens/BlogList/BlogListScreen';
 import { BlogPostScreen } from '../screens/BlogPost/BlogPostScreen';
+import { BookingConfirmationScreen } from '../screens/BookingConfirmation/BookingConfirmationScreen';
+import { CheckoutScreen } from '../screens/Checkout/CheckoutScreen';
 import { CityPlannerScreen } from '../screens/CityPlanner/CityPlannerScreen';
 import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
 import { ExploreScreen } from '../screens/Explore/ExploreScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
+import { HotelSuggestionsScreen } from '../screens/HotelSuggestions/HotelSuggestionsScreen';
 import { ItineraryDetailScreen } from '../screens/ItineraryDetail/ItineraryDetailScreen';
 import { PreferencesScreen } from '../screens/Preferences/PreferencesScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
@@ -52,6 +55,9 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="Preferences" component={PreferencesScreen} />
         <Stack.Screen name="Recommendations" component={RecommendationsScreen} />
+        <Stack.Screen name="HotelSuggestions" component={HotelSuggestionsScreen} />
+        <Stack.Screen name="Checkout" component={CheckoutScreen} />
+        <Stack.Screen name="BookingConfirmation" component={BookingConfirmationScreen} />
         <Stack.Screen name="BlogList" component={BlogListScreen} />
         <Stack.Screen name="BlogPost" component={BlogPostScreen} />
       </Stack.Navigator>

@@ -9,6 +9,26 @@ export type TabRoutes = {
   Profile: undefined;
 };
 
+/** Without a trip of one's own, Checkout asks for one. */
+export type TicketOrderParams = {
+  type: 'ticket';
+  refId: string;
+  cityId: string;
+  attractionId: string;
+  itineraryId?: string;
+  date?: string;
+};
+
+export type RoomOrderParams = {
+  type: 'hotel';
+  refId: string;
+  cityId: string;
+  itineraryId: string;
+  roomId: string;
+  checkIn: string;
+  checkOut: string;
+};
+
 /** Parameters are ids, so that every screen can be opened from a link. */
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
@@ -20,6 +40,9 @@ export type StackRoutes = {
   SignIn: undefined;
   Preferences: undefined;
   Recommendations: { preferenceId: string };
+  HotelSuggestions: { itineraryId: string; cityId: string; stayId?: string };
+  Checkout: TicketOrderParams | RoomOrderParams;
+  BookingConfirmation: { bookingId: string };
   BlogList: undefined;
   BlogPost: { postId: string };
 };

@@ -44,12 +44,10 @@ function ticketMismatch(
     const message = `${kept} and is kept, but the stop is not in the plan.`;
     return { booking, message, candidates: [{ label: `Add it on ${day}`, edit }] };
   }
-  const moves = visits.map(
-    ({ stop }): BookingFix => ({
-      label: `Move it to ${day}`,
-      edit: { type: 'moveStop', stopId: stop.id, dayIndex },
-    }),
-  );
+  const moves = visits.map(({ stop }): BookingFix => ({
+    label: `Move it to ${day}`,
+    edit: { type: 'moveStop', stopId: stop.id, dayIndex },
+  }));
   if (first.dayIndex === null) {
     return { booking, message: `${kept}, but the stop is set aside.`, candidates: moves };
   }

@@ -78,7 +78,8 @@ export function TicketsSection({
           ))}
           {visitDate && visitDate !== chosen.validDate ? (
             <Text variant="caption" color="warning">
-              No tickets for {formatDate(visitDate)}. The next are for {formatDate(chosen.validDate)}.
+              No tickets for {formatDate(visitDate)}. The next are for{' '}
+              {formatDate(chosen.validDate)}.
             </Text>
           ) : null}
           <Button variant="secondary" label="Buy tickets" onPress={() => buy(chosen)} />

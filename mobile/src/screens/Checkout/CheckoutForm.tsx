@@ -1,10 +1,10 @@
 import { contactSchema, type Purchase } from '@trip-planner/rules';
-import { useFormik } from 'formik';
 import type { ReactElement, ReactNode } from 'react';
 import { SampleNotice } from '../../components/booking/SampleNotice';
 import { Button, Field, LoadState, Notice } from '../../components/ui';
 import { useAccount, useIsOnline, useMoney } from '../../context';
 import type { BookableTrip } from '../../editing/useBookableTrip';
+import { useSchemaForm } from '../../lib/useSchemaForm';
 import { CheckoutFrame } from './CheckoutFrame';
 import { OrderSummary } from './OrderSummary';
 import { PaymentSheet } from './PaymentSheet';
@@ -29,23 +29,27 @@ export function CheckoutForm({
   const online = useIsOnline();
   const money = useMoney();
   const checkout = useCheckout(trip.itinerary.id);
-  const form = useFormik({
-    initialValues: { name: user?.displayName ?? '', email: user?.email ?? '' },
-    validate: validateWith(contactSchema),
-    onSubmit: values => purchase && checkout.start(purchase, contactSchema.parse(values)),
-  });
+  const form = useSchemaForm(
+    contactSchema,
+    { name: user?.displayName ?? '', email: user?.email ?? '' },
+    async contact => purchase && checkout.start(purchase, contact),
+  );
 
   const footer = (
     <>
       {checkout.problem && online ? <Notice color="danger" message={checkout.problem} /> : null}
       {!online && (
-        <Notice icon="cloud-offline-outline" title="You're offline" message="Paying needs a connection." />
+        <Notice
+          icon="cloud-offline-outline"
+          title="You're offline"
+          message="Paying needs a connection."
+        />
       )}
       <Button
         label="Continue to payment"
         busy={checkout.starting}
         disabled={!purchase || !online}
-        onPress={form.handleSubmit}
+        onPress={form.submit}
       />
     </>
   );
@@ -57,25 +61,14 @@ export function CheckoutForm({
         online && <LoadState query={pricing} online rows={1} />
       )}
       {children}
-      <Field
-        label="Name"
-        autoComplete="name"
-        autoCapitalize="words"
-        value={form.values.name}
-        error={form.touched.name ? form.errors.name : undefined}
-        onChangeText={form.handleChange('name')}
-        onBlur={() => form.setFieldTouched('name')}
-      />
+      <Field label="Name" autoComplete="name" autoCapitalize="words" {...form.field('name')} />
       <Field
         label="E-mail"
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
         keyboardType="email-address"
-        value={form.values.email}
-        error={form.touched.email ? form.errors.email : undefined}
-        onChangeText={form.handleChange('email')}
-        onBlur={() => form.setFieldTouched('email')}
+        {...form.field('email')}
       />
       <SampleNotice about="bookings" />
       {checkout.pending && (

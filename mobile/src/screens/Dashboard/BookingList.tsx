@@ -34,7 +34,11 @@ export function BookingList(): ReactElement | null {
         />
       ))}
       {bookings.length > shown && (
-        <Button variant="plain" label="Show older bookings" onPress={() => setShown(shown + STEP)} />
+        <Button
+          variant="plain"
+          label="Show older bookings"
+          onPress={() => setShown(shown + STEP)}
+        />
       )}
       <SampleNotice about="bookings" />
     </Section>

@@ -21,7 +21,13 @@ interface HotelCardProps {
   onPress: () => void;
 }
 
-export function HotelCard({ hotel, from, travellers, money, onPress }: HotelCardProps): ReactElement {
+export function HotelCard({
+  hotel,
+  from,
+  travellers,
+  money,
+  onPress,
+}: HotelCardProps): ReactElement {
   const cheapest = Math.min(...hotel.rooms.map(room => nightlyShare(room, travellers)));
   return (
     <Card testID="hotel" onPress={onPress} style={styles.card}>
