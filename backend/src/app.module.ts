@@ -11,6 +11,7 @@ import { RateLimitGuard, rateLimitOptions } from './common/rate-limit.guard';
 import { Settings } from './common/settings';
 import { ContractPipe } from './common/validation';
 import { ItinerariesModule } from './itineraries/itineraries.module';
+import { MapModule } from './map/map.module';
 import { SiteController } from './site/site.controller';
 
 @Module({
@@ -19,6 +20,7 @@ import { SiteController } from './site/site.controller';
     AuthModule,
     AccountModule,
     ItinerariesModule,
+    MapModule,
   ],
   controllers: [SiteController],
   providers: [

@@ -3,11 +3,12 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { addAccountCommands } from '../account/account.command';
 import { PRODUCT_ROOT } from '../common/settings';
+import { addMapCommands } from '../map/map.command';
 import { serve } from '../serve';
 import { loadSettings } from './load-settings';
 
 /** Each feature's `*.command.ts`, in the order of `--help`. */
-const COMMANDS: ((program: Command) => void)[] = [addAccountCommands];
+const COMMANDS: ((program: Command) => void)[] = [addAccountCommands, addMapCommands];
 
 export function createProgram(): Command {
   const { version } = JSON.parse(readFileSync(join(PRODUCT_ROOT, 'package.json'), 'utf8'));

@@ -1,8 +1,8 @@
-import { Component, useState, type ReactElement, type ReactNode } from 'react';
+import { Component, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { mapColors, space, ToneContext } from '../../theme';
 import { Icon, Text } from '../ui';
-import type { Frame } from './camera';
+import type { Frame, Size } from './camera';
 
 export type MapInsets = Pick<Frame, 'top' | 'bottom' | 'left'>;
 
@@ -40,7 +40,9 @@ export function MapFrame({
   style,
   ...rest
 }: MapFrameProps): ReactElement {
-  const [size, setSize] = useState<{ width: number; height: number }>();
+  const [size, setSize] = useState<Size>();
+  const { top, bottom, left } = insets;
+  const frame = useMemo(() => size && { ...size, top, bottom, left }, [bottom, left, size, top]);
   const fallback = (
     <View style={[styles.failure, insets]}>
       <Icon name="map-outline" color="muted" />
@@ -59,7 +61,7 @@ export function MapFrame({
       }}>
       <ToneContext value="dark">
         <FailureGuard fallback={fallback}>
-          {onFail => size && children({ ...size, ...insets }, onFail)}
+          {onFail => frame && children(frame, onFail)}
         </FailureGuard>
       </ToneContext>
     </View>

@@ -1,16 +1,17 @@
 import type { Point } from '@trip-planner/rules';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { fitPoints, type Size } from './camera';
+import { fitPoints, type Frame } from './camera';
 import { MapEngine } from './MapEngine';
 import { MapFootnotes } from './MapFootnotes';
 import { MapFrame } from './MapFrame';
 import { spreadPins, type Pin } from './pin';
-import { pinNames } from './shapes';
+import { pinNames } from './pinNames';
 import type { Overlays } from './style/overlayLayers';
 
 /** Room for the scale bar and the credit. */
 const INSETS = { top: 0, bottom: 20, left: 0 };
+const MARGIN = { x: 48, y: 24 };
 
 export interface Scene {
   /** What a screen reader says for the whole picture. */
@@ -23,17 +24,20 @@ export interface Scene {
   attribution?: string;
 }
 
-interface SceneViewProps extends Size {
+interface SceneViewProps {
+  frame: Frame;
   scene: Scene;
   onFail: () => void;
 }
 
-function SceneView({ scene, width, height, onFail }: SceneViewProps): ReactElement {
+function SceneView({ scene, frame, onFail }: SceneViewProps): ReactElement {
   const view = useMemo(() => {
-    const camera = fitPoints(scene.shown, { width, height, ...INSETS }, scene.closestZoom);
+    const camera = fitPoints(scene.shown, frame, scene.closestZoom, MARGIN);
+
     const pins = spreadPins(scene.pins, camera.zoom);
-    return { camera, pins, overlays: { ...scene.overlays, pinNames: pinNames(pins) } };
-  }, [height, scene, width]);
+    const names = pinNames(pins, scene.overlays.route ? pins : [], camera, frame);
+    return { camera, pins, overlays: { ...scene.overlays, pinNames: names } };
+  }, [frame, scene]);
   return (
     <>
       <View style={styles.untouchable} aria-hidden>
@@ -52,10 +56,8 @@ interface StillMapProps {
 /** A map as a picture: touches pass through it, so the screen around it scrolls. */
 export function StillMap({ scene, style }: StillMapProps): ReactElement {
   return (
-    <MapFrame accessible role="img" aria-label={scene.label} style={style}>
-      {({ width, height }, onFail) => (
-        <SceneView scene={scene} width={width} height={height} onFail={onFail} />
-      )}
+    <MapFrame accessible role="img" aria-label={scene.label} insets={INSETS} style={style}>
+      {(frame, onFail) => <SceneView scene={scene} frame={frame} onFail={onFail} />}
     </MapFrame>
   );
 }

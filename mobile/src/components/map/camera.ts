@@ -29,8 +29,8 @@ const WORLD_PIXELS = 512;
 const EQUATOR_METERS = 40_075_017;
 const RADIANS = Math.PI / 180;
 const MERCATOR_LIMIT = 85;
-/** Room around a fitted pin for its disc and its name. */
-const MARGIN = { x: 52, y: 36 };
+/** Room around a pin for its disc and its name, clear of the map's buttons and footnotes. */
+const MARGIN: Pixel = { x: 74, y: 46 };
 
 /** Web Mercator pixels from the world's north-west corner. The map never turns or tilts. */
 export function project({ lat, lon }: Point, zoom: number): Pixel {
@@ -76,7 +76,12 @@ export function centreOn(point: Point, zoom: number, frame: Frame): Camera {
 }
 
 /** The closest view, up to `closestZoom`, with every point in the frame's free part. */
-export function fitPoints(points: readonly Point[], frame: Frame, closestZoom: number): Camera {
+export function fitPoints(
+  points: readonly Point[],
+  frame: Frame,
+  closestZoom: number,
+  margin: Pixel = MARGIN,
+): Camera {
   let lon = points[0]?.lon ?? 0;
   const pixels = points.map(point => {
     lon = nearestLongitude(point.lon, lon);
@@ -88,8 +93,8 @@ export function fitPoints(points: readonly Point[], frame: Frame, closestZoom: n
   const [north, south] = [Math.min(...ys), Math.max(...ys)];
   const { width, height } = freeSize(frame);
   const scale = Math.min(
-    Math.max(width - 2 * MARGIN.x, width / 2, 1) / (east - west),
-    Math.max(height - 2 * MARGIN.y, height / 2, 1) / (south - north),
+    Math.max(width - 2 * margin.x, width / 2, 1) / (east - west),
+    Math.max(height - 2 * margin.y, height / 2, 1) / (south - north),
   );
   const zoom = Math.max(MIN_ZOOM, Math.min(closestZoom, Math.log2(scale)));
   return centreOn(unproject({ x: (west + east) / 2, y: (north + south) / 2 }, 0), zoom, frame);

@@ -8,7 +8,6 @@ import {
 } from '@trip-planner/rules';
 import type { Feature, FeatureCollection, GeoJsonProperties, Geometry, Position } from 'geojson';
 import { metersPerPixel, nearestLongitude, project, toLngLat, unproject } from './camera';
-import { discSize, isProminent, type Pin } from './pin';
 import type { Overlays } from './style/overlayLayers';
 
 const RING_MINUTES = [5, 10, 20];
@@ -18,11 +17,11 @@ function shape(geometry: Geometry, properties: GeoJsonProperties = {}): Feature 
   return { type: 'Feature', geometry, properties };
 }
 
-function mark(point: Point, properties?: GeoJsonProperties): Feature {
+export function mark(point: Point, properties?: GeoJsonProperties): Feature {
   return shape({ type: 'Point', coordinates: toLngLat(point) }, properties);
 }
 
-function collect(features: Feature[]): FeatureCollection {
+export function collect(features: Feature[]): FeatureCollection {
   return { type: 'FeatureCollection', features };
 }
 
@@ -93,20 +92,4 @@ export function cityBackdrop(
   const overlays = unpacked.get(streets) ?? unpackStreets(streets);
   unpacked.set(streets, overlays);
   return { districts, ...overlays };
-}
-
-/** Where names compete for room, prominent pins win and then earlier ones. */
-export function pinNames(pins: readonly Pin[]): FeatureCollection {
-  return collect(
-    pins.map((pin, at) => {
-      const strong = isProminent(pin);
-      const rank = pin.selected ? -1 : at + (strong ? 0 : pins.length);
-      return mark(pin.point, {
-        size: discSize(pin),
-        rank,
-        strong,
-        ...(pin.name && { name: pin.name }),
-      });
-    }),
-  );
 }

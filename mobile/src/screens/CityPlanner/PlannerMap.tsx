@@ -29,7 +29,9 @@ export function PlannerMap(props: PlannerMapProps): ReactElement {
 
   return (
     <MapFrame insets={shown.insets} style={StyleSheet.absoluteFill} testID="planner-map">
-      {(frame, onFail) => <LiveMap {...frame} view={shown.view} events={events} onFail={onFail} />}
+      {(frame, onFail) => (
+        <LiveMap frame={frame} view={shown.view} events={events} onFail={onFail} />
+      )}
     </MapFrame>
   );
 }

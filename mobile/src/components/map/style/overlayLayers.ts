@@ -13,11 +13,11 @@ import {
   groundWidth,
   LABEL_LAYOUT,
   LABEL_PAINT,
-  LABEL_SIZE,
   ofKind,
   ROUND_LINE,
   SPACED_CAPITALS,
 } from './layerParts';
+import { PIN_NAME_LAYERS } from './pinNameLayers';
 
 /**
  * GeoJSON sources drawn over the base style, lowest first. Text has sources of its own, because a
@@ -44,9 +44,6 @@ type OverlayLayer =
   | Omit<FillLayerSpecification, 'source'>
   | Omit<LineLayerSpecification, 'source'>
   | Omit<SymbolLayerSpecification, 'source'>;
-
-const SPRITE_SIZE = 16;
-const NAME_GAP = 3;
 
 function streetLine(kind: LineKind, color: string, far: number, near: number): OverlayLayer {
   return {
@@ -106,7 +103,7 @@ export const OVERLAY_LAYERS: Record<OverlayId, OverlayLayer[]> = {
       id: 'ring-edge',
       type: 'line',
       minzoom: 11,
-      paint: { 'line-color': mapColors.label, 'line-opacity': 0.5, 'line-dasharray': [3, 4] },
+      paint: { 'line-color': mapColors.label, 'line-opacity': 0.45, 'line-dasharray': [3, 4] },
     },
   ],
   otherRoutes: [
@@ -176,35 +173,5 @@ export const OVERLAY_LAYERS: Record<OverlayId, OverlayLayer[]> = {
       paint: LABEL_PAINT,
     },
   ],
-  pinNames: [
-    {
-      id: 'pin-names',
-      type: 'symbol',
-      filter: ['has', 'name'],
-      layout: {
-        ...LABEL_LAYOUT,
-        'symbol-sort-key': ['get', 'rank'],
-        'text-max-width': 8,
-        'text-justify': 'auto',
-        'text-variable-anchor': ['top', 'left', 'right', 'bottom'],
-        'text-radial-offset': ['/', ['+', ['/', ['get', 'size'], 2], NAME_GAP], LABEL_SIZE],
-        'text-padding': 1,
-      },
-      paint: {
-        ...LABEL_PAINT,
-        'text-color': ['case', ['get', 'strong'], colors.white, mapColors.label],
-      },
-    },
-    {
-      // Pins are views that the map knows nothing of. These blanks keep text from under them.
-      id: 'pin-room',
-      type: 'symbol',
-      layout: {
-        'icon-image': 'blank',
-        'icon-size': ['/', ['get', 'size'], SPRITE_SIZE],
-        'icon-padding': 0,
-        'icon-allow-overlap': true,
-      },
-    },
-  ],
+  pinNames: PIN_NAME_LAYERS,
 };

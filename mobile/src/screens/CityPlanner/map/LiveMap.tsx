@@ -6,7 +6,7 @@ import { centreOn, type Frame } from '../../../components/map/camera';
 import type { MapGestures } from '../../../components/map/engineContract';
 import { MapEngine } from '../../../components/map/MapEngine';
 import { samePin, spreadPins, type Pin } from '../../../components/map/pin';
-import { pinNames } from '../../../components/map/shapes';
+import { pinNames } from '../../../components/map/pinNames';
 import { useSameList } from '../../../components/map/useSameList';
 import { MapControls } from './MapControls';
 import { useLocate } from './useLocate';
@@ -23,7 +23,8 @@ export interface PlannerMapEvents {
   onPressEmpty(): void;
 }
 
-interface LiveMapProps extends Frame {
+interface LiveMapProps {
+  frame: Frame;
   view: PlannerView;
   events: { readonly current: PlannerMapEvents };
   onFail: () => void;
@@ -33,10 +34,10 @@ export const LiveMap = memo(function LiveMap({
   view,
   events,
   onFail,
-  ...frame
+  frame,
 }: LiveMapProps): ReactElement {
   const streets = useStreets(view.city.id);
-  const { subject, leadingPins, clusters, overlays } = usePlannerScene(view, streets);
+  const { subject, route, leadingPins, clusters, overlays } = usePlannerScene(view, streets);
   const camera = usePlannerCamera(subject, frame);
   const { moveTo, noteMoved } = camera;
 
@@ -82,7 +83,10 @@ export const LiveMap = memo(function LiveMap({
   const others = clusters.visible(camera.view, frame).filter(pin => pin.id !== leadingPins[0]?.id);
   const spread = spreadPins([...leadingPins, ...others], camera.view.zoom);
   const pins = useSameList(you.pin ? [...spread, you.pin] : spread, samePin);
-  const names = useMemo(() => pinNames(pins), [pins]);
+  const names = useMemo(
+    () => pinNames(pins, route, camera.view, frame),
+    [camera.view, frame, pins, route],
+  );
   const fitLabel = view.wholeTrip ? 'Show the whole trip' : 'Show the whole day';
 
   return (

@@ -25,6 +25,7 @@ export interface PlannerView {
 
 interface PlannerScene {
   subject: Subject;
+  route: readonly Pin[];
   /** Never clustered: the day or the journey, and whatever is selected. */
   leadingPins: readonly Pin[];
   clusters: PinClusters;
@@ -77,6 +78,7 @@ export function usePlannerScene(
       closestZoom: day ? DISTRICT_ZOOM : TRIP_ZOOM,
       selected: selected?.point,
     },
+    route,
     leadingPins,
     clusters: useMemo(() => clusterPins(around), [around]),
     overlays: { ...backdrop, ...rings, otherRoutes, route: line },

@@ -1,0 +1,56 @@
+import type { FeatureCollection } from 'geojson';
+import { toScreen, type Camera, type Frame, type Pixel } from './camera';
+import { discSize, isProminent, type Pin } from './pin';
+import { collect, mark } from './shapes';
+import { ANCHORS, type Anchor } from './style/pinNameLayers';
+
+/** About how far a name reaches from its pin, along the way that each anchor sends it. */
+const REACH: Record<Anchor, Pixel> = {
+  left: { x: 120, y: 0 },
+  right: { x: -120, y: 0 },
+  top: { x: 0, y: 45 },
+  bottom: { x: 0, y: -45 },
+};
+const OFF_SCREEN_COST = 3;
+/** A leg further than about 50° from a name's direction passes clear of it. */
+const CLEAR_COSINE = 0.65;
+
+/** The side that stays in the free part and lies furthest from the legs that meet the pin. */
+function bestAnchor(at: Pixel, neighbours: readonly Pixel[], frame: Frame): Anchor {
+  const cost = (anchor: Anchor): number => {
+    const reach = REACH[anchor];
+    const [x, y] = [at.x + reach.x, at.y + reach.y];
+    const outside =
+      x < frame.left || x > frame.width || y < frame.top || y > frame.height - frame.bottom;
+    return neighbours.reduce(
+      (sum, to) => {
+        const turn = Math.atan2(to.y - at.y, to.x - at.x) - Math.atan2(reach.y, reach.x);
+        return sum + Math.max(0, Math.cos(turn) - CLEAR_COSINE);
+      },
+      outside ? OFF_SCREEN_COST : 0,
+    );
+  };
+  return ANCHORS.reduce((best, anchor) => (cost(anchor) < cost(best) ? anchor : best));
+}
+
+/** What the map needs to write each pin's name beside it. `route` is the pins that a line joins. */
+export function pinNames(
+  pins: readonly Pin[],
+  route: readonly Pin[],
+  camera: Camera,
+  frame: Frame,
+): FeatureCollection {
+  const onScreen = (pin: Pin): Pixel => toScreen(pin.point, camera, frame);
+  return collect(
+    pins.map((pin, rank) => {
+      const size = discSize(pin);
+      if (!pin.name) {
+        return mark(pin.point, { size });
+      }
+      const position = route.findIndex(({ id }) => id === pin.id);
+      const neighbours = route.filter((_, at) => position >= 0 && Math.abs(at - position) === 1);
+      const anchor = bestAnchor(onScreen(pin), neighbours.map(onScreen), frame);
+      return mark(pin.point, { size, rank, anchor, name: pin.name, strong: isProminent(pin) });
+    }),
+  );
+}
