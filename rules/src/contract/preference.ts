@@ -1,1 +1,87 @@
-export {};
+import * as z from 'zod';
+import { CATEGORIES, categorySchema } from './catalog';
+import {
+  countryCodeSchema,
+  currencySchema,
+  dateSchema,
+  idSchema,
+  slugSchema,
+  travelStyleSchema,
+} from './fields';
+import { LIMITS } from './limits';
+import { cursorQuerySchema } from './list';
+
+export const MOST_COUNTRIES = 4;
+
+const DAYS_RULE = `Choose from 1 to ${LIMITS.tripDays} days.`;
+const TRAVELLERS_RULE = `Choose from 1 to ${LIMITS.travellers} travellers.`;
+const lowerCase = z.string().trim().toLowerCase();
+
+/** What a traveller asks for. The form and the server both check it. */
+export const preferenceRequestSchema = z.object({
+  startDate: dateSchema,
+  days: z.int(DAYS_RULE).min(1, DAYS_RULE).max(LIMITS.tripDays, DAYS_RULE),
+  budgetPerPerson: z
+    .number('Enter an amount, such as 1500.')
+    .positive('A budget is more than 0.')
+    .max(LIMITS.budget, 'That budget is too large.'),
+  currency: currencySchema,
+  travellers: z.int(TRAVELLERS_RULE).min(1, TRAVELLERS_RULE).max(LIMITS.travellers, TRAVELLERS_RULE),
+  style: lowerCase.pipe(travelStyleSchema),
+  interests: z
+    .array(lowerCase.pipe(categorySchema))
+    .min(1, 'Choose at least one interest.')
+    .max(CATEGORIES.length)
+    .overwrite(chosen => CATEGORIES.filter(category => chosen.includes(category))),
+});
+export type PreferenceRequest = z.infer<typeof preferenceRequestSchema>;
+
+export const preferenceSchema = preferenceRequestSchema.extend({
+  id: idSchema,
+  userId: idSchema.nullable(),
+});
+export type Preference = z.infer<typeof preferenceSchema>;
+
+export const recommendationSchema = z.object({
+  id: idSchema,
+  preferenceId: idSchema,
+  countryCodes: z.array(countryCodeSchema),
+  /** "Italy", or "Austria and Hungary". */
+  name: z.string(),
+  /** The city whose picture stands for the option. */
+  coverCityId: slugSchema,
+  score: z.number(),
+  /** The score's three parts, each from 0 to 1. */
+  interestOverlap: z.number(),
+  budgetFit: z.number(),
+  seasonality: z.number(),
+  /** How many attractions it has in each chosen interest. */
+  matches: z.array(z.object({ interest: categorySchema, count: z.int() })),
+  /** For one person, without flights, in `currency`. */
+  estCost: z.number(),
+  currency: currencySchema,
+  suggestedDays: z.int(),
+});
+export type Recommendation = z.infer<typeof recommendationSchema>;
+
+export const recommendationQuerySchema = cursorQuerySchema.extend({ preferenceId: idSchema });
+
+export const recommendationListSchema = z.object({
+  items: z.array(recommendationSchema),
+  nextCursor: z.null(),
+  preference: preferenceSchema,
+});
+export type RecommendationList = z.infer<typeof recommendationListSchema>;
+
+/** `countries` is a list such as `IT,FR`. With `empty`, the plan has cities but no stops. */
+export const firstPlanQuerySchema = z.object({
+  preferenceId: idSchema,
+  countries: z
+    .string()
+    .transform(list => [...new Set(list.toUpperCase().split(/\s*,\s*/))].sort())
+    .pipe(
+      z.array(countryCodeSchema).max(MOST_COUNTRIES, `Pick at most ${MOST_COUNTRIES} countries.`),
+    ),
+  empty: z.stringbool().optional(),
+});
+export type FirstPlanQuery = z.infer<typeof firstPlanQuerySchema>;

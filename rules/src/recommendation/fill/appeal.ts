@@ -1,5 +1,5 @@
-import type { Attraction, Category, City, RateTable, TravelStyle } from '../../contract';
-import { daysOf, DEFAULT_STYLE, type Plan } from '../../itinerary';
+import type { Attraction, Category, City, RateTable, TravelStyle, TripSettings } from '../../contract';
+import { DEFAULT_STYLE } from '../../itinerary';
 import { convertToMinor, toMajor } from '../../money';
 
 const MUST_SEE_POPULARITY = 5;
@@ -22,6 +22,8 @@ const ROOMS_PER_DAY = 1.3;
 const TROPICS_END = 30;
 const COLD_BEACH_APPEAL = -4.5;
 
+type TripOutline = Omit<TripSettings, 'title'> & { days: number };
+
 /** An attraction, and how much this traveller would like it. */
 export interface Wish {
   attraction: Attraction;
@@ -43,13 +45,13 @@ export function isBeachSeason(city: City, date: string | null): boolean {
 }
 
 /** What the traveller spends in a day, in the city's currency. */
-function dailyMoney(plan: Plan, city: City, rates: RateTable | undefined): number {
-  const { budgetPerPerson, currency = city.currency, style = DEFAULT_STYLE } = plan;
+function dailyMoney(trip: TripOutline, city: City, rates: RateTable | undefined): number {
+  const { budgetPerPerson, currency = city.currency, style = DEFAULT_STYLE } = trip;
   const usual = city.roomPrices[style] * ROOMS_PER_DAY;
   if (budgetPerPerson === undefined) {
     return usual;
   }
-  const daily = budgetPerPerson / daysOf(plan).length;
+  const daily = budgetPerPerson / trip.days;
   const minor = rates ? convertToMinor(daily, currency, city.currency, rates) : null;
   if (minor !== null) {
     return toMajor(Math.max(1, minor), city.currency);
@@ -57,19 +59,18 @@ function dailyMoney(plan: Plan, city: City, rates: RateTable | undefined): numbe
   return currency === city.currency ? daily : usual;
 }
 
-/** The attractions that suit the plan's interests, style and budget, most appealing first. */
+/** The attractions that suit the trip's interests, style and budget, most appealing first. */
 export function wishesFor(
-  plan: Plan,
+  trip: TripOutline,
   city: City,
   attractions: readonly Attraction[],
-  date: string | null,
   rates: RateTable | undefined,
 ): Wish[] {
-  const interests = new Set(plan.interests);
-  const money = dailyMoney(plan, city, rates);
-  const thrift = THRIFT[plan.style ?? DEFAULT_STYLE];
+  const interests = new Set(trip.interests);
+  const money = dailyMoney(trip, city, rates);
+  const thrift = THRIFT[trip.style ?? DEFAULT_STYLE];
   const withChildren = interests.has('family') && !interests.has('nightlife');
-  const beachSeason = isBeachSeason(city, date);
+  const beachSeason = isBeachSeason(city, trip.startDate);
 
   return attractions
     .flatMap((attraction): Wish[] => {

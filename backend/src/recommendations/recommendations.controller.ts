@@ -1,0 +1,35 @@
+import { Controller, Get, Query } from '@nestjs/common';
+import { ApiOkResponse } from '@nestjs/swagger';
+import type { ItineraryContent, RecommendationList, User } from '@trip-planner/rules';
+import { CurrentUser, GuestsToo } from '../common/access';
+import {
+  FirstPlanDto,
+  FirstPlanQueryDto,
+  RecommendationListDto,
+  RecommendationQueryDto,
+} from './dto/recommendation.dto';
+import { RecommendationsService } from './recommendations.service';
+
+@GuestsToo()
+@Controller('recommendations')
+export class RecommendationsController {
+  constructor(private readonly recommendations: RecommendationsService) {}
+
+  @Get()
+  @ApiOkResponse({ type: RecommendationListDto })
+  list(
+    @CurrentUser() user: User | undefined,
+    @Query() query: RecommendationQueryDto,
+  ): Promise<RecommendationList> {
+    return this.recommendations.list(query.preferenceId, user?.id);
+  }
+
+  @Get('plan')
+  @ApiOkResponse({ type: FirstPlanDto })
+  plan(
+    @CurrentUser() user: User | undefined,
+    @Query() query: FirstPlanQueryDto,
+  ): Promise<ItineraryContent> {
+    return this.recommendations.plan(query, user?.id);
+  }
+}

@@ -1,0 +1,79 @@
+import type { Catalog } from '../../catalog';
+import {
+  TRAVEL_STYLES,
+  type Category,
+  type City,
+  type Country,
+  type TravelStyle,
+} from '../../contract';
+import { sampleHotels } from '../../hotel';
+import { findGroups, type Group } from './groups';
+
+/** What ranking needs to know of a country. Prices are in its own currency. */
+export interface Destination {
+  country: Country;
+  /** Those with something to see, the largest first. */
+  cities: readonly City[];
+  attractionCount: number;
+  countByCategory: ReadonlyMap<Category, number>;
+  meanTicket: number;
+  medianRoom: Record<TravelStyle, number>;
+}
+
+/** Worked out once for a catalogue, so that a request only adds up figures. */
+export interface Destinations {
+  catalog: Catalog;
+  byCode: ReadonlyMap<string, Destination>;
+  groups: readonly Group[];
+}
+
+export function mean(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / Math.max(1, values.length);
+}
+
+export function median(values: readonly number[]): number {
+  const sorted = [...values].sort((a, b) => a - b);
+  return mean(sorted.slice(Math.floor((sorted.length - 1) / 2), Math.floor(sorted.length / 2) + 1));
+}
+
+function toDestination(country: Country, cities: readonly City[], catalog: Catalog): Destination {
+  const attractions = cities.flatMap(city => catalog.attractionsIn(city.id));
+  const countByCategory = new Map<Category, number>();
+  for (const { category } of attractions) {
+    countByCategory.set(category, (countByCategory.get(category) ?? 0) + 1);
+  }
+  const hotels = cities.flatMap(sampleHotels);
+  const medianRoom = TRAVEL_STYLES.map(style => [
+    style,
+    median(hotels.filter(hotel => hotel.style === style).map(hotel => hotel.nightlyPrice)),
+  ]);
+  return {
+    country,
+    cities,
+    attractionCount: attractions.length,
+    countByCategory,
+    // An unknown price is left out, since counting it as free would flatter the cost.
+    meanTicket: mean(attractions.flatMap(({ paid, price }) => (paid ? (price ?? []) : 0))),
+    medianRoom: Object.fromEntries(medianRoom),
+  };
+}
+
+export function createDestinations(
+  countries: readonly Country[],
+  cities: readonly City[],
+  catalog: Catalog,
+): Destinations {
+  const sizeOf = (city: City): number => catalog.attractionsIn(city.id).length;
+  const bySize = cities
+    .filter(city => sizeOf(city) > 0)
+    .sort((a, b) => sizeOf(b) - sizeOf(a) || (a.id < b.id ? -1 : 1));
+  const destinations = countries.flatMap(country => {
+    const own = bySize.filter(city => city.countryCode === country.code);
+    return own.length > 0 ? [toDestination(country, own, catalog)] : [];
+  });
+  return {
+    catalog,
+    byCode: new Map(destinations.map(destination => [destination.country.code, destination])),
+    groups: findGroups(new Map(destinations.map(each => [each.country.code, each.cities]))),
+  };
+}

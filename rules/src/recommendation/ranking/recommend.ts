@@ -1,0 +1,135 @@
+import type { City, PreferenceRequest, RateTable, Recommendation } from '../../contract';
+import { toMajor } from '../../money';
+import { listOf } from '../wording';
+import { mean, type Destination, type Destinations } from './destinations';
+import { budgetFitOf, estimateCost, matchScore, monthsOf, suggestDays } from './formulas';
+
+const LEAST_SCORE = 20;
+const MOST_GROUPS = 8;
+const MOST_GROUPS_PER_COUNTRY = 2;
+
+export type RankedOption = Omit<Recommendation, 'id' | 'preferenceId'>;
+
+/** One country's figures for one traveller. */
+interface Appraisal {
+  destination: Destination;
+  /** In minor units. */
+  cost: number;
+  seasonality: number;
+  /** By chosen interest. */
+  counts: number[];
+}
+
+interface Candidate {
+  members: Appraisal[];
+  figures: Pick<RankedOption, 'interestOverlap' | 'budgetFit' | 'seasonality' | 'estCost'>;
+  counts: number[];
+  score: number;
+}
+
+const sum = (values: readonly number[]): number => values.reduce((a, b) => a + b, 0);
+
+function appraise(
+  destinations: Destinations,
+  preference: PreferenceRequest,
+  rates: RateTable,
+): Map<string, Appraisal> {
+  const months = monthsOf(preference);
+  const appraisals = new Map<string, Appraisal>();
+  destinations.byCode.forEach((destination, code) => {
+    const cost = estimateCost(destination, preference, rates);
+    if (cost !== null) {
+      appraisals.set(code, {
+        destination,
+        cost,
+        seasonality: mean(months.map(month => destination.country.seasonality[month] ?? 0)),
+        counts: preference.interests.map(each => destination.countByCategory.get(each) ?? 0),
+      });
+    }
+  });
+  return appraisals;
+}
+
+function toCandidate(members: Appraisal[], preference: PreferenceRequest): Candidate {
+  const counts = preference.interests.map((_, at) => sum(members.map(each => each.counts[at]!)));
+  const estCost = toMajor(Math.round(mean(members.map(each => each.cost))), preference.currency);
+  const figures = {
+    interestOverlap: counts.filter(count => count > 0).length / counts.length,
+    budgetFit: budgetFitOf(estCost, preference.budgetPerPerson),
+    seasonality: mean(members.map(each => each.seasonality)),
+    estCost,
+  };
+  return { members, figures, counts, score: matchScore(figures) };
+}
+
+/**
+ * A group's mean cost can land on any budget, so groups would fill the top of the list. One is kept
+ * only if it is unlike those above it, and if groups lead single countries by one at most.
+ */
+function thinOutGroups(ranked: readonly Candidate[]): Candidate[] {
+  const groups: Candidate[] = [];
+  let singles = 0;
+  return ranked.filter(candidate => {
+    const { members } = candidate;
+    if (members.length === 1) {
+      singles++;
+      return true;
+    }
+    const isKept =
+      groups.length <= singles &&
+      groups.length < MOST_GROUPS &&
+      groups.every(group => members.filter(each => group.members.includes(each)).length < 2) &&
+      members.every(
+        each => groups.filter(group => group.members.includes(each)).length < MOST_GROUPS_PER_COUNTRY,
+      );
+    if (isKept) {
+      groups.push(candidate);
+    }
+    return isKept;
+  });
+}
+
+/** The city with the most of the chosen interest that the option has least of. */
+function coverCity(
+  { members, counts }: Candidate,
+  { interests }: PreferenceRequest,
+  { catalog }: Destinations,
+): City {
+  const rarest = interests[counts.indexOf(Math.min(...counts.filter(count => count > 0)))];
+  const wealth = (city: City): number =>
+    sum(catalog.attractionsIn(city.id).map(each => (each.category === rarest ? each.popularity : 0)));
+  return members
+    .flatMap(each => each.destination.cities)
+    .reduce((best, city) => (wealth(city) > wealth(best) ? city : best));
+}
+
+/** Countries and groups of countries, best first. A tie goes to more of the chosen interests. */
+export function recommend(
+  preference: PreferenceRequest,
+  destinations: Destinations,
+  rates: RateTable,
+): RankedOption[] {
+  const { days, currency, interests } = preference;
+  const appraisals = appraise(destinations, preference, rates);
+  const groups = destinations.groups
+    .filter(group => group.leastDays <= days && group.countryCodes.every(c => appraisals.has(c)))
+    .map(group => group.countryCodes.map(code => appraisals.get(code)!));
+  const ranked = [...[...appraisals.values()].map(single => [single]), ...groups]
+    .map(members => toCandidate(members, preference))
+    .filter(({ score }) => score >= LEAST_SCORE)
+    .sort((a, b) => b.score - a.score || sum(b.counts) - sum(a.counts));
+
+  return thinOutGroups(ranked).map(candidate => {
+    const members = candidate.members.map(each => each.destination);
+    return {
+      countryCodes: members.map(each => each.country.code),
+      name: listOf(members.map(each => each.country.name)),
+      coverCityId: coverCity(candidate, preference, destinations).id,
+      score: candidate.score,
+      ...candidate.figures,
+      matches: interests.map((interest, at) => ({ interest, count: candidate.counts[at]! })),
+      currency,
+      suggestedDays: suggestDays(sum(members.map(each => each.attractionCount)), members.length, days),
+    };
+  });
+}

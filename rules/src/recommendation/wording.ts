@@ -1,0 +1,61 @@
+import { capitalise, countOf } from '../catalog';
+import type { PreferenceRequest, Recommendation } from '../contract';
+import { formatMoney, toMinor } from '../money';
+
+const SEASONS: [least: number, words: string][] = [
+  [0.85, 'One of the best times of year to go'],
+  [0.65, 'A good time of year to go'],
+  [0.45, 'A fair time of year to go'],
+  [0, 'A poor time of year to go'],
+];
+
+/** "Italy", "Italy and France", "Italy, France and Spain" */
+export function listOf(words: readonly string[], conjunction = 'and'): string {
+  const last = words[words.length - 1] ?? '';
+  return words.length > 1 ? `${words.slice(0, -1).join(', ')} ${conjunction} ${last}` : last;
+}
+
+/** In whole units, since cents would make an estimate look exact. */
+export function formatEstimate(amount: number, currency: string): string {
+  return formatMoney(toMinor(Math.round(amount), currency), currency);
+}
+
+/** "Beaches (9) and food (12), but nothing for museums" */
+export function describeMatches({ matches }: Pick<Recommendation, 'matches'>): string {
+  const found = matches.filter(({ count }) => count > 0);
+  const missing = matches.filter(({ count }) => count === 0).map(({ interest }) => interest);
+  if (found.length === 0) {
+    return 'Matches none of your interests';
+  }
+  const has = capitalise(listOf(found.map(({ interest, count }) => `${interest} (${count})`)));
+  return missing.length > 0 ? `${has}, but nothing for ${listOf(missing, 'or')}` : has;
+}
+
+/** "€210 under your budget" */
+export function describeBudgetGap(
+  { estCost, currency }: Pick<Recommendation, 'estCost' | 'currency'>,
+  budget: number,
+): string {
+  const gap = Math.abs(estCost - budget);
+  const side = estCost > budget ? 'over' : 'under';
+  return Math.round(gap) === 0
+    ? 'Right on your budget'
+    : `${formatEstimate(gap, currency)} ${side} your budget`;
+}
+
+export function describeSeason(seasonality: number): string {
+  return SEASONS.find(([least]) => seasonality >= least)?.[1] ?? '';
+}
+
+/** "10 days suggested", or "5 days suggested, so expect free days in your 14" */
+export function describeSuggestedDays(suggested: number, daysAsked: number): string {
+  const words = `${countOf(suggested, 'day')} suggested`;
+  return suggested < daysAsked ? `${words}, so expect free days in your ${daysAsked}` : words;
+}
+
+/** "10 days, €1,500 each, comfort" */
+export function describePreference(preference: PreferenceRequest): string {
+  const { days, budgetPerPerson, currency, style } = preference;
+  const budget = formatMoney(toMinor(budgetPerPerson, currency), currency);
+  return `${countOf(days, 'day')}, ${budget} each, ${style}`;
+}
