@@ -26,7 +26,10 @@ export const preferenceRequestSchema = z.object({
     .positive('A budget is more than 0.')
     .max(LIMITS.budget, 'That budget is too large.'),
   currency: currencySchema,
-  travellers: z.int(TRAVELLERS_RULE).min(1, TRAVELLERS_RULE).max(LIMITS.travellers, TRAVELLERS_RULE),
+  travellers: z
+    .int(TRAVELLERS_RULE)
+    .min(1, TRAVELLERS_RULE)
+    .max(LIMITS.travellers, TRAVELLERS_RULE),
   style: lowerCase.pipe(travelStyleSchema),
   interests: z
     .array(lowerCase.pipe(categorySchema))

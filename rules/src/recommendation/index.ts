@@ -2,4 +2,5 @@ export * from './fill/fillDays';
 export * from './planning/firstPlan';
 export { createDestinations, type Destinations } from './ranking/destinations';
 export * from './ranking/recommend';
+export * from './ranking/sortOptions';
 export * from './wording';

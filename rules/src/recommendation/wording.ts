@@ -2,12 +2,12 @@ import { capitalise, countOf } from '../catalog';
 import type { PreferenceRequest, Recommendation } from '../contract';
 import { formatMoney, toMinor } from '../money';
 
-const SEASONS: [least: number, words: string][] = [
-  [0.85, 'One of the best times of year to go'],
-  [0.65, 'A good time of year to go'],
-  [0.45, 'A fair time of year to go'],
-  [0, 'A poor time of year to go'],
+const SEASONS = [
+  { least: 0.85, words: 'One of the best times of year to go', isPoor: false },
+  { least: 0.65, words: 'A good time of year to go', isPoor: false },
+  { least: 0.45, words: 'A fair time of year to go', isPoor: false },
 ];
+const POOR_SEASON = { words: 'A poor time of year to go', isPoor: true };
 
 /** "Italy", "Italy and France", "Italy, France and Spain" */
 export function listOf(words: readonly string[], conjunction = 'and'): string {
@@ -43,8 +43,8 @@ export function describeBudgetGap(
     : `${formatEstimate(gap, currency)} ${side} your budget`;
 }
 
-export function describeSeason(seasonality: number): string {
-  return SEASONS.find(([least]) => seasonality >= least)?.[1] ?? '';
+export function describeSeason(seasonality: number): typeof POOR_SEASON {
+  return SEASONS.find(({ least }) => seasonality >= least) ?? POOR_SEASON;
 }
 
 /** "10 days suggested", or "5 days suggested, so expect free days in your 14" */
@@ -58,4 +58,23 @@ export function describePreference(preference: PreferenceRequest): string {
   const { days, budgetPerPerson, currency, style } = preference;
   const budget = formatMoney(toMinor(budgetPerPerson, currency), currency);
   return `${countOf(days, 'day')}, ${budget} each, ${style}`;
+}
+
+/** What to change when there are no options, or none that the budget pays for. */
+export function adviseOnOptions(
+  options: readonly Pick<Recommendation, 'estCost'>[],
+  { budgetPerPerson, currency, days, style }: PreferenceRequest,
+): string | undefined {
+  if (options.length === 0) {
+    return 'Add an interest, change the budget or try another month.';
+  }
+  const cheapest = Math.min(...options.map(option => option.estCost));
+  const ways = [
+    'raise the budget',
+    ...(days > 1 ? ['go for fewer days'] : []),
+    ...(style === 'backpacker' ? [] : ['choose a simpler style']),
+  ];
+  return cheapest > budgetPerPerson
+    ? `Everything is over your budget, starting at ${formatEstimate(cheapest, currency)}. ${capitalise(listOf(ways, 'or'))}.`
+    : undefined;
 }

@@ -1,4 +1,11 @@
-import type { Attraction, Category, City, RateTable, TravelStyle, TripSettings } from '../../contract';
+import type {
+  Attraction,
+  Category,
+  City,
+  RateTable,
+  TravelStyle,
+  TripSettings,
+} from '../../contract';
 import { DEFAULT_STYLE } from '../../itinerary';
 import { convertToMinor, toMajor } from '../../money';
 

@@ -54,7 +54,7 @@ export function fillDays(
     const days = daysInCity(asked, cityId);
     const unplanned = catalog.attractionsIn(cityId).filter(({ id }) => !taken.has(id));
     const trip = { ...plan, startDate: days[0]?.date ?? null, days: allDays.length };
-const wishes = wishesFor(trip, city, unplanned, rates);
+    const wishes = wishesFor(trip, city, unplanned, rates);
     const hasOtherDays = daysInCity(allDays, cityId).some(
       day => day.visits.length === 0 && !days.includes(day),
     );

@@ -67,7 +67,8 @@ function toTour(offers: readonly CityOffer[], days: number, interests: readonly 
   let worth = 0;
   journeysOf(route).forEach((journey, at) => {
     const minutes = nights[at]! * EASY_DAY_MINUTES - Math.min(journey, EASY_DAY_MINUTES);
-    worth += worthWithin(ordered[at]!, minutes) + journey * WORTH.journeyMinute + WORTH.changeOfHotel;
+    worth +=
+      worthWithin(ordered[at]!, minutes) + journey * WORTH.journeyMinute + WORTH.changeOfHotel;
   });
   for (const interest of interests) {
     worth += interestWorth(offers, interest, days) / Math.sqrt(interests.length);
@@ -90,7 +91,7 @@ export function chooseStays(
     );
 
   let tour = bestOf([[...countries].map(code => offers.find(o => o.city.countryCode === code)!)]);
-  for (let before: Tour | undefined; tour !== before; ) {
+  for (let before: Tour | undefined; tour !== before;) {
     before = tour;
     const chosen = tour.offers;
     const others = offers.filter(offer => !chosen.includes(offer));

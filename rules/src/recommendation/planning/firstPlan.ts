@@ -45,7 +45,11 @@ function edited(plan: Plan, edit: Edit | null, catalog: Catalog): Plan {
 function markFreeDays(plan: Plan): Edit {
   const edits = daysOf(plan)
     .filter(({ day }) => day.stops.length === 0)
-    .map(({ dayIndex }): Edit => ({ type: 'changeDay', dayIndex, changes: { theme: FREE_DAY_THEME } }));
+    .map(({ dayIndex }): Edit => ({
+      type: 'changeDay',
+      dayIndex,
+      changes: { theme: FREE_DAY_THEME },
+    }));
   return { type: 'batch', name: 'mark free days', edits };
 }
 

@@ -80,7 +80,8 @@ function thinOutGroups(ranked: readonly Candidate[]): Candidate[] {
       groups.length < MOST_GROUPS &&
       groups.every(group => members.filter(each => group.members.includes(each)).length < 2) &&
       members.every(
-        each => groups.filter(group => group.members.includes(each)).length < MOST_GROUPS_PER_COUNTRY,
+        each =>
+          groups.filter(group => group.members.includes(each)).length < MOST_GROUPS_PER_COUNTRY,
       );
     if (isKept) {
       groups.push(candidate);
@@ -97,7 +98,9 @@ function coverCity(
 ): City {
   const rarest = interests[counts.indexOf(Math.min(...counts.filter(count => count > 0)))];
   const wealth = (city: City): number =>
-    sum(catalog.attractionsIn(city.id).map(each => (each.category === rarest ? each.popularity : 0)));
+    sum(
+      catalog.attractionsIn(city.id).map(each => (each.category === rarest ? each.popularity : 0)),
+    );
   return members
     .flatMap(each => each.destination.cities)
     .reduce((best, city) => (wealth(city) > wealth(best) ? city : best));
@@ -129,7 +132,11 @@ export function recommend(
       ...candidate.figures,
       matches: interests.map((interest, at) => ({ interest, count: candidate.counts[at]! })),
       currency,
-      suggestedDays: suggestDays(sum(members.map(each => each.attractionCount)), members.length, days),
+      suggestedDays: suggestDays(
+        sum(members.map(each => each.attractionCount)),
+        members.length,
+        days,
+      ),
     };
   });
 }

@@ -1,0 +1,26 @@
+import type { Recommendation } from '../../contract';
+import { mean } from './destinations';
+
+export const OPTION_ORDERS = ['score', 'interests', 'cost'] as const;
+export type OptionOrder = (typeof OPTION_ORDERS)[number];
+
+/**
+ * The score counts one beach the same as twenty. This counts them all, for each country of the
+ * option, and is low when any one interest is poorly served.
+ */
+function richness({ matches, countryCodes }: Recommendation): number {
+  return mean(matches.map(({ count }) => Math.log(count / countryCodes.length + 0.1)));
+}
+
+const RANK: Record<OptionOrder, (option: Recommendation) => number> = {
+  score: option => -option.score,
+  interests: option => -richness(option),
+  cost: option => option.estCost,
+};
+
+export function sortOptions(
+  options: readonly Recommendation[],
+  order: OptionOrder,
+): Recommendation[] {
+  return [...options].sort((a, b) => RANK[order](a) - RANK[order](b) || b.score - a.score);
+}
