@@ -12,6 +12,7 @@ import { Settings } from './common/settings';
 import { ContractPipe } from './common/validation';
 import { ItinerariesModule } from './itineraries/itineraries.module';
 import { MapModule } from './map/map.module';
+import { RecommendationsModule } from './recommendations/recommendations.module';
 import { SiteController } from './site/site.controller';
 
 @Module({
@@ -19,6 +20,7 @@ import { SiteController } from './site/site.controller';
     ThrottlerModule.forRootAsync({ inject: [Settings], useFactory: rateLimitOptions }),
     AuthModule,
     AccountModule,
+    RecommendationsModule,
     ItinerariesModule,
     MapModule,
   ],

@@ -3,6 +3,7 @@ import { authMigration } from '../auth/auth.tables';
 import { exploreMigration } from '../itineraries/explore/explore.tables';
 import { itinerariesMigration } from '../itineraries/itineraries.tables';
 import { mapMigration } from '../map/map.tables';
+import { preferencesMigration } from '../preferences/preferences.tables';
 import { factsMigration } from './facts';
 
 /** Raise this in a release that adds a migration, and add that format's fixture to the tests. */
@@ -14,5 +15,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '002-auth': authMigration,
   '003-itineraries': itinerariesMigration,
   '004-explore': exploreMigration,
+  '030-preferences': preferencesMigration,
   '050-map': mapMigration,
 };
