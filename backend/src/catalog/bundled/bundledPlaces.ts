@@ -1,6 +1,7 @@
 import type { City, Country } from '@trip-planner/rules';
+import { DataFaults } from '../../tables/dataFaults';
 import type { Place } from '../place';
-import { BUNDLED_DATA, DataFaults, readDataFolder } from './dataFiles';
+import { BUNDLED_DATA, readDataFolder } from './dataFiles';
 import { cityFileSchema, countryFileSchema } from './fileSchemas';
 
 export interface Places {

@@ -2,15 +2,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { CORE_SCHEMA, load, YAMLException } from 'js-yaml';
 import type * as z from 'zod';
+import { DataFaults, FaultList } from '../../tables/dataFaults';
 
 export const BUNDLED_DATA = join(__dirname, '../../../../data');
-
-/** Everything that is wrong with some input, one line a fault. */
-export class DataFaults extends Error {
-  constructor(readonly faults: readonly string[]) {
-    super(faults.join('\n'));
-  }
-}
 
 /** "attractions > rome-pantheon > price": a list's item goes by its id where it has one. */
 function describePath(content: unknown, path: readonly PropertyKey[]): string[] {
@@ -48,21 +42,11 @@ export function readDataFolder<Value>(
   folder: string,
   schema: z.ZodType<Value>,
 ): Value[] {
-  const faults: string[] = [];
-  const files = readdirSync(join(root, folder)).filter(name => name.endsWith('.yaml'));
-  const values = files.sort().flatMap(name => {
-    try {
-      return [readDataFile(root, `${folder}/${name}`, schema)];
-    } catch (error) {
-      if (!(error instanceof DataFaults)) {
-        throw error;
-      }
-      faults.push(...error.faults);
-      return [];
-    }
-  });
-  if (faults.length > 0) {
-    throw new DataFaults(faults);
-  }
+  const faults = new FaultList();
+  const values = readdirSync(join(root, folder))
+    .filter(name => name.endsWith('.yaml'))
+    .sort()
+    .flatMap(name => faults.attempt(null, () => [readDataFile(root, `${folder}/${name}`, schema)]) ?? []);
+  faults.throwIfAny();
   return values;
 }

@@ -1,0 +1,86 @@
+import { distanceMeters, foldText, formatDistance, type City, type RateTable } from '@trip-planner/rules';
+import type { Places } from '../bundled/bundledPlaces';
+import type { OpeningTables } from '../hours/openingTables';
+import type { Place } from '../place';
+import { CITY_REACH_METERS } from '../placeFinder';
+
+const LEAST_DESCRIPTION_WORDS = 50;
+
+function faultsOf(subject: string, checks: readonly (string | false | undefined | null)[]): string[] {
+  return checks.flatMap(fault => (fault ? `${subject}: ${fault}` : []));
+}
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+function cityFaults(city: City, places: readonly Place[], rates: RateTable): string[] {
+  return faultsOf(city.id, [
+    !isTimeZone(city.timeZone) && `"${city.timeZone}" is not a time zone.`,
+    !places.some(({ id }) => id === city.signatureId) &&
+      `its signature sight ${city.signatureId} is not one of its attractions.`,
+    !rates.rates[city.currency] && `there is no rate for ${city.currency}.`,
+    ...city.districts.map(
+      district =>
+        distanceMeters(district, city) > CITY_REACH_METERS && `the district ${district.name} is far from the city.`,
+    ),
+  ]);
+}
+
+function attractionFaults(place: Place, city: City, neighbours: readonly Place[], tables: OpeningTables): string[] {
+  const meters = distanceMeters(place, city);
+  const words = place.description?.split(/\s+/).length ?? 0;
+  const sharers = neighbours.filter(other => other.sharedTicket === place.sharedTicket);
+  return faultsOf(place.id, [
+    !place.id.startsWith(`${city.id}-`) && `its id must start with "${city.id}-".`,
+    meters > CITY_REACH_METERS && `it lies ${formatDistance(meters)} from ${city.name}.`,
+    !place.address && 'it has no address.',
+    words < LEAST_DESCRIPTION_WORDS && `its description has ${words} words, and needs ${LEAST_DESCRIPTION_WORDS}.`,
+    place.hours && !tables.of(place.hours, city.countryCode) && `the hours "${place.hours}" cannot be read.`,
+    !place.paid && place.price !== undefined && 'it has a price, but is not paid.',
+    place.sharedTicket && !place.paid && 'it has a shared ticket, but is not paid.',
+    place.sharedTicket && sharers.length < 2 && `nothing else in ${city.name} shares the ticket ${place.sharedTicket}.`,
+    place.sharedTicket &&
+      sharers.some(({ price }) => price !== place.price) &&
+      `the sights on the ticket ${place.sharedTicket} differ in price.`,
+  ]);
+}
+
+export function duplicateFaults<Item extends { id: string }>(
+  items: readonly Item[],
+  keys: Record<string, (item: Item) => string | undefined>,
+): string[] {
+  return Object.entries(keys).flatMap(([what, keyOf]) => {
+    const firstWith = new Map<string | undefined, Item>();
+    return items.flatMap(item => {
+      const key = keyOf(item);
+      const first = key && firstWith.get(key);
+      firstWith.set(key, first || item);
+      return first ? `${item.id}: it has the same ${what} as ${first.id}.` : [];
+    });
+  });
+}
+
+export function placeFaults({ cities, places }: Places, rates: RateTable, tables: OpeningTables): string[] {
+  return [
+    ...duplicateFaults(cities, { id: city => city.id }),
+    ...duplicateFaults(places, {
+      id: place => place.id,
+      name: place => `${place.cityId} ${foldText(place.name)}`,
+      description: place => place.description,
+      'Wikidata id': place => place.wikidata,
+      osmRef: place => place.osmRef,
+    }),
+    ...cities.flatMap(city => {
+      const inCity = places.filter(place => place.cityId === city.id);
+      return [
+        ...cityFaults(city, inCity, rates),
+        ...inCity.flatMap(place => attractionFaults(place, city, inCity, tables)),
+      ];
+    }),
+  ];
+}

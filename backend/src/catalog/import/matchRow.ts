@@ -1,0 +1,52 @@
+import { distanceMeters, pointSchema, type City, type Point } from '@trip-planner/rules';
+import { refuse } from '../../tables/dataFaults';
+import type { Place } from '../place';
+import type { PlaceFinder } from '../placeFinder';
+import type { ImportRow } from './importRow';
+
+const SAME_PLACE_METERS = { building: 500, wide: 2500 };
+
+/** The surest first. */
+const EVIDENCE = ['id', 'osmRef', 'wikidataAndName', 'wikidata', 'name'] as const;
+
+export interface Match {
+  place: Place;
+  by: (typeof EVIDENCE)[number];
+  meters: number;
+}
+
+export function surerFirst(a: Match, b: Match): number {
+  return EVIDENCE.indexOf(a.by) - EVIDENCE.indexOf(b.by) || a.meters - b.meters;
+}
+
+export function pointOf({ fields }: ImportRow): Point | undefined {
+  return pointSchema.safeParse(fields).data;
+}
+
+/** The place that a row is about: by an id, or else by its name and how near it lies. */
+export function matchRow(row: ImportRow, city: City | undefined, finder: PlaceFinder): Match | undefined {
+  const known = finder.byId(row.id);
+  if (known) {
+    return { place: known, by: 'id', meters: 0 };
+  }
+  const point = pointOf(row);
+  const matches = (places: Place[], by: Match['by']): Match[] =>
+    places.map(place => ({ place, by, meters: point ? distanceMeters(place, point) : 0 }));
+  const isNear = ({ place, meters }: Match): boolean =>
+    meters <= SAME_PLACE_METERS[place.wide ? 'wide' : 'building'];
+  const { osmRef, wikidata } = row.fields;
+  const named = finder.byNames(row.names).filter(place => !city || place.cityId === city.id);
+  const sameItem = finder.byRef(wikidata);
+  // Neighbours can share a name, such as a church and its square, but never two Wikidata items.
+  const namesakes = named.filter(place => !wikidata || !place.wikidata);
+  const [best, next] = [
+    ...matches(finder.byRef(osmRef), 'osmRef'),
+    ...matches(sameItem.filter(place => named.includes(place)), 'wikidataAndName').filter(isNear),
+    ...matches(sameItem, 'wikidata').filter(isNear),
+    ...matches(point || !row.fromOsm ? namesakes : [], 'name').filter(isNear),
+  ].sort(surerFirst);
+  if (!point && best?.by === 'name' && next) {
+    refuse(`"${row.names[0]}" could be ${best.place.id} or ${next.place.id}. Give its id.`);
+  }
+  return best;
+}

@@ -1,0 +1,63 @@
+import { distanceMeters, foldText, type City, type Point } from '@trip-planner/rules';
+import type { Place } from './place';
+
+/** No attraction lies farther than this from its city's point. */
+export const CITY_REACH_METERS = 40_000;
+
+const FILLER_WORDS = new Set(['the', 'of', 'and', 'de', 'di', 'del', 'la', 'le']);
+
+/** The same for "The Museum of St Mark" and "Saint Mark museum". */
+export function nameKey(name: string): string {
+  const words = foldText(name).replace(/\bsaint\b/g, 'st').split(' ');
+  return words.filter(word => !FILLER_WORDS.has(word)).sort().join(' ') || name;
+}
+
+export function nearestCity(cities: readonly City[], point: Point): City | undefined {
+  return cities
+    .map(city => ({ city, meters: distanceMeters(city, point) }))
+    .filter(({ meters }) => meters <= CITY_REACH_METERS)
+    .sort((a, b) => a.meters - b.meters)[0]?.city;
+}
+
+export function cityCalled(cities: readonly City[], idOrName: string): City | undefined {
+  const folded = foldText(idOrName);
+  return cities.find(city => foldText(city.id) === folded || foldText(city.name) === folded);
+}
+
+/** Looks places up by their ids in public data, and by any of their names. */
+export class PlaceFinder {
+  private readonly idsByKey = new Map<string, Set<string>>();
+  private readonly places = new Map<string, Place>();
+
+  constructor(places: readonly Place[]) {
+    places.forEach(place => this.put(place));
+  }
+
+  /** Adds a place, or replaces it. A replaced one is still found by what it was called before. */
+  put(place: Place): void {
+    this.places.set(place.id, place);
+    const names = [place.name, place.localName, ...(place.aliases ?? [])];
+    for (const key of [place.osmRef, place.wikidata, ...names.map(name => name && nameKey(name))]) {
+      if (key) {
+        this.idsByKey.set(key, (this.idsByKey.get(key) ?? new Set<string>()).add(place.id));
+      }
+    }
+  }
+
+  byId(id: string | undefined): Place | undefined {
+    return this.places.get(id ?? '');
+  }
+
+  /** `ref` is an OpenStreetMap ref or a Wikidata id. */
+  byRef(ref: string | null | undefined): Place[] {
+    return this.withKey(ref ?? '');
+  }
+
+  byNames(names: readonly string[]): Place[] {
+    return [...new Set(names.flatMap(name => this.withKey(nameKey(name))))];
+  }
+
+  private withKey(key: string): Place[] {
+    return [...(this.idsByKey.get(key) ?? [])].flatMap(id => this.places.get(id) ?? []);
+  }
+}

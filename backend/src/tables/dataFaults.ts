@@ -1,0 +1,38 @@
+/** Everything that is wrong with some input, one line a fault. */
+export class DataFaults extends Error {
+  constructor(readonly faults: readonly string[]) {
+    super(faults.join('\n'));
+  }
+}
+
+export function refuse(cause: string): never {
+  throw new DataFaults([cause]);
+}
+
+/** Gathers the faults of many rows, so that one run reports them all. */
+export class FaultList {
+  private readonly faults: string[] = [];
+
+  /** What `read` gives, or undefined once its faults are noted under `where`. */
+  attempt<Value>(where: string | null, read: () => Value): Value | undefined {
+    try {
+      return read();
+    } catch (error) {
+      this.note(where, error);
+      return undefined;
+    }
+  }
+
+  note(where: string | null, error: unknown): void {
+    if (!(error instanceof DataFaults)) {
+      throw error;
+    }
+    this.faults.push(...error.faults.map(fault => (where ? `${where}: ${fault}` : fault)));
+  }
+
+  throwIfAny(): void {
+    if (this.faults.length > 0) {
+      throw new DataFaults(this.faults);
+    }
+  }
+}

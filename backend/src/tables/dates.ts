@@ -1,0 +1,22 @@
+import { dateOnDevice } from '@trip-planner/rules';
+import { parse } from 'date-fns/parse';
+import { refuse } from './dataFaults';
+
+const SPELLINGS = ['y M d', 'yyyyMMdd', 'd M y', 'M d y', 'd MMMM y', 'MMMM d y', 'd M yy', 'M d yy', 'd MMMM yy'];
+const TIME_OF_DAY = /[T\s]+\d{1,2}:\d\d.*$/;
+
+/** A date in any usual spelling, as YYYY-MM-DD. One that could be either of two days is refused. */
+export function readDate(text: string): string {
+  const parts = text.replace(TIME_OF_DAY, '').replace(/[\s/.,-]+/g, ' ').trim();
+  const dates = SPELLINGS
+    // With points between its parts, a date never starts with the month.
+    .filter(spelling => !(text.includes('.') && spelling.startsWith('M ')))
+    .map(spelling => parse(parts, spelling, new Date()))
+    .filter(date => date.getFullYear() >= 1970 && date.getFullYear() < 3000)
+    .map(dateOnDevice);
+  const [date, other] = new Set(dates);
+  if (other) {
+    refuse(`The date "${text}" could be ${date} or ${other}. Write it as YYYY-MM-DD.`);
+  }
+  return date ?? refuse(`"${text}" is not a date. Write it as YYYY-MM-DD.`);
+}
