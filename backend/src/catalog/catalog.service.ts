@@ -1,15 +1,58 @@
 import { Injectable } from '@nestjs/common';
-import { readBundledPlaces } from './bundled/bundledPlaces';
-import { OpeningTables, tableSpan } from './hours/openingTables';
+import { localTimeIn, type AttractionDetail } from '@trip-planner/rules';
+import { ApiError } from '../common/api-error';
+import { Clock } from '../common/clock';
+import { Database } from '../database/database';
+import { PhotoStore } from '../media/photo.store';
+import { OpeningTables, tableSpan } from './hours/opening-tables';
+import { PlaceStore } from './place.store';
+import { readRevision } from './revision';
 import { createSnapshot, type CatalogSnapshot } from './snapshot';
+import { ticketOffersFor } from './ticket-offers';
 
 @Injectable()
 export class CatalogService {
-  private snapshot?: CatalogSnapshot;
+  private latest?: { revision: string; tables: OpeningTables; snapshot: Promise<CatalogSnapshot> };
 
-  /** It may ask the database, so call it before a transaction and never inside one. */
+  constructor(
+    private readonly db: Database,
+    private readonly places: PlaceStore,
+    private readonly photos: PhotoStore,
+    private readonly clock: Clock,
+  ) {}
+
+  /** It asks the database, so call it before a transaction and never inside one. */
   async current(): Promise<CatalogSnapshot> {
-    const tables = new OpeningTables(tableSpan(new Date()));
-    return (this.snapshot ??= createSnapshot(readBundledPlaces(), tables));
+    const revision = await readRevision(this.db);
+    const span = tableSpan(this.clock.now());
+    const tables =
+      this.latest?.tables.span.from === span.from ? this.latest.tables : new OpeningTables(span);
+    if (this.latest?.revision === revision && this.latest.tables === tables) {
+      return this.latest.snapshot;
+    }
+    const snapshot = this.load(tables);
+    this.latest = { revision, tables, snapshot };
+    snapshot.catch(() => (this.latest = undefined));
+    return snapshot;
+  }
+
+  /** With its ticket offers for `date`, or else for today in its city. */
+  async attraction(id: string, date?: string): Promise<AttractionDetail> {
+    const { catalog } = await this.current();
+    const attraction = catalog.attraction(id);
+    const city = attraction && catalog.city(attraction.cityId);
+    if (!attraction || !city) {
+      throw ApiError.notFound('There is no such attraction.');
+    }
+    const day = date ?? localTimeIn(city.timeZone, this.clock.now()).date;
+    return { ...attraction, ticketOffers: ticketOffersFor(attraction, day) };
+  }
+
+  private async load(tables: OpeningTables): Promise<CatalogSnapshot> {
+    const stored = await this.places.read();
+    return createSnapshot(stored, tables, {
+      photos: await this.photos.byAttraction(),
+      shortestVisits: await this.places.rememberVisits(stored.places),
+    });
   }
 }

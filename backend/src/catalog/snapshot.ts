@@ -7,8 +7,8 @@ import {
   type OpeningTable,
   type Photo,
 } from '@trip-planner/rules';
-import type { Places } from './bundled/bundledPlaces';
-import type { OpeningTables } from './hours/openingTables';
+import type { Places } from './bundled/bundled-places';
+import type { OpeningTables } from './hours/opening-tables';
 import type { Place } from './place';
 
 /** The catalogue at one moment. It never changes, so what is derived from it can be kept by it. */

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
+import { RatesController } from './rates.controller';
 import { RatesService } from './rates.service';
 
-@Module({ providers: [RatesService], exports: [RatesService] })
+@Module({ controllers: [RatesController], providers: [RatesService], exports: [RatesService] })
 export class RatesModule {}

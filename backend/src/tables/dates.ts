@@ -1,13 +1,26 @@
 import { dateOnDevice } from '@trip-planner/rules';
 import { parse } from 'date-fns/parse';
-import { refuse } from './dataFaults';
+import { refuse } from './data-faults';
 
-const SPELLINGS = ['y M d', 'yyyyMMdd', 'd M y', 'M d y', 'd MMMM y', 'MMMM d y', 'd M yy', 'M d yy', 'd MMMM yy'];
+const SPELLINGS = [
+  'y M d',
+  'yyyyMMdd',
+  'd M y',
+  'M d y',
+  'd MMMM y',
+  'MMMM d y',
+  'd M yy',
+  'M d yy',
+  'd MMMM yy',
+];
 const TIME_OF_DAY = /[T\s]+\d{1,2}:\d\d.*$/;
 
 /** A date in any usual spelling, as YYYY-MM-DD. One that could be either of two days is refused. */
 export function readDate(text: string): string {
-  const parts = text.replace(TIME_OF_DAY, '').replace(/[\s/.,-]+/g, ' ').trim();
+  const parts = text
+    .replace(TIME_OF_DAY, '')
+    .replace(/[\s/.,-]+/g, ' ')
+    .trim();
   const dates = SPELLINGS
     // With points between its parts, a date never starts with the month.
     .filter(spelling => !(text.includes('.') && spelling.startsWith('M ')))

@@ -1,4 +1,4 @@
-import { refuse } from './dataFaults';
+import { refuse } from './data-faults';
 
 type DecimalMark = '.' | ',';
 
@@ -17,7 +17,11 @@ function marksThatFit(text: string): DecimalMark[] {
 }
 
 function valueOf(text: string, mark: DecimalMark): number {
-  return Number(bare(text).replaceAll(mark === '.' ? ',' : '.', '').replace(',', '.'));
+  return Number(
+    bare(text)
+      .replaceAll(mark === '.' ? ',' : '.', '')
+      .replace(',', '.'),
+  );
 }
 
 export type NumberReader = (text: string, column: string) => number;
@@ -36,7 +40,9 @@ export function createNumberReader(numbers: readonly (string | undefined)[]): Nu
     }
     return value === other
       ? value
-      : refuse(`${column} "${text}" could be ${value} or ${other}. Write it without a thousands mark, or with another decimal.`);
+      : refuse(
+          `${column} "${text}" could be ${value} or ${other}. Write it without a thousands mark, or with another decimal.`,
+        );
   };
 }
 

@@ -1,6 +1,6 @@
 import { foldText } from '@trip-planner/rules';
 import Papa from 'papaparse';
-import { FaultList, refuse } from './dataFaults';
+import { FaultList, refuse } from './data-faults';
 
 export interface TableShape<Column extends string> {
   /** Each column, with the other headings that it may go by. */
@@ -32,7 +32,10 @@ function foldHeading(heading: string): string {
 }
 
 function cleanCell(cell: string): string {
-  const text = cell.normalize('NFC').replace(/\u200b/g, '').trim();
+  const text = cell
+    .normalize('NFC')
+    .replace(/\u200b/g, '')
+    .trim();
   return text.startsWith("'") && FORMULA.test(text) ? text.slice(1) : text;
 }
 
@@ -43,7 +46,10 @@ interface Header<Column> {
   columns: (Column | undefined)[];
 }
 
-function findHeader<Column extends string>(text: string, shape: TableShape<Column>): Header<Column> {
+function findHeader<Column extends string>(
+  text: string,
+  shape: TableShape<Column>,
+): Header<Column> {
   const byHeading = new Map(
     (Object.keys(shape.columns) as Column[]).flatMap(column =>
       [column, ...shape.columns[column]].map(heading => [foldHeading(heading), column] as const),

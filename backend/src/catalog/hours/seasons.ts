@@ -1,5 +1,5 @@
 import { addDays, weekdayOf, type DayHours, type OpeningTable } from '@trip-planner/rules';
-import type { DateSpan } from './dailyHours';
+import type { DateSpan } from './daily-hours';
 
 /** Seven days, Monday first, each the number of one distinct day's hours. */
 type Week = readonly number[];

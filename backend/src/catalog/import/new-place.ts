@@ -1,9 +1,15 @@
 import { createHash } from 'node:crypto';
-import { foldText, withoutUnset, type Category, type City, type PlaceKind } from '@trip-planner/rules';
+import {
+  foldText,
+  withoutUnset,
+  type Category,
+  type City,
+  type PlaceKind,
+} from '@trip-planner/rules';
 import type { Place } from '../place';
-import { nearestCity, type PlaceFinder } from '../placeFinder';
-import type { ImportRow } from './importRow';
-import { pointOf } from './matchRow';
+import { nearestCity, type PlaceFinder } from '../place-finder';
+import type { ImportRow } from './import-row';
+import { pointOf } from './match-row';
 
 const USUAL_KIND: Record<Category, PlaceKind> = {
   beaches: 'beach',
@@ -22,8 +28,10 @@ const LONGEST_SLUG = 60;
 
 function freeId(name: string, city: City, finder: PlaceFinder): string {
   const slug =
-    foldText(name).slice(0, LONGEST_SLUG).match(/[a-z0-9]+/g)?.join('-') ??
-    createHash('sha256').update(name).digest('hex').slice(0, 8);
+    foldText(name)
+      .slice(0, LONGEST_SLUG)
+      .match(/[a-z0-9]+/g)
+      ?.join('-') ?? createHash('sha256').update(name).digest('hex').slice(0, 8);
   let id = `${city.id}-${slug}`;
   for (let count = 2; finder.byId(id); count++) {
     id = `${city.id}-${slug}-${count}`;

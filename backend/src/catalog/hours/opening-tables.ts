@@ -1,5 +1,5 @@
 import type { OpeningTable } from '@trip-planner/rules';
-import { dailyHours, type DateSpan } from './dailyHours';
+import { dailyHours, type DateSpan } from './daily-hours';
 import { toOpeningTable } from './seasons';
 
 const MONTHS_AHEAD = 24;

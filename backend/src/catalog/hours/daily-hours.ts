@@ -1,6 +1,6 @@
 import { daysBetween, MINUTES_PER_DAY, type DayHours } from '@trip-planner/rules';
 import type { nominatim_object as Location } from 'opening_hours';
-import { hoursLibrary, WallClockDate } from './hoursLibrary';
+import { hoursLibrary, WallClockDate } from './hours-library';
 
 /** The dates that a table covers, both included. */
 export interface DateSpan {

@@ -15,8 +15,8 @@ import {
   type RouteStep,
   type TimedDay,
 } from '@trip-planner/rules';
-import type { BundledTrip } from '../bundled/bundledTrips';
-import { duplicateFaults } from './placeFaults';
+import type { BundledTrip } from '../bundled/bundled-trips';
+import { duplicateFaults } from './place-faults';
 
 const LATEST_LUNCH = 14.5 * 60;
 const LONGEST_IDLE_MINUTES = { daytime: 60, beforeEvening: 240 };
@@ -33,7 +33,10 @@ export function tripFaults(trips: readonly BundledTrip[], catalog: Catalog): str
       ...ids.map(id => catalog.attraction(id)?.withdrawn && `${id} is withdrawn.`),
     ].flatMap(fault => (fault ? `${plan.title}: ${fault}` : []));
   });
-  return [...faults, ...duplicateFaults(trips, { id: trip => trip.id, title: trip => trip.plan.title })];
+  return [
+    ...faults,
+    ...duplicateFaults(trips, { id: trip => trip.id, title: trip => trip.plan.title }),
+  ];
 }
 
 function stepAdvice(step: RouteStep, isFirst: boolean, date: string | null): string | null {
@@ -72,7 +75,10 @@ export function tripAdvice({ plan }: BundledTrip, catalog: Catalog, year: number
     for (const day of scheduler.time({ ...plan, startDate })) {
       for (const text of dayAdvice(day, catalog)) {
         const advice = `${plan.title}, ${dayNumber(day.dayIndex)}. ${text}`;
-        monthsByAdvice.set(advice, [...(monthsByAdvice.get(advice) ?? []), formatDate(first, 'MMM')]);
+        monthsByAdvice.set(advice, [
+          ...(monthsByAdvice.get(advice) ?? []),
+          formatDate(first, 'MMM'),
+        ]);
       }
     }
   }

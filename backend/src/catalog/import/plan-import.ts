@@ -1,13 +1,13 @@
 import { withoutUnset, type City } from '@trip-planner/rules';
-import { refuse, type FaultList } from '../../tables/dataFaults';
-import type { Places } from '../bundled/bundledPlaces';
-import type { OpeningTables } from '../hours/openingTables';
+import { refuse, type FaultList } from '../../tables/data-faults';
+import type { Places } from '../bundled/bundled-places';
+import type { OpeningTables } from '../hours/opening-tables';
 import { applyPatch, type Place, type PlacePatch } from '../place';
-import { cityCalled, PlaceFinder } from '../placeFinder';
-import { changesTo, type Source } from './changePlace';
-import type { ImportRow, RowFields } from './importRow';
-import { matchRow, surerFirst, type Match } from './matchRow';
-import { startNewPlace } from './newPlace';
+import { cityCalled, PlaceFinder } from '../place-finder';
+import { changesTo, type Source } from './change-place';
+import type { ImportRow, RowFields } from './import-row';
+import { matchRow, surerFirst, type Match } from './match-row';
+import { startNewPlace } from './new-place';
 
 export interface ImportSettings {
   sourceOf: (row: ImportRow) => Source;
@@ -30,7 +30,14 @@ export interface ImportPlan {
 }
 
 /** Only a row with the place's own id may rename, move or reclassify it. */
-const IDENTITY = { name: undefined, localName: undefined, lat: undefined, lon: undefined, category: undefined, kind: undefined };
+const IDENTITY = {
+  name: undefined,
+  localName: undefined,
+  lat: undefined,
+  lon: undefined,
+  category: undefined,
+  kind: undefined,
+};
 
 class ImportPlanner {
   readonly plan: ImportPlan = { changes: [], unchanged: 0, skipped: [], notes: [] };

@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import { distanceMeters, formatDistance, type City } from '@trip-planner/rules';
-import { DataFaults, refuse } from '../../tables/dataFaults';
-import { attractionEntrySchema } from '../bundled/fileSchemas';
+import { refuse, validated } from '../../tables/data-faults';
+import { attractionEntrySchema } from '../bundled/file-schemas';
 import { applyPatch, type Place, type PlacePatch } from '../place';
-import { CITY_REACH_METERS } from '../placeFinder';
-import type { ImportRow, RowFields } from './importRow';
+import { CITY_REACH_METERS } from '../place-finder';
+import type { ImportRow, RowFields } from './import-row';
 
 export type Source = NonNullable<NonNullable<Place['sources']>['hours']>;
 
@@ -29,16 +29,15 @@ function withAdmission(fields: RowFields): RowFields {
     return paid === false ? { ...fields, price: null } : fields;
   }
   if (paid === (price === 0)) {
-    refuse(`paid is ${paid ? 'yes' : 'no'}, but the price is ${price}. Change or empty one of them.`);
+    refuse(
+      `paid is ${paid ? 'yes' : 'no'}, but the price is ${price}. Change or empty one of them.`,
+    );
   }
   return { ...fields, paid: price !== 0, price: price || null };
 }
 
 function checkPlace({ cityId: _cityId, sources: _sources, ...entry }: Place, city: City): void {
-  const { error } = attractionEntrySchema.safeParse(entry);
-  if (error) {
-    throw new DataFaults(error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`));
-  }
+  validated(attractionEntrySchema, entry);
   const meters = distanceMeters(entry, city);
   if (meters > CITY_REACH_METERS) {
     refuse(`${entry.name} would lie ${formatDistance(meters)} from ${city.name}.`);
@@ -46,7 +45,13 @@ function checkPlace({ cityId: _cityId, sources: _sources, ...entry }: Place, cit
 }
 
 /** Those of `fields` that differ from the place, checked, with the source of each. */
-export function changesTo(place: Place, fields: RowFields, row: ImportRow, city: City, source: Source): PlacePatch {
+export function changesTo(
+  place: Place,
+  fields: RowFields,
+  row: ImportRow,
+  city: City,
+  source: Source,
+): PlacePatch {
   checkCurrency(row, city);
   const differing = Object.entries(withAdmission(fields)).filter(([field, value]) => {
     const unset = FLAGS.includes(field) ? false : null;

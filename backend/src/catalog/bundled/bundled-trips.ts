@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { withoutUnset, type Plan, type Stop } from '@trip-planner/rules';
-import { BUNDLED_DATA, readDataFolder } from './dataFiles';
-import { tripFileSchema, type TripFile, type TripFileStop } from './fileSchemas';
+import { BUNDLED_DATA, readDataFolder } from './data-files';
+import { tripFileSchema, type TripFile, type TripFileStop } from './file-schemas';
 
 export interface BundledTrip {
   id: string;

@@ -1,5 +1,5 @@
 import { rateTableSchema, type RateTable } from '@trip-planner/rules';
-import { BUNDLED_DATA, readDataFile } from '../catalog/bundled/dataFiles';
+import { BUNDLED_DATA, readDataFile } from '../catalog/bundled/data-files';
 
 export function readBundledRates(root = BUNDLED_DATA): RateTable {
   return readDataFile(root, 'rates.yaml', rateTableSchema);

@@ -1,8 +1,8 @@
 import type { City, Country } from '@trip-planner/rules';
-import { DataFaults } from '../../tables/dataFaults';
+import { DataFaults } from '../../tables/data-faults';
 import type { Place } from '../place';
-import { BUNDLED_DATA, readDataFolder } from './dataFiles';
-import { cityFileSchema, countryFileSchema } from './fileSchemas';
+import { BUNDLED_DATA, readDataFolder } from './data-files';
+import { cityFileSchema, countryFileSchema } from './file-schemas';
 
 export interface Places {
   countries: readonly Country[];

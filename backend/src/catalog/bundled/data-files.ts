@@ -2,9 +2,10 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { CORE_SCHEMA, load, YAMLException } from 'js-yaml';
 import type * as z from 'zod';
-import { DataFaults, FaultList } from '../../tables/dataFaults';
+import { PRODUCT_ROOT } from '../../common/settings';
+import { DataFaults, FaultList } from '../../tables/data-faults';
 
-export const BUNDLED_DATA = join(__dirname, '../../../../data');
+export const BUNDLED_DATA = join(PRODUCT_ROOT, 'data');
 
 /** "attractions > rome-pantheon > price": a list's item goes by its id where it has one. */
 function describePath(content: unknown, path: readonly PropertyKey[]): string[] {
@@ -46,7 +47,9 @@ export function readDataFolder<Value>(
   const values = readdirSync(join(root, folder))
     .filter(name => name.endsWith('.yaml'))
     .sort()
-    .flatMap(name => faults.attempt(null, () => [readDataFile(root, `${folder}/${name}`, schema)]) ?? []);
+    .flatMap(
+      name => faults.attempt(null, () => [readDataFile(root, `${folder}/${name}`, schema)]) ?? [],
+    );
   faults.throwIfAny();
   return values;
 }

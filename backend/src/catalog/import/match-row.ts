@@ -1,8 +1,8 @@
 import { distanceMeters, pointSchema, type City, type Point } from '@trip-planner/rules';
-import { refuse } from '../../tables/dataFaults';
+import { refuse } from '../../tables/data-faults';
 import type { Place } from '../place';
-import type { PlaceFinder } from '../placeFinder';
-import type { ImportRow } from './importRow';
+import type { PlaceFinder } from '../place-finder';
+import type { ImportRow } from './import-row';
 
 const SAME_PLACE_METERS = { building: 500, wide: 2500 };
 
@@ -24,7 +24,11 @@ export function pointOf({ fields }: ImportRow): Point | undefined {
 }
 
 /** The place that a row is about: by an id, or else by its name and how near it lies. */
-export function matchRow(row: ImportRow, city: City | undefined, finder: PlaceFinder): Match | undefined {
+export function matchRow(
+  row: ImportRow,
+  city: City | undefined,
+  finder: PlaceFinder,
+): Match | undefined {
   const known = finder.byId(row.id);
   if (known) {
     return { place: known, by: 'id', meters: 0 };
@@ -41,7 +45,10 @@ export function matchRow(row: ImportRow, city: City | undefined, finder: PlaceFi
   const namesakes = named.filter(place => !wikidata || !place.wikidata);
   const [best, next] = [
     ...matches(finder.byRef(osmRef), 'osmRef'),
-    ...matches(sameItem.filter(place => named.includes(place)), 'wikidataAndName').filter(isNear),
+    ...matches(
+      sameItem.filter(place => named.includes(place)),
+      'wikidataAndName',
+    ).filter(isNear),
     ...matches(sameItem, 'wikidata').filter(isNear),
     ...matches(point || !row.fromOsm ? namesakes : [], 'name').filter(isNear),
   ].sort(surerFirst);

@@ -1,12 +1,21 @@
-import { distanceMeters, foldText, formatDistance, type City, type RateTable } from '@trip-planner/rules';
-import type { Places } from '../bundled/bundledPlaces';
-import type { OpeningTables } from '../hours/openingTables';
+import {
+  distanceMeters,
+  foldText,
+  formatDistance,
+  type City,
+  type RateTable,
+} from '@trip-planner/rules';
+import type { Places } from '../bundled/bundled-places';
+import type { OpeningTables } from '../hours/opening-tables';
 import type { Place } from '../place';
-import { CITY_REACH_METERS } from '../placeFinder';
+import { CITY_REACH_METERS } from '../place-finder';
 
 const LEAST_DESCRIPTION_WORDS = 50;
 
-function faultsOf(subject: string, checks: readonly (string | false | undefined | null)[]): string[] {
+function faultsOf(
+  subject: string,
+  checks: readonly (string | false | undefined | null)[],
+): string[] {
   return checks.flatMap(fault => (fault ? `${subject}: ${fault}` : []));
 }
 
@@ -26,12 +35,18 @@ function cityFaults(city: City, places: readonly Place[], rates: RateTable): str
     !rates.rates[city.currency] && `there is no rate for ${city.currency}.`,
     ...city.districts.map(
       district =>
-        distanceMeters(district, city) > CITY_REACH_METERS && `the district ${district.name} is far from the city.`,
+        distanceMeters(district, city) > CITY_REACH_METERS &&
+        `the district ${district.name} is far from the city.`,
     ),
   ]);
 }
 
-function attractionFaults(place: Place, city: City, neighbours: readonly Place[], tables: OpeningTables): string[] {
+function attractionFaults(
+  place: Place,
+  city: City,
+  neighbours: readonly Place[],
+  tables: OpeningTables,
+): string[] {
   const meters = distanceMeters(place, city);
   const words = place.description?.split(/\s+/).length ?? 0;
   const sharers = neighbours.filter(other => other.sharedTicket === place.sharedTicket);
@@ -39,11 +54,16 @@ function attractionFaults(place: Place, city: City, neighbours: readonly Place[]
     !place.id.startsWith(`${city.id}-`) && `its id must start with "${city.id}-".`,
     meters > CITY_REACH_METERS && `it lies ${formatDistance(meters)} from ${city.name}.`,
     !place.address && 'it has no address.',
-    words < LEAST_DESCRIPTION_WORDS && `its description has ${words} words, and needs ${LEAST_DESCRIPTION_WORDS}.`,
-    place.hours && !tables.of(place.hours, city.countryCode) && `the hours "${place.hours}" cannot be read.`,
+    words < LEAST_DESCRIPTION_WORDS &&
+      `its description has ${words} words, and needs ${LEAST_DESCRIPTION_WORDS}.`,
+    place.hours &&
+      !tables.of(place.hours, city.countryCode) &&
+      `the hours "${place.hours}" cannot be read.`,
     !place.paid && place.price !== undefined && 'it has a price, but is not paid.',
     place.sharedTicket && !place.paid && 'it has a shared ticket, but is not paid.',
-    place.sharedTicket && sharers.length < 2 && `nothing else in ${city.name} shares the ticket ${place.sharedTicket}.`,
+    place.sharedTicket &&
+      sharers.length < 2 &&
+      `nothing else in ${city.name} shares the ticket ${place.sharedTicket}.`,
     place.sharedTicket &&
       sharers.some(({ price }) => price !== place.price) &&
       `the sights on the ticket ${place.sharedTicket} differ in price.`,
@@ -65,7 +85,11 @@ export function duplicateFaults<Item extends { id: string }>(
   });
 }
 
-export function placeFaults({ cities, places }: Places, rates: RateTable, tables: OpeningTables): string[] {
+export function placeFaults(
+  { cities, places }: Places,
+  rates: RateTable,
+  tables: OpeningTables,
+): string[] {
   return [
     ...duplicateFaults(cities, { id: city => city.id }),
     ...duplicateFaults(places, {

@@ -1,5 +1,8 @@
+import type * as z from 'zod';
+import { OperatorError } from '../common/operator-error';
+
 /** Everything that is wrong with some input, one line a fault. */
-export class DataFaults extends Error {
+export class DataFaults extends OperatorError {
   constructor(readonly faults: readonly string[]) {
     super(faults.join('\n'));
   }
@@ -7,6 +10,19 @@ export class DataFaults extends Error {
 
 export function refuse(cause: string): never {
   throw new DataFaults([cause]);
+}
+
+/** The value as the schema reads it, or else a fault for each field that does not fit. */
+export function validated<Value>(schema: z.ZodType<Value>, value: unknown): Value {
+  const result = schema.safeParse(value);
+  if (!result.success) {
+    throw new DataFaults(
+      result.error.issues.map(({ path, message }) =>
+        path.length > 0 ? `${path.join('.')}: ${message}` : message,
+      ),
+    );
+  }
+  return result.data;
 }
 
 /** Gathers the faults of many rows, so that one run reports them all. */

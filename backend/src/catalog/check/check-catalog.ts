@@ -1,10 +1,10 @@
-import { readBundledRates } from '../../rates/bundledRates';
-import { readPlaces, type Places } from '../bundled/bundledPlaces';
-import { readBundledTrips, type BundledTrip } from '../bundled/bundledTrips';
-import { OpeningTables, tableSpan } from '../hours/openingTables';
+import { readBundledRates } from '../../rates/bundled-rates';
+import { readPlaces, type Places } from '../bundled/bundled-places';
+import { readBundledTrips, type BundledTrip } from '../bundled/bundled-trips';
+import { OpeningTables, tableSpan } from '../hours/opening-tables';
 import { createSnapshot } from '../snapshot';
-import { placeFaults } from './placeFaults';
-import { tripAdvice, tripFaults } from './tripFaults';
+import { placeFaults } from './place-faults';
+import { tripAdvice, tripFaults } from './trip-faults';
 
 export interface CheckResult extends Places {
   trips: BundledTrip[];
@@ -19,8 +19,12 @@ export function checkCatalog(root: string, now: Date): CheckResult {
   const trips = readBundledTrips(root);
   const tables = new OpeningTables(tableSpan(now));
   const { catalog } = createSnapshot(places, tables);
-  const faults = [...placeFaults(places, readBundledRates(root), tables), ...tripFaults(trips, catalog)];
+  const faults = [
+    ...placeFaults(places, readBundledRates(root), tables),
+    ...tripFaults(trips, catalog),
+  ];
   const nextYear = now.getUTCFullYear() + 1;
-  const advice = faults.length > 0 ? [] : trips.flatMap(trip => tripAdvice(trip, catalog, nextYear));
+  const advice =
+    faults.length > 0 ? [] : trips.flatMap(trip => tripAdvice(trip, catalog, nextYear));
   return { ...places, trips, faults, advice };
 }

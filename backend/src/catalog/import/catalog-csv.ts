@@ -1,10 +1,10 @@
 import { foldText, withoutUnset, type City } from '@trip-planner/rules';
-import { FaultList, refuse } from '../../tables/dataFaults';
+import { FaultList, refuse } from '../../tables/data-faults';
 import { createNumberReader, readDegrees, type NumberReader } from '../../tables/numbers';
 import { readTable, writeTable, type TableRow } from '../../tables/table';
 import type { Place } from '../place';
-import type { ImportFile, ImportRow, RowFields } from './importRow';
-import { rowFromTags } from './osmTags';
+import type { ImportFile, ImportRow, RowFields } from './import-row';
+import { rowFromTags } from './osm-tags';
 
 type CellReader = (text: string, column: string, readNumber: NumberReader) => unknown;
 
@@ -55,7 +55,10 @@ const FIELD_NAMES = Object.keys(FIELDS) as Field[];
 export const POINT_HEADINGS = { lat: ['latitude'], lon: ['longitude', 'lng', 'long'] };
 
 const COLUMNS = {
-  ...(Object.fromEntries(FIELD_NAMES.map(field => [field, [] as string[]])) as Record<Field, string[]>),
+  ...(Object.fromEntries(FIELD_NAMES.map(field => [field, [] as string[]])) as Record<
+    Field,
+    string[]
+  >),
   ...POINT_HEADINGS,
   id: ['attraction id'],
   city: ['city id'],
@@ -112,7 +115,11 @@ function rowFromCells({ where, cells }: Row, readNumber: NumberReader): ImportRo
 export function readCatalogCsv(text: string, faults: FaultList): ImportFile {
   const table = readTable(text, { columns: COLUMNS, required: [['id'], ['name'], ['osmRef']] });
   const readNumber = createNumberReader(
-    table.rows.flatMap(({ cells }) => [cells.lat, cells.lon, cells.price?.replace(CURRENCY_MARK, '')]),
+    table.rows.flatMap(({ cells }) => [
+      cells.lat,
+      cells.lon,
+      cells.price?.replace(CURRENCY_MARK, ''),
+    ]),
   );
   const isExtract = table.rows.some(({ cells }) => cells.tag?.includes('='));
   const rows = table.rows.flatMap(

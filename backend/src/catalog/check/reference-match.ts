@@ -1,11 +1,11 @@
 import { distanceMeters, formatDistance } from '@trip-planner/rules';
-import { FaultList } from '../../tables/dataFaults';
+import { FaultList } from '../../tables/data-faults';
 import { readDegrees } from '../../tables/numbers';
 import { readTable } from '../../tables/table';
-import type { Places } from '../bundled/bundledPlaces';
-import { POINT_HEADINGS } from '../import/catalogCsv';
+import type { Places } from '../bundled/bundled-places';
+import { POINT_HEADINGS } from '../import/catalog-csv';
 import type { Place } from '../place';
-import { CITY_REACH_METERS, PlaceFinder } from '../placeFinder';
+import { CITY_REACH_METERS, PlaceFinder } from '../place-finder';
 
 const SHAPE = {
   columns: { ...POINT_HEADINGS, name: [], nameEn: [], wikidata: [] },
@@ -29,13 +29,17 @@ export function matchReference(text: string, { cities, places }: Places): Refere
   for (const { where, cells } of readTable(text, SHAPE).rows) {
     const { lat, lon, name, nameEn, wikidata } = cells;
     const point =
-      lat && lon && faults.attempt(where, () => ({ lat: readDegrees(lat, 'lat'), lon: readDegrees(lon, 'lon') }));
+      lat &&
+      lon &&
+      faults.attempt(where, () => ({ lat: readDegrees(lat, 'lat'), lon: readDegrees(lon, 'lon') }));
     if (!point) {
       continue;
     }
     const named = finder
       .byNames([name, nameEn].flatMap(each => each ?? []))
-      .filter(place => distanceMeters(citiesById.get(place.cityId) ?? place, point) <= CITY_REACH_METERS);
+      .filter(
+        place => distanceMeters(citiesById.get(place.cityId) ?? place, point) <= CITY_REACH_METERS,
+      );
     for (const place of [...finder.byRef(wikidata), ...named]) {
       const meters = distanceMeters(place, point);
       if (meters < (nearest.get(place)?.meters ?? Infinity)) {
@@ -54,6 +58,9 @@ export function describeMatches(matches: readonly ReferenceMatch[], placeCount: 
   return [
     `${matches.length} of ${placeCount} attractions match (${Math.round((100 * matches.length) / placeCount)}%).`,
     `Of the ${pinpointed.length} that are not wide, ${pinpointed.length - misses.length} lie within ${MISS_METERS} m of their match. The median is ${Math.round(median)} m.`,
-    ...misses.map(({ place, where, meters }) => `${place.id} is ${formatDistance(meters)} from ${where.toLowerCase()}.`),
+    ...misses.map(
+      ({ place, where, meters }) =>
+        `${place.id} is ${formatDistance(meters)} from ${where.toLowerCase()}.`,
+    ),
   ];
 }

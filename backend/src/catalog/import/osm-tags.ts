@@ -1,6 +1,6 @@
 import { withoutUnset, type Category, type PlaceKind, type Point } from '@trip-planner/rules';
-import { attractionEntrySchema } from '../bundled/fileSchemas';
-import type { ImportRow, RowFields } from './importRow';
+import { attractionEntrySchema } from '../bundled/file-schemas';
+import type { ImportRow, RowFields } from './import-row';
 
 export type OsmTags = Record<string, string | undefined>;
 

@@ -1,8 +1,8 @@
 import { dateSchema, type Point } from '@trip-planner/rules';
 import * as z from 'zod';
-import { FaultList, refuse } from '../../tables/dataFaults';
-import type { ImportFile, ImportRow } from './importRow';
-import { rowFromTags, type OsmTags } from './osmTags';
+import { FaultList, refuse, validated } from '../../tables/data-faults';
+import type { ImportFile, ImportRow } from './import-row';
+import { rowFromTags, type OsmTags } from './osm-tags';
 
 const pointSchema = z.object({ lat: z.number(), lon: z.number() });
 const propertiesSchema = z.record(z.string(), z.unknown());
@@ -41,13 +41,17 @@ function middleOf(points: readonly Point[]): Partial<Point> {
   const middle = (axis: keyof Point): number | undefined => {
     const values = points.map(point => point[axis]).sort((a, b) => a - b);
     const [least, most] = [values[0], values.at(-1)];
-    return least === undefined || most === undefined ? undefined : Number(((least + most) / 2).toFixed(7));
+    return least === undefined || most === undefined
+      ? undefined
+      : Number(((least + most) / 2).toFixed(7));
   };
   return { lat: middle('lat'), lon: middle('lon') };
 }
 
 function tagsOf(properties: Record<string, unknown>): OsmTags {
-  const texts = Object.entries(properties).filter(([, value]) => typeof value === 'string' && value);
+  const texts = Object.entries(properties).filter(
+    ([, value]) => typeof value === 'string' && value,
+  );
   return Object.fromEntries(texts) as OsmTags;
 }
 
@@ -67,11 +71,15 @@ function rowsFromElements(elements: readonly Element[]): ImportRow[] {
     const parts = [...nodes.map(ref => ({ type: 'node', ref })), ...members].filter(
       ({ type }) => type !== 'relation' && type !== element?.type,
     );
-    return center ? [center] : parts.flatMap(({ type, ref }) => pointsOf(byRef.get(`${type}/${ref}`)));
+    return center
+      ? [center]
+      : parts.flatMap(({ type, ref }) => pointsOf(byRef.get(`${type}/${ref}`)));
   }
   return elements.flatMap(element => {
     const ref = `${element.type}/${element.id}`;
-    return element.tags ? rowFromTags(ref, ref, middleOf(pointsOf(element)), tagsOf(element.tags)) : [];
+    return element.tags
+      ? rowFromTags(ref, ref, middleOf(pointsOf(element)), tagsOf(element.tags))
+      : [];
   });
 }
 
@@ -90,7 +98,9 @@ function osmRefOf({ id, properties }: Feature): string | undefined {
   const { '@id': atId, '@type': atType, id: plainId, osm_type, osm_id } = properties ?? {};
   const spellings = [id, atId, plainId, `${atType}/${atId}`, `${osm_type}/${osm_id}`];
   const [, initial, number] =
-    spellings.map(each => /^([nwr])(?:ode|ay|elation)?\/?(\d+)$/i.exec(String(each))).find(Boolean) ?? [];
+    spellings
+      .map(each => /^([nwr])(?:ode|ay|elation)?\/?(\d+)$/i.exec(String(each)))
+      .find(Boolean) ?? [];
   const type = ['node', 'way', 'relation'].find(each => each[0] === initial?.toLowerCase());
   return type && `${type}/${number}`;
 }
@@ -99,17 +109,19 @@ function rowFromFeature(feature: Feature, at: number): ImportRow {
   const ref = osmRefOf(feature);
   const nestedTags = propertiesSchema.safeParse(feature.properties?.tags).data;
   const point = middleOf(positionsOf(feature.geometry?.coordinates));
-  return rowFromTags(ref ?? `Feature ${at + 1}`, ref, point, tagsOf({ ...feature.properties, ...nestedTags }));
+  return rowFromTags(
+    ref ?? `Feature ${at + 1}`,
+    ref,
+    point,
+    tagsOf({ ...feature.properties, ...nestedTags }),
+  );
 }
 
 function parseEach<Item>(items: readonly unknown[], schema: z.ZodType<Item>, noun: string): Item[] {
   const faults = new FaultList();
-  const parsed = items.flatMap((item, at) => {
-    const { data, error } = schema.safeParse(item);
-    const issue = error?.issues[0];
-    const read = (): Item[] => [data ?? refuse(`${issue?.path.join('.')} ${issue?.message}`.trim())];
-    return faults.attempt(`${noun} ${at + 1}`, read) ?? [];
-  });
+  const parsed = items.flatMap(
+    (item, at) => faults.attempt(`${noun} ${at + 1}`, () => [validated(schema, item)]) ?? [],
+  );
   faults.throwIfAny();
   return parsed;
 }
@@ -124,13 +136,24 @@ function parseJson(text: string): unknown {
 
 /** Reads Overpass JSON or a GeoJSON FeatureCollection. */
 export function readOsmJson(text: string): ImportFile {
-  const { elements, features, osm3s, timestamp } = exportSchema.safeParse(parseJson(text)).data ?? {};
+  const { elements, features, osm3s, timestamp } =
+    exportSchema.safeParse(parseJson(text)).data ?? {};
   const date = dateSchema.safeParse((osm3s?.timestamp_osm_base ?? timestamp)?.slice(0, 10)).data;
   if (elements) {
-    return { rows: rowsFromElements(parseEach(elements, elementSchema, 'Element')), date, notes: [] };
+    return {
+      rows: rowsFromElements(parseEach(elements, elementSchema, 'Element')),
+      date,
+      notes: [],
+    };
   }
   if (features) {
-    return { rows: parseEach(features, featureSchema, 'Feature').map(rowFromFeature), date, notes: [] };
+    return {
+      rows: parseEach(features, featureSchema, 'Feature').map(rowFromFeature),
+      date,
+      notes: [],
+    };
   }
-  return refuse('The file is neither Overpass JSON, with "elements", nor GeoJSON, with "features".');
+  return refuse(
+    'The file is neither Overpass JSON, with "elements", nor GeoJSON, with "features".',
+  );
 }

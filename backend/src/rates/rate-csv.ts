@@ -1,5 +1,5 @@
 import { currencySchema, type RateTable } from '@trip-planner/rules';
-import { FaultList, refuse } from '../tables/dataFaults';
+import { FaultList, refuse } from '../tables/data-faults';
 import { readDate } from '../tables/dates';
 import { createNumberReader } from '../tables/numbers';
 import { readTable } from '../tables/table';

@@ -1,5 +1,5 @@
 import { readFileSync, statSync } from 'node:fs';
-import { refuse } from './dataFaults';
+import { refuse } from './data-faults';
 
 const MEGABYTE = 1024 * 1024;
 const LARGEST_TEXT_FILE = 100 * MEGABYTE;

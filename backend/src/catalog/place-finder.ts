@@ -8,8 +8,15 @@ const FILLER_WORDS = new Set(['the', 'of', 'and', 'de', 'di', 'del', 'la', 'le']
 
 /** The same for "The Museum of St Mark" and "Saint Mark museum". */
 export function nameKey(name: string): string {
-  const words = foldText(name).replace(/\bsaint\b/g, 'st').split(' ');
-  return words.filter(word => !FILLER_WORDS.has(word)).sort().join(' ') || name;
+  const words = foldText(name)
+    .replace(/\bsaint\b/g, 'st')
+    .split(' ');
+  return (
+    words
+      .filter(word => !FILLER_WORDS.has(word))
+      .sort()
+      .join(' ') || name
+  );
 }
 
 export function nearestCity(cities: readonly City[], point: Point): City | undefined {

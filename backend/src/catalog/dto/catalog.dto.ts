@@ -1,0 +1,16 @@
+import {
+  attractionDetailSchema,
+  attractionSchema,
+  citySchema,
+  countrySchema,
+  dateSchema,
+  pageSchema,
+} from '@trip-planner/rules';
+import { createZodDto } from 'nestjs-zod';
+import * as z from 'zod';
+
+export class CountryPageDto extends createZodDto(pageSchema(countrySchema)) {}
+export class CityPageDto extends createZodDto(pageSchema(citySchema)) {}
+export class AttractionPageDto extends createZodDto(pageSchema(attractionSchema)) {}
+export class AttractionDetailDto extends createZodDto(attractionDetailSchema) {}
+export class AttractionQueryDto extends createZodDto(z.object({ date: dateSchema.optional() })) {}

@@ -1,0 +1,87 @@
+import { Injectable } from '@nestjs/common';
+import { Database } from '../database/database';
+import { readBundledPlaces, type Places } from './bundled/bundled-places';
+import { applyPatches, type Place, type PlacePatch } from './place';
+import { advanceRevision, lockRevision, readRevision } from './revision';
+
+export interface StoredPlaces extends Places {
+  revision: string;
+  patches: ReadonlyMap<string, PlacePatch>;
+}
+
+const ROWS_PER_INSERT = 1000;
+
+function* batches<Row>(rows: readonly Row[]): Generator<Row[]> {
+  for (let at = 0; at < rows.length; at += ROWS_PER_INSERT) {
+    yield rows.slice(at, at + ROWS_PER_INSERT);
+  }
+}
+
+@Injectable()
+export class PlaceStore {
+  constructor(private readonly db: Database) {}
+
+  /** The bundled places, with all that has been imported. */
+  async read(): Promise<StoredPlaces> {
+    const revision = await readRevision(this.db);
+    const rows = await this.db.selectFrom('placePatches').selectAll().execute();
+    // Sorted here, because the two databases collate differently.
+    rows.sort((a, b) => (a.attractionId < b.attractionId ? -1 : 1));
+    const patches = new Map(
+      rows.map(row => [row.attractionId, JSON.parse(row.patch) as PlacePatch]),
+    );
+    const bundled = readBundledPlaces();
+    return { ...bundled, places: applyPatches(bundled.places, patches), patches, revision };
+  }
+
+  /** Stores every change, or none and answers false if the catalogue has moved on from `base`. */
+  write(
+    base: StoredPlaces,
+    changes: readonly { id: string; patch: PlacePatch }[],
+  ): Promise<boolean> {
+    const rows = changes.map(({ id, patch }) => ({
+      attractionId: id,
+      patch: JSON.stringify({ ...base.patches.get(id), ...patch }),
+    }));
+    return this.db.transaction().execute(async transaction => {
+      if ((await lockRevision(transaction)) !== base.revision) {
+        return false;
+      }
+      for (const batch of batches(rows)) {
+        await transaction
+          .insertInto('placePatches')
+          .values(batch)
+          .onConflict(conflict =>
+            conflict
+              .column('attractionId')
+              .doUpdateSet(({ ref }) => ({ patch: ref('excluded.patch') })),
+          )
+          .execute();
+      }
+      await advanceRevision(transaction);
+      return true;
+    });
+  }
+
+  /** Notes the visit lengths about to be served, and returns the shortest so far of each place. */
+  async rememberVisits(places: readonly Place[]): Promise<Map<string, number>> {
+    const known = await this.db.selectFrom('shortestVisits').selectAll().execute();
+    const shortest = new Map(known.map(row => [row.attractionId, row.minutes]));
+    const shorter = places
+      .filter(({ id, visitMinutes }) => visitMinutes < (shortest.get(id) ?? Infinity))
+      .map(({ id, visitMinutes }) => ({ attractionId: id, minutes: visitMinutes }));
+    for (const batch of batches(shorter)) {
+      await this.db
+        .insertInto('shortestVisits')
+        .values(batch)
+        .onConflict(conflict =>
+          conflict
+            .column('attractionId')
+            .doUpdateSet(({ ref }) => ({ minutes: ref('excluded.minutes') }))
+            .whereRef('excluded.minutes', '<', 'shortestVisits.minutes'),
+        )
+        .execute();
+    }
+    return shortest;
+  }
+}

@@ -1,0 +1,20 @@
+import { randomUUID } from 'node:crypto';
+import type { Queries } from '../database/database';
+import { readFact, settleFact, writeFact } from '../database/facts';
+
+const REVISION = 'catalog-revision';
+const UNCHANGED = 'bundled';
+
+/** Differs after every change to the catalogue, whichever process made it. */
+export async function readRevision(db: Queries): Promise<string> {
+  return (await readFact(db, REVISION)) ?? UNCHANGED;
+}
+
+/** Like `readRevision`, and other writers wait until the transaction ends. */
+export function lockRevision(transaction: Queries): Promise<string> {
+  return settleFact(transaction, REVISION, UNCHANGED);
+}
+
+export function advanceRevision(transaction: Queries): Promise<void> {
+  return writeFact(transaction, REVISION, randomUUID());
+}

@@ -1,0 +1,7 @@
+import { Module } from '@nestjs/common';
+import { CatalogModule } from '../catalog/catalog.module';
+import { MediaController } from './media.controller';
+import { MediaService } from './media.service';
+
+@Module({ imports: [CatalogModule], controllers: [MediaController], providers: [MediaService] })
+export class MediaModule {}

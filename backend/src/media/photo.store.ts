@@ -1,0 +1,92 @@
+import { Injectable } from '@nestjs/common';
+import type { Photo } from '@trip-planner/rules';
+import { advanceRevision, lockRevision } from '../catalog/revision';
+import { Database } from '../database/database';
+import type { PhotoRow } from './media.tables';
+import type { NewPhoto } from './new-photo';
+
+export function toPhoto({
+  id,
+  width,
+  height,
+  credit,
+  licence,
+  source,
+}: PhotoRow | NewPhoto): Photo {
+  const [url, thumbnailUrl] = [`/media/${id}/large.jpg`, `/media/${id}/thumbnail.jpg`];
+  return { id, url, thumbnailUrl, width, height, credit, licence, ...(source && { source }) };
+}
+
+@Injectable()
+export class PhotoStore {
+  constructor(private readonly db: Database) {}
+
+  async byAttraction(): Promise<Map<string, Photo[]>> {
+    const galleries = new Map<string, Photo[]>();
+    for (const row of await this.db
+      .selectFrom('photos')
+      .selectAll()
+      .orderBy('position')
+      .execute()) {
+      if (row.attractionId) {
+        galleries.set(row.attractionId, [...(galleries.get(row.attractionId) ?? []), toPhoto(row)]);
+      }
+    }
+    return galleries;
+  }
+
+  async file(photoId: string, size: string): Promise<Buffer | undefined> {
+    const row = await this.db
+      .selectFrom('photoFiles')
+      .select('bytes')
+      .where('photoId', '=', photoId)
+      .where('size', '=', size)
+      .executeTakeFirst();
+    return row?.bytes;
+  }
+
+  /** Stores all or none. One that is there already keeps its position and takes the new credits. */
+  add(photos: readonly NewPhoto[]): Promise<void> {
+    return this.db.transaction().execute(async transaction => {
+      await lockRevision(transaction);
+      const { last } = await transaction
+        .selectFrom('photos')
+        .select(({ fn }) => fn.max<number | null>('position').as('last'))
+        .executeTakeFirstOrThrow();
+      for (const [at, { files, ...photo }] of photos.entries()) {
+        const credits = {
+          credit: photo.credit,
+          licence: photo.licence,
+          source: photo.source || null,
+        };
+        await transaction
+          .insertInto('photos')
+          .values({ ...photo, ...credits, position: (last ?? 0) + at + 1 })
+          .onConflict(conflict => conflict.column('id').doUpdateSet(credits))
+          .execute();
+        await transaction
+          .insertInto('photoFiles')
+          .values(
+            Object.entries(files).map(([size, bytes]) => ({ photoId: photo.id, size, bytes })),
+          )
+          .onConflict(conflict => conflict.doNothing())
+          .execute();
+      }
+      if (photos.some(photo => photo.attractionId)) {
+        await advanceRevision(transaction);
+      }
+    });
+  }
+
+  /** False if there is no such photo. */
+  remove(id: string): Promise<boolean> {
+    return this.db.transaction().execute(async transaction => {
+      await advanceRevision(transaction);
+      const result = await transaction
+        .deleteFrom('photos')
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow();
+      return result.numDeletedRows > 0;
+    });
+  }
+}
