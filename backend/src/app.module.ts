@@ -4,6 +4,7 @@ import { ThrottlerModule } from '@nestjs/throttler';
 import { AccountModule } from './account/account.module';
 import { AccessGuard } from './auth/access.guard';
 import { AuthModule } from './auth/auth.module';
+import { CatalogModule } from './catalog/catalog.module';
 import { Clock } from './common/clock';
 import { CoreModule } from './common/core.module';
 import { ErrorFilter } from './common/error.filter';
@@ -12,6 +13,8 @@ import { Settings } from './common/settings';
 import { ContractPipe } from './common/validation';
 import { ItinerariesModule } from './itineraries/itineraries.module';
 import { MapModule } from './map/map.module';
+import { MediaModule } from './media/media.module';
+import { RatesModule } from './rates/rates.module';
 import { RecommendationsModule } from './recommendations/recommendations.module';
 import { SiteController } from './site/site.controller';
 
@@ -20,6 +23,9 @@ import { SiteController } from './site/site.controller';
     ThrottlerModule.forRootAsync({ inject: [Settings], useFactory: rateLimitOptions }),
     AuthModule,
     AccountModule,
+    CatalogModule,
+    RatesModule,
+    MediaModule,
     RecommendationsModule,
     ItinerariesModule,
     MapModule,

@@ -2,13 +2,22 @@ import { Command } from 'commander';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { addAccountCommands } from '../account/account.command';
+import { addCatalogCommands } from '../catalog/catalog.command';
 import { PRODUCT_ROOT } from '../common/settings';
 import { addMapCommands } from '../map/map.command';
+import { addPhotoCommands } from '../media/photos.command';
+import { addRatesCommands } from '../rates/rates.command';
 import { serve } from '../serve';
 import { loadSettings } from './load-settings';
 
 /** Each feature's `*.command.ts`, in the order of `--help`. */
-const COMMANDS: ((program: Command) => void)[] = [addAccountCommands, addMapCommands];
+const COMMANDS: ((program: Command) => void)[] = [
+  addAccountCommands,
+  addCatalogCommands,
+  addPhotoCommands,
+  addRatesCommands,
+  addMapCommands,
+];
 
 export function createProgram(): Command {
   const { version } = JSON.parse(readFileSync(join(PRODUCT_ROOT, 'package.json'), 'utf8'));

@@ -1,8 +1,10 @@
 import type { Migration } from 'kysely';
 import { authMigration } from '../auth/auth.tables';
+import { catalogMigration } from '../catalog/catalog.tables';
 import { exploreMigration } from '../itineraries/explore/explore.tables';
 import { itinerariesMigration } from '../itineraries/itineraries.tables';
 import { mapMigration } from '../map/map.tables';
+import { mediaMigration } from '../media/media.tables';
 import { preferencesMigration } from '../preferences/preferences.tables';
 import { factsMigration } from './facts';
 
@@ -17,4 +19,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '004-explore': exploreMigration,
   '030-preferences': preferencesMigration,
   '050-map': mapMigration,
+  '020-catalog': catalogMigration,
+  '021-media': mediaMigration,
 };
