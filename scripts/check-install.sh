@@ -17,7 +17,7 @@ check() {
   echo '{ "allowScripts": { "better-sqlite3": true } }' >"$folder/package.json"
   (cd "$folder" && npm install --no-audit --no-fund --loglevel=error "$source")
   "$command" --help
-  TRIP_PLANNER_COMMAND="$command" npx playwright test --grep 'acceptance (3|5|6|12):|main job'
+  TRIP_PLANNER_COMMAND="$command" npx playwright test --grep 'acceptance (3|5|6|12):|main job|app starts'
 }
 
 for kind in ${*:-tarball git}; do
