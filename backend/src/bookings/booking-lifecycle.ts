@@ -1,0 +1,114 @@
+import { Injectable, Logger, type BeforeApplicationShutdown } from '@nestjs/common';
+import { PENDING_MINUTES, type Booking, type BookingEnd, type TestCard } from '@trip-planner/rules';
+import { Chores } from '../common/chores';
+import { Clock } from '../common/clock';
+import { BookingStore } from './booking-store';
+import { GatewayTimeout, PaymentGateway, type PaymentOutcome } from './payment/payment-gateway';
+import { Supplier } from './supplier/supplier';
+
+const PENDING_MS = PENDING_MINUTES * 60_000;
+const SWEEP_MS = 30_000;
+
+/**
+ * Takes bookings through their statuses. Each step first asks the gateway or the supplier, who
+ * answer the same when asked twice, and then records the answer. So any step can be repeated, by
+ * any process, and a sweep finishes whatever a crash cut short.
+ */
+@Injectable()
+export class BookingLifecycle implements BeforeApplicationShutdown {
+  private readonly logger = new Logger(BookingLifecycle.name);
+  private readonly confirming = new Map<string, Promise<void>>();
+
+  constructor(
+    private readonly store: BookingStore,
+    private readonly gateway: PaymentGateway,
+    private readonly supplier: Supplier,
+    private readonly clock: Clock,
+    chores: Chores,
+  ) {
+    chores.add(SWEEP_MS, () => this.sweep());
+  }
+
+  /** Answers once the payment is settled; the supplier is asked afterwards. */
+  async pay(booking: Booking, card: TestCard): Promise<Booking> {
+    if (booking.status !== 'pending') {
+      return booking;
+    }
+    const { id, amount, currency } = booking;
+    return this.record(booking, this.gateway.pay(id, { amount, currency }, card), 'abandoned');
+  }
+
+  /** Reads call this too, so that a booking expires on time and not at the next sweep. */
+  async expireIfDue(booking: Booking): Promise<Booking> {
+    const { id, amount, currency, status, createdAt } = booking;
+    return status === 'pending' && createdAt <= this.clock.instant(-PENDING_MS)
+      ? this.record(booking, this.gateway.cancel(id, { amount, currency }), 'expired')
+      : booking;
+  }
+
+  async beforeApplicationShutdown(): Promise<void> {
+    await Promise.all(this.confirming.values());
+  }
+
+  private async sweep(): Promise<void> {
+    for (const booking of await this.store.inStatus('pending', this.clock.instant(-PENDING_MS))) {
+      await this.expireIfDue(booking).catch(error => this.report(booking, error));
+    }
+    for (const booking of await this.store.inStatus('paid', this.clock.instant())) {
+      await this.confirmOnce(booking);
+    }
+  }
+
+  private async record(
+    booking: Booking,
+    payment: Promise<PaymentOutcome>,
+    ifCancelled: BookingEnd,
+  ): Promise<Booking> {
+    let outcome: PaymentOutcome;
+    try {
+      outcome = await payment;
+    } catch (error) {
+      if (error instanceof GatewayTimeout) {
+        return booking;
+      }
+      throw error;
+    }
+    if (outcome.result !== 'paid') {
+      const endedBecause = outcome.result === 'declined' ? 'declined' : ifCancelled;
+      return this.store.move(booking, 'failed', { endedBecause });
+    }
+    const paid = await this.store.move(booking, 'paid', { paymentRef: outcome.reference });
+    if (paid.status === 'paid') {
+      void this.confirmOnce(paid);
+    }
+    return paid;
+  }
+
+  /** Never rejects: after a failure the booking stays paid, for the next sweep. */
+  private confirmOnce(booking: Booking): Promise<void> {
+    const work =
+      this.confirming.get(booking.id) ??
+      this.confirm(booking)
+        .catch(error => this.report(booking, error))
+        .finally(() => this.confirming.delete(booking.id));
+    this.confirming.set(booking.id, work);
+    return work;
+  }
+
+  private async confirm(booking: Booking): Promise<void> {
+    const answer = await this.supplier.confirm(booking);
+    if (answer.confirmed) {
+      await this.store.move(booking, 'confirmed', { confirmationCode: answer.code });
+      return;
+    }
+    await this.gateway.refund(booking.id);
+    await this.store.move(booking, 'cancelled', {
+      endedBecause: 'refused',
+      refundedAmount: booking.amount,
+    });
+  }
+
+  private report({ id }: Booking, error: Error): void {
+    this.logger.error(`Booking ${id} will be tried again: ${error.stack}`);
+  }
+}

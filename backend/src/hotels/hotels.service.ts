@@ -1,0 +1,55 @@
+import { Injectable } from '@nestjs/common';
+import {
+  DEFAULT_TRAVELLERS,
+  filterHotels,
+  findHotelAnchor,
+  hotelFiltersOf,
+  liftFilters,
+  rankHotels,
+  sampleHotels,
+  stopPointsIn,
+  toPlan,
+  type City,
+  type Hotel,
+  type HotelList,
+  type HotelQuery,
+  type User,
+} from '@trip-planner/rules';
+import { CatalogService } from '../catalog';
+import { ApiError } from '../common/api-error';
+import { ItinerariesService } from '../itineraries/itineraries.service';
+import { RatesService } from '../rates/rates.service';
+
+@Injectable()
+export class HotelsService {
+  private readonly byCity = new WeakMap<City, Hotel[]>();
+
+  constructor(
+    private readonly catalogs: CatalogService,
+    private readonly itineraries: ItinerariesService,
+    private readonly rates: RatesService,
+  ) {}
+
+  /** Someone else's trip ranks by its public stops, and gives away no style or budget. */
+  async suggest(user: User | undefined, query: HotelQuery): Promise<HotelList> {
+    const { catalog } = await this.catalogs.current();
+    const city = catalog.city(query.cityId);
+    if (!city) {
+      throw ApiError.notFound('There is no such city.');
+    }
+    const plan = query.itineraryId && toPlan(await this.itineraries.read(user, query.itineraryId));
+    const anchor = findHotelAnchor(plan ? stopPointsIn(plan, city.id, catalog) : [], city);
+    const rates = await this.rates.current();
+    const filters = plan
+      ? liftFilters(hotelFiltersOf(plan, user?.currency ?? rates.base), query)
+      : { travellers: DEFAULT_TRAVELLERS };
+    const items = rankHotels(filterHotels(this.hotelsIn(city), filters, rates), anchor);
+    return { items, nextCursor: null, anchor };
+  }
+
+  hotelsIn(city: City): Hotel[] {
+    const hotels = this.byCity.get(city) ?? sampleHotels(city);
+    this.byCity.set(city, hotels);
+    return hotels;
+  }
+}

@@ -1,0 +1,68 @@
+import type { HotelList } from '@trip-planner/rules';
+import { randomUUID } from 'node:crypto';
+import { startTestApp, type Account, type Caller, type TestApp } from './support/test-app';
+import { createTrip, publishTrip } from './support/trips';
+
+let server: TestApp;
+let owner: Account;
+
+beforeAll(async () => {
+  server = await startTestApp();
+  owner = await server.signUp();
+});
+afterAll(() => server.close());
+
+async function hotels(caller: Caller, query: object) {
+  const reply = await caller.get('/hotels').query({ cityId: 'rome', ...query });
+  expect(reply.status).toBe(200);
+  return reply.body as HotelList;
+}
+
+const stylesOf = ({ items }: HotelList) => [...new Set(items.map(hotel => hotel.style))].sort();
+
+test('ranks from the majority of the stops, whatever lies far out', async () => {
+  const stops = ['colosseum', 'san-clemente', 'monti', 'ostia-antica'].map((name, order) => ({
+    id: randomUUID(),
+    attractionId: `rome-${name}`,
+    dayIndex: order % 2,
+    order,
+  }));
+  const cities = [{ id: randomUUID(), cityId: 'rome', order: 0, nights: 2, stops }];
+  const trip = await createTrip(owner, { cities });
+
+  const { items, anchor } = await hotels(owner, { itineraryId: trip.id });
+
+  expect(anchor).toMatchObject({ basis: 'cluster', stopsNear: 3, stopCount: 4 });
+  expect(items[0]?.district).toBe('Monti');
+  const distances = items.map(hotel => hotel.distanceMeters);
+  expect(distances).toEqual([...distances].sort((a, b) => a - b));
+});
+
+test('filters by the style and budget of the trip, and lifts each', async () => {
+  const { id } = await createTrip(owner, { style: 'luxury', budgetPerPerson: 200 });
+
+  expect((await hotels(owner, { itineraryId: id })).items).toEqual([]);
+  expect(stylesOf(await hotels(owner, { itineraryId: id, anyPrice: true }))).toEqual(['luxury']);
+  expect(stylesOf(await hotels(owner, { itineraryId: id, anyStyle: true }))).toEqual([
+    'backpacker',
+  ]);
+});
+
+test('lists every style from the city centre when no trip is named', async () => {
+  const list = await hotels(server.guest, {});
+  expect(list.anchor.basis).toBe('centre');
+  expect(stylesOf(list)).toEqual(['backpacker', 'comfort', 'luxury']);
+});
+
+test('gives away neither a private trip nor the budget and style of a public one', async () => {
+  const hidden = await createTrip(owner);
+  const shown = await publishTrip(owner, { style: 'luxury', budgetPerPerson: 200 });
+
+  await server.guest.get('/hotels').query({ cityId: 'rome', itineraryId: hidden.id }).expect(404);
+  expect(stylesOf(await hotels(server.guest, { itineraryId: shown.id }))).toEqual(['comfort']);
+});
+
+test('refuses a missing or unknown city', async () => {
+  await server.guest.get('/hotels').expect(400);
+  await server.guest.get('/hotels?cityId=atlantis').expect(404);
+});
