@@ -4,6 +4,7 @@ import { ThrottlerModule } from '@nestjs/throttler';
 import { AccountModule } from './account/account.module';
 import { AccessGuard } from './auth/access.guard';
 import { AuthModule } from './auth/auth.module';
+import { BookingsModule } from './bookings/bookings.module';
 import { CatalogModule } from './catalog/catalog.module';
 import { Clock } from './common/clock';
 import { CoreModule } from './common/core.module';
@@ -11,6 +12,7 @@ import { ErrorFilter } from './common/error.filter';
 import { RateLimitGuard, rateLimitOptions } from './common/rate-limit.guard';
 import { Settings } from './common/settings';
 import { ContractPipe } from './common/validation';
+import { HotelsModule } from './hotels/hotels.module';
 import { ItinerariesModule } from './itineraries/itineraries.module';
 import { MapModule } from './map/map.module';
 import { MediaModule } from './media/media.module';
@@ -28,6 +30,8 @@ import { SiteController } from './site/site.controller';
     MediaModule,
     RecommendationsModule,
     ItinerariesModule,
+    HotelsModule,
+    BookingsModule,
     MapModule,
   ],
   controllers: [SiteController],

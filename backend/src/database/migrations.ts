@@ -1,5 +1,6 @@
 import type { Migration } from 'kysely';
 import { authMigration } from '../auth/auth.tables';
+import { bookingsMigration } from '../bookings/bookings.tables';
 import { catalogMigration } from '../catalog/catalog.tables';
 import { exploreMigration } from '../itineraries/explore/explore.tables';
 import { itinerariesMigration } from '../itineraries/itineraries.tables';
@@ -21,4 +22,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '050-map': mapMigration,
   '020-catalog': catalogMigration,
   '021-media': mediaMigration,
+  '040-bookings': bookingsMigration,
 };
