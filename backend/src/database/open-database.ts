@@ -6,7 +6,7 @@ import { Database } from './database';
 import { migrate } from './migrate';
 import { DurableSqliteDialect } from './sqlite.dialect';
 
-async function prepareDataDir({ dataDir }: Settings): Promise<void> {
+export async function prepareDataDir({ dataDir }: Settings): Promise<void> {
   try {
     await mkdir(dataDir, { recursive: true, mode: 0o700 });
     await access(dataDir, constants.W_OK);
