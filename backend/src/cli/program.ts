@@ -7,12 +7,14 @@ import { PRODUCT_ROOT } from '../common/settings';
 import { addMapCommands } from '../map/map.command';
 import { addPhotoCommands } from '../media/photos.command';
 import { addRatesCommands } from '../rates/rates.command';
+import { addBackupCommands } from '../database/backup.command';
 import { serve } from '../serve';
 import { loadSettings } from './load-settings';
 
 /** Each feature's `*.command.ts`, in the order of `--help`. */
 const COMMANDS: ((program: Command) => void)[] = [
   addAccountCommands,
+  addBackupCommands,
   addCatalogCommands,
   addPhotoCommands,
   addRatesCommands,
