@@ -60,6 +60,8 @@ export const recommendationSchema = z.object({
   seasonality: z.number(),
   /** How many attractions it has in each chosen interest. */
   matches: z.array(z.object({ interest: categorySchema, count: z.int() })),
+  /** Beaches were asked for and are there, but out of season. */
+  coldBeaches: z.boolean(),
   /** For one person, without flights, in `currency`. */
   estCost: z.number(),
   currency: currencySchema,

@@ -43,8 +43,14 @@ export function describeBudgetGap(
     : `${formatEstimate(gap, currency)} ${side} your budget`;
 }
 
-export function describeSeason(seasonality: number): typeof POOR_SEASON {
-  return SEASONS.find(({ least }) => seasonality >= least) ?? POOR_SEASON;
+export function describeSeason({
+  seasonality,
+  coldBeaches,
+}: Pick<Recommendation, 'seasonality' | 'coldBeaches'>): typeof POOR_SEASON {
+  const { words, isPoor } = SEASONS.find(({ least }) => seasonality >= least) ?? POOR_SEASON;
+  return coldBeaches
+    ? { words: `${words}. Too cool for the beach`, isPoor: true }
+    : { words, isPoor };
 }
 
 /** "10 days suggested", or "5 days suggested, so expect free days in your 14" */

@@ -40,7 +40,7 @@ interface OptionCardProps {
 }
 
 export function OptionCard({ option, preference, busy, onPress }: OptionCardProps): ReactElement {
-  const season = describeSeason(option.seasonality);
+  const season = describeSeason(option);
   return (
     <Card testID="option" selected={busy} aria-busy={busy} onPress={onPress}>
       <View style={styles.top}>

@@ -42,13 +42,13 @@ export function isMustSee(attraction: Attraction): boolean {
   return attraction.popularity >= MUST_SEE_POPULARITY;
 }
 
-/** May to October in the north, the other half of the year in the south, always in the tropics. */
+/** May to October in the north, October to April in the south, always in the tropics. */
 export function isBeachSeason(city: City, date: string | null): boolean {
   if (!date || Math.abs(city.lat) < TROPICS_END) {
     return true;
   }
   const month = Number(date.slice(5, 7));
-  return (month >= 5 && month <= 10) === city.lat > 0;
+  return city.lat > 0 ? month >= 5 && month <= 10 : month >= 10 || month <= 4;
 }
 
 /** What the traveller spends in a day, in the city's currency. */
@@ -81,9 +81,9 @@ export function wishesFor(
 
   return attractions
     .flatMap((attraction): Wish[] => {
-      const { category, kind, popularity } = attraction;
+      const { category, popularity } = attraction;
       const cold = category === 'beaches' && !beachSeason;
-      const mustSee = isMustSee(attraction) && !cold;
+      const mustSee = isMustSee(attraction);
       const dearness = (attraction.price ?? 0) / money;
       const appeal =
         (APPEAL_BY_POPULARITY[popularity] ?? 0) +
@@ -92,7 +92,7 @@ export function wishesFor(
         dearness * thrift;
       const unsuitable =
         dearness > DEAREST_TICKET[mustSee ? 'mustSee' : 'other'] ||
-        (withChildren && category === 'nightlife' && kind === 'bars') ||
+        (withChildren && category === 'nightlife' && !mustSee) ||
         (!mustSee && appeal < WORTHWHILE);
       return unsuitable ? [] : [{ attraction, appeal: Math.max(appeal, WORTHWHILE), mustSee }];
     })

@@ -3,6 +3,7 @@ import type { RateTable } from '../../contract';
 import { stopsOf, type Edit, type Plan } from '../../itinerary';
 import { daysInCity, type Scheduler } from '../../schedule';
 import { wishesFor } from './appeal';
+import { Board } from './board';
 import { fillCity } from './fillCity';
 import { isAdded, type Sketch } from './sketch';
 
@@ -58,7 +59,7 @@ export function fillDays(
     const hasOtherDays = daysInCity(allDays, cityId).some(
       day => day.visits.length === 0 && !days.includes(day),
     );
-    return fillCity(city, days, wishes, hasOtherDays, catalog).flatMap(sketch =>
+    return fillCity(new Board(city, days, wishes, catalog), hasOtherDays).flatMap(sketch =>
       editsFor(sketch, newId),
     );
   });

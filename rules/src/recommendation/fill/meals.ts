@@ -5,6 +5,8 @@ const DINNER_FROM = 17.5 * 60;
 /** On so long a visit, such as a theme park or an island, people eat where they are. */
 const OUTING_MINUTES = 240;
 const LUNCH_MINUTES = 60;
+/** The travel that it is worth to eat at a market or a food street, not just anywhere. */
+export const OWN_LUNCH_COST = 8;
 
 export const LUNCH: Visit = {
   stop: { id: 'lunch', own: { name: 'Lunch' }, visitMinutes: LUNCH_MINUTES },
@@ -39,7 +41,8 @@ export function lacksLunch({ steps }: Route): boolean {
 export function lunchPositions({ steps }: Route, dayStart: number): number[] {
   const freeAt = (position: number): number => steps[position - 1]?.end ?? dayStart;
   const offBy = (position: number): number => Math.abs(freeAt(position) - LUNCHTIME.best);
-  return [0, ...steps.map((_, at) => at + 1)]
+  const firstPosition = dayStart < LUNCHTIME.from ? [] : [0];
+  return [...firstPosition, ...steps.map((_, at) => at + 1)]
     .filter(position => freeAt(position) <= LUNCHTIME.until)
     .sort((a, b) => offBy(a) - offBy(b))
     .slice(0, 2);

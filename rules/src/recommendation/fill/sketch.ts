@@ -1,14 +1,17 @@
 import type { Stop } from '../../contract';
 import type { Route, RouteStep, TimedDay, Visit } from '../../schedule';
 import { followRoute } from '../../schedule/route';
-import { lacksLunch, LUNCH, lunchPositions, missesMealtime } from './meals';
+import { lacksLunch, LUNCH, lunchPositions, missesMealtime, OWN_LUNCH_COST } from './meals';
 
 /** Short of a day's limits, so that the traveller can still add something. */
 export const FULL_DAY = { stops: 7, minutes: 510 };
 const ENDS_BY = { beach: 18.5 * 60, sight: 19.5 * 60, evening: 23.5 * 60 };
 const LONGEST_LIE_IN = 180;
 // What each drawback is worth in minutes of travel.
-const COST = { ownLunch: 12, missedMealtime: 45, idleMinute: 0.12 };
+const COST = { missedMealtime: 45, idleMinute: 0.12, thinMinuteSquared: 0.001 };
+/** A day with less to see than this feels thin. */
+const SATISFYING_DAY_MINUTES = 330;
+const DAYLIGHT = { ends: 18 * 60, shareInVisits: 0.65 };
 
 /** A day as it would be with some visits added. */
 export interface Sketch {
@@ -20,6 +23,8 @@ export interface Sketch {
   /** With lunch. */
   route: Route;
   minutes: number;
+  /** The minutes of its visits, without lunch and the evening. */
+  daytime: number;
   /** For comparing sketches, in minutes of travel; lower is better. */
   cost: number;
 }
@@ -28,9 +33,28 @@ export function isAdded(base: TimedDay, stop: Stop): boolean {
   return !base.day.stops.includes(stop);
 }
 
+export function daytimeMinutes(visit: Visit | undefined): number {
+  return visit && !visit.evening ? visit.minutes : 0;
+}
+
+function daytimeOf(visits: readonly Visit[]): number {
+  return visits.reduce((sum, visit) => sum + daytimeMinutes(visit), 0);
+}
+
 export function untouched(base: TimedDay): Sketch {
   const { visits, start, visitMinutes: minutes, travelMinutes: cost } = base;
-  return { base, visits, start, route: base, minutes, cost };
+  return { base, visits, start, route: base, minutes, daytime: daytimeOf(visits), cost };
+}
+
+export function isEmpty(sketch: Sketch): boolean {
+  return sketch.visits.length === 0;
+}
+
+/** What a day's having too little to see is worth in travel, once `added` minutes are in it. */
+export function thinness({ base, daytime }: Sketch, added = 0): number {
+  const daylight = (DAYLIGHT.ends - base.start) * DAYLIGHT.shareInVisits;
+  const lacking = Math.max(0, Math.min(SATISFYING_DAY_MINUTES, daylight) - daytime - added);
+  return lacking * lacking * COST.thinMinuteSquared;
 }
 
 /** An empty day may start later, when its first stop opens. */
@@ -68,7 +92,7 @@ function costOf(base: TimedDay, start: number, route: Route): number {
   let cost = route.travelMinutes + (start - base.start) * COST.idleMinute;
   for (const step of route.steps) {
     cost += step.visit.evening ? 0 : (step.start - step.arrival) * COST.idleMinute;
-    cost += step.visit === LUNCH ? COST.ownLunch : 0;
+    cost += step.visit === LUNCH ? OWN_LUNCH_COST : 0;
     cost += missesMealtime(step) ? COST.missedMealtime : 0;
   }
   return cost;
@@ -90,7 +114,15 @@ function judge(base: TimedDay, start: number, route: Route): Sketch | null {
     return null;
   }
   const visits = route.steps.map(step => step.visit).filter(visit => visit !== LUNCH);
-  return { base, visits, start, route, minutes, cost: costOf(base, start, route) };
+  return {
+    base,
+    visits,
+    start,
+    route,
+    minutes,
+    daytime: daytimeOf(visits),
+    cost: costOf(base, start, route),
+  };
 }
 
 export function insertedAt(visits: readonly Visit[], visit: Visit, position: number): Visit[] {

@@ -1,6 +1,6 @@
 import type { Category, City } from '../../contract';
 import type { Wish } from '../fill/appeal';
-import { EASY_DAY_MINUTES } from '../fill/fillCity';
+import { EASY_DAY_MINUTES } from '../fill/anchors';
 import { journeysOf, travelOrder } from './travelOrder';
 
 const LEAST_NIGHTS = 2;
@@ -37,10 +37,15 @@ function worthWithin({ wishes }: CityOffer, minutes: number): number {
   return worth;
 }
 
-/** Shares out the nights in proportion to each city's worth, after the least that each must have. */
+/** Shares out the nights in proportion to what there is to see, after the least that each must have. */
 function shareNights(offers: readonly CityOffer[], days: number): number[] {
   const least = Math.min(LEAST_NIGHTS, Math.floor(days / offers.length));
-  const weights = offers.map(offer => worthWithin(offer, Infinity) + 1);
+  const weights = offers.map(({ wishes }) =>
+    wishes.reduce(
+      (sum, { attraction, appeal }) => sum + appeal * Math.sqrt(attraction.visitMinutes),
+      1,
+    ),
+  );
   const nights = offers.map(() => least);
   for (let given = least * offers.length; given < days; given++) {
     const claims = weights.map((weight, at) => weight / (nights[at]! + 0.5));

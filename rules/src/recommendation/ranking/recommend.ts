@@ -1,5 +1,6 @@
 import type { City, PreferenceRequest, RateTable, Recommendation } from '../../contract';
 import { toMajor } from '../../money';
+import { isBeachSeason } from '../fill/appeal';
 import { listOf } from '../wording';
 import { mean, type Destination, type Destinations } from './destinations';
 import { budgetFitOf, estimateCost, matchScore, monthsOf, suggestDays } from './formulas';
@@ -48,6 +49,13 @@ function appraise(
     }
   });
   return appraisals;
+}
+
+/** A country that lacks an interest, and adds none, would only ride on another one's score. */
+function hasPassenger(members: readonly Appraisal[]): boolean {
+  const covers = (one: Appraisal, other: Appraisal): boolean =>
+    other.counts.every((count, at) => count === 0 || one.counts[at]! > 0);
+  return members.some(one => members.some(other => covers(one, other) && !covers(other, one)));
 }
 
 function toCandidate(members: Appraisal[], preference: PreferenceRequest): Candidate {
@@ -106,6 +114,17 @@ function coverCity(
     .reduce((best, city) => (wealth(city) > wealth(best) ? city : best));
 }
 
+function hasColdBeaches(
+  members: readonly Destination[],
+  { interests, startDate }: PreferenceRequest,
+  { catalog }: Destinations,
+): boolean {
+  const seaside = (interests.includes('beaches') ? members : [])
+    .flatMap(each => each.cities)
+    .filter(city => catalog.attractionsIn(city.id).some(each => each.category === 'beaches'));
+  return seaside.length > 0 && !seaside.some(city => isBeachSeason(city, startDate));
+}
+
 /** Countries and groups of countries, best first. A tie goes to more of the chosen interests. */
 export function recommend(
   preference: PreferenceRequest,
@@ -116,7 +135,8 @@ export function recommend(
   const appraisals = appraise(destinations, preference, rates);
   const groups = destinations.groups
     .filter(group => group.leastDays <= days && group.countryCodes.every(c => appraisals.has(c)))
-    .map(group => group.countryCodes.map(code => appraisals.get(code)!));
+    .map(group => group.countryCodes.map(code => appraisals.get(code)!))
+    .filter(members => !hasPassenger(members));
   const ranked = [...[...appraisals.values()].map(single => [single]), ...groups]
     .map(members => toCandidate(members, preference))
     .filter(({ score }) => score >= LEAST_SCORE)
@@ -131,6 +151,7 @@ export function recommend(
       score: candidate.score,
       ...candidate.figures,
       matches: interests.map((interest, at) => ({ interest, count: candidate.counts[at]! })),
+      coldBeaches: hasColdBeaches(members, preference, destinations),
       currency,
       suggestedDays: suggestDays(
         sum(members.map(each => each.attractionCount)),

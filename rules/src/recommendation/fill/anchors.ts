@@ -1,0 +1,51 @@
+import type { Board } from './board';
+import { legMinutes, minutesFrom } from './legs';
+import { isEmpty, type Sketch } from './sketch';
+
+/** Visits that make a pleasant day, for judging how many days a city's wishes need. */
+export const EASY_DAY_MINUTES = 360;
+const SPACING_MINUTES = 30;
+const EXCURSION_MINUTES = 40;
+const APPEAL = { minuteApart: 0.15, minuteOutOfTown: -0.06, mustSee: 3, minuteOfVisit: 0.008 };
+const APPEAL_PER_MINUTE_ON_ARRIVAL = -0.3;
+
+const followsJourney = (day: Sketch): boolean => day.base.journeyMinutes > 0;
+
+/** Starts an empty day with a sight to build it around, away from those of the other days. */
+export function anchorDay(board: Board, day: Sketch): boolean {
+  const planned = board.days.flatMap(other => other.visits);
+  return board.addBest(-Infinity, ({ attraction, appeal, mustSee }, other) => {
+    const fromCentre = legMinutes(board.city, attraction);
+    if (other !== day || (followsJourney(day) && fromCentre > EXCURSION_MINUTES)) {
+      return -Infinity;
+    }
+    if (followsJourney(day)) {
+      return appeal + fromCentre * APPEAL_PER_MINUTE_ON_ARRIVAL;
+    }
+    return attraction.evening
+      ? -Infinity
+      : appeal +
+          Math.min(minutesFrom(planned, attraction) ?? 0, SPACING_MINUTES) * APPEAL.minuteApart +
+          Math.max(0, fromCentre - EXCURSION_MINUTES) * APPEAL.minuteOutOfTown +
+          (mustSee ? APPEAL.mustSee : 0) +
+          attraction.visitMinutes * APPEAL.minuteOfVisit;
+  });
+}
+
+/** Anchors as many of the first days as the wishes can fill. */
+export function anchorDays(board: Board): void {
+  let minutes = 0;
+  for (const { attraction } of board.waiting) {
+    minutes += attraction.evening ? 0 : attraction.visitMinutes;
+  }
+  const needed: Sketch[] = [];
+  for (const day of board.days) {
+    if (minutes > 0 && isEmpty(day)) {
+      needed.push(day);
+    }
+    minutes -= Math.max(0, EASY_DAY_MINUTES - day.minutes - day.base.journeyMinutes);
+  }
+  // Whole days choose first, so that the great sights are not squeezed in after a journey.
+  needed.sort((a, b) => Number(followsJourney(a)) - Number(followsJourney(b)));
+  needed.forEach(day => anchorDay(board, day));
+}
