@@ -32,12 +32,12 @@ export class Simulation {
     [6, phone => phone.stepDisk()],
     [6, phone => phone.fireTimers()],
     // Few trips, so that the phones often edit the same one.
-    [6, phone => this.dice.chance(4 ** -this.tripIds.length) && this.create(phone)],
+    [6, phone => this.dice.chance(2 ** -this.tripIds.length) && this.create(phone)],
     [12, phone => this.open(phone)],
     [10, (phone, draft) => draft && this.edit(phone, draft.id)],
     [6, (phone, draft) => draft && this.save(phone, draft.id)],
     [10, (phone, draft) => draft && this.save(phone, this.edit(phone, draft.id))],
-    [4, (phone, draft) => draft?.problem && this.settleConflict(phone, draft)],
+    [10, (phone, draft) => draft?.problem && this.settleConflict(phone, draft)],
     [1, (phone, draft) => draft && this.remove(phone, draft.id)],
     [3, phone => phone.restart()],
     [2, phone => this.signIn(phone)],
@@ -56,12 +56,7 @@ export class Simulation {
   }
 
   async play(steps: number): Promise<void> {
-    for (const phone of this.phones) {
-      await phone.restart();
-      if (this.dice.chance(0.8)) {
-        phone.app.session.begin(this.server.accounts.signIn(TRAVELLERS[0]));
-      }
-    }
+    await this.setUp();
     const moves = this.phones.flatMap(phone =>
       this.actions.flatMap(([weight, action]) => Array(weight).fill({ phone, action })),
     );
@@ -77,11 +72,37 @@ export class Simulation {
     }
   }
 
-  private create(phone: SimulatedPhone): void {
+  async comeToRest(): Promise<void> {
+    do {
+      await settle();
+      for (const phone of this.phones) {
+        await phone.drainDisk();
+      }
+    } while (this.network.step());
+  }
+
+  /** Most runs begin with one account that has the same trip open on both phones. */
+  private async setUp(): Promise<void> {
+    this.network.isHealed = true;
+    for (const phone of this.phones) {
+      await phone.restart();
+      if (this.dice.chance(0.85)) {
+        phone.app.session.begin(this.server.accounts.signIn(TRAVELLERS[0]));
+        if (this.tripIds.length === 0) {
+          this.save(phone, this.create(phone));
+        }
+        this.open(phone);
+        await this.comeToRest();
+      }
+    }
+    this.network.isHealed = false;
+  }
+
+  private create(phone: SimulatedPhone): string {
     const id = phone.newId();
     this.tripIds.push(id);
     phone.app.drafts.create({ id, plan: samplePlan() });
-    this.edit(phone, id);
+    return this.edit(phone, id);
   }
 
   private open(phone: SimulatedPhone): void {

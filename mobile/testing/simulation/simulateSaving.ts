@@ -1,18 +1,8 @@
 import type { DraftStore } from '../../src/drafts';
-import { settle } from '../memoryDevice';
 import { editsIn, type Fault } from './Ledger';
 import { Simulation, TRAVELLERS } from './Simulation';
 
 const STEPS = 200;
-
-async function comeToRest({ network, phones }: Simulation): Promise<void> {
-  do {
-    await settle();
-    for (const phone of phones) {
-      await phone.drainDisk();
-    }
-  } while (network.step());
-}
 
 /** Signs in each account on each phone in turn, with nothing failing any more. */
 async function visitAll(
@@ -22,9 +12,9 @@ async function visitAll(
   for (const phone of simulation.phones) {
     for (const traveller of TRAVELLERS) {
       phone.app.session.begin(simulation.server.accounts.signIn(traveller));
-      await comeToRest(simulation);
+      await simulation.comeToRest();
       visit(phone.app.drafts);
-      await comeToRest(simulation);
+      await simulation.comeToRest();
     }
   }
 }
@@ -56,7 +46,7 @@ export async function simulateSaving(seed: number, keepsReceipts = true): Promis
   await simulation.play(STEPS);
   network.isHealed = true;
   phones.forEach(phone => (phone.storage.isFull = false));
-  await comeToRest(simulation);
+  await simulation.comeToRest();
 
   function checkOnServer(promised: Set<string>, excused: string[]): void {
     const found = new Set([...[...rows.values()].flatMap(editsIn), ...ledger.givenUp, ...excused]);

@@ -1,0 +1,119 @@
+import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { settle } from '../../testing/memoryDevice';
+import { MemoryServer } from '../../testing/MemoryServer';
+import { ROME, ROME_ATTRACTIONS, samplePlan, sampleTraveller } from '../../testing/samples';
+import { editDraft, TestPhone } from '../../testing/TestPhone';
+import { useDraft } from '../context';
+import { ServicesProvider } from '../context/ServicesProvider';
+import { useAttraction, useTripCatalog } from './catalog';
+import { useItinerary, useMyItineraries } from './itineraries';
+import { keepTripsOffline } from './offlineTrips';
+import { summarise } from './summarise';
+
+const TRAVELLER = sampleTraveller('first');
+const OSTIA = { ...ROME, id: 'ostia', name: 'Ostia' };
+const BEACH = { ...ROME_ATTRACTIONS[0], id: 'ostia-beach', cityId: 'ostia', name: 'Beach' };
+
+function use(hook, services) {
+  return renderHook(hook, {
+    wrapper: ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>,
+  });
+}
+
+async function phoneWithTrip() {
+  const phone = new TestPhone(new MemoryServer([ROME, OSTIA], [...ROME_ATTRACTIONS, BEACH]));
+  const app = await phone.launch();
+  await app.signUp(TRAVELLER);
+  const setAside = [{ id: phone.newId(), cityId: 'ostia', attractionId: BEACH.id }];
+  const id = await phone.saveNewTrip(app, { ...samplePlan(), setAside });
+  return { phone, app, id, server: phone.server };
+}
+
+it('opens a saved trip and its row offline after a restart, without ever fetching them', async () => {
+  const { phone, id, server } = await phoneWithTrip();
+  server.isReachable = false;
+  const { result } = use(() => [useItinerary(id).data, useMyItineraries().data], await phone.launch());
+  await waitFor(() => expect(result.current).toMatchObject([{ id }, [{ id, stopCount: 2 }]]));
+});
+
+it('keeps a trip from another phone with all its places, set-aside ones too', async () => {
+  const { id, server } = await phoneWithTrip();
+  const phone = new TestPhone(server);
+  const app = await phone.launch();
+  await app.signIn(TRAVELLER);
+  await keepTripsOffline(app, [summarise(server.itineraries.rows.get(id))], () => true);
+  server.isReachable = false;
+
+  const { result } = use(
+    () => ({
+      trip: useItinerary(id).data?.title,
+      stop: useTripCatalog(['rome']).catalog?.attraction('rome-pantheon')?.name,
+      aside: useAttraction(BEACH.id).data?.name,
+    }),
+    await phone.launch(),
+  );
+  await waitFor(() =>
+    expect(result.current).toEqual({ trip: 'A day in Rome', stop: 'Pantheon', aside: 'Beach' }),
+  );
+});
+
+it('shows a save’s reply without fetching the trip again', async () => {
+  const { app, id, server } = await phoneWithTrip();
+  const { result } = use(() => useItinerary(id).data, app);
+  editDraft(app, id, { title: 'Edited' });
+  app.drafts.save(id);
+  await waitFor(() => expect(result.current).toMatchObject({ title: 'Edited', version: 2 }));
+  expect(server.calls).not.toContain('GET /itineraries/:id');
+});
+
+it('fails at once offline, in place of staying pending', async () => {
+  const phone = new TestPhone();
+  phone.server.isReachable = false;
+  const { result } = use(() => useTripCatalog(['rome']), await phone.launch());
+  await waitFor(() => expect(result.current.error).toMatchObject({ status: null }));
+});
+
+it('takes a trip off the screen and the disk when its owner signs out', async () => {
+  const { phone, app, id } = await phoneWithTrip();
+  const { result } = use(() => ({ ...useItinerary(id) }), app);
+  expect(result.current.data.id).toBe(id);
+  await act(() => app.signOut());
+  await waitFor(() => expect(result.current.error).toMatchObject({ status: 404 }));
+  expect(result.current.data).toBeUndefined();
+  expect(JSON.stringify([...phone.storage.entries])).not.toContain(id);
+});
+
+it('forgets a kept trip that the server no longer has', async () => {
+  const { phone, id, server } = await phoneWithTrip();
+  server.itineraries.rows.delete(id);
+  const { result } = use(() => ({ ...useItinerary(id) }), await phone.launch());
+  await waitFor(() => expect(result.current.error).toMatchObject({ status: 404 }));
+  expect(result.current.data).toBeUndefined();
+  expect([...phone.storage.entries.keys()].join()).not.toContain(id);
+});
+
+it('keeps one catalogue object while its data is the same', async () => {
+  const { app } = await phoneWithTrip();
+  const { result, rerender } = use(() => useTripCatalog(['rome', 'ostia']), app);
+  await waitFor(() => expect(result.current.catalog).toBeDefined());
+  const { catalog } = result.current;
+  await act(() => app.queries.client.refetchQueries());
+  rerender({});
+  expect(result.current.catalog).toBe(catalog);
+});
+
+it('renders a draft again for its own edits alone', async () => {
+  const { phone, app, id } = await phoneWithTrip();
+  const otherId = await phone.saveNewTrip(app);
+  const hook = jest.fn(function useOwnDraft() {
+    return useDraft(id);
+  });
+  use(hook, app);
+  for (const editedId of [otherId, id]) {
+    await act(() => {
+      editDraft(app, editedId, { title: 'Edited' });
+      return settle();
+    });
+  }
+  expect(hook).toHaveBeenCalledTimes(2);
+});

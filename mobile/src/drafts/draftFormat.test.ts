@@ -1,0 +1,54 @@
+import { settle } from '../../testing/memoryDevice';
+import { samplePlan, sampleTraveller } from '../../testing/samples';
+import { TestPhone } from '../../testing/TestPhone';
+import { DRAFT_FORMAT } from './draftFormat';
+
+const ID = '00000001-0000-4000-8000-000000000001';
+const KEY = `drafts/guest/${ID}`;
+
+const formats = Array.from({ length: DRAFT_FORMAT }, (_, at) => at + 1);
+
+it.each(formats)('opens a draft of format %i and sends what it had queued', async format => {
+  const fixture = jest.requireActual(`../../testing/fixtures/draft-format-${format}.json`);
+  const phone = new TestPhone();
+  phone.storage.entries.set(KEY, JSON.stringify(fixture));
+  const app = await phone.launch({ newId: () => 'second-key' });
+  expect(app.drafts.get(ID).history.plan).toEqual(fixture.working);
+  expect(app.drafts.get(ID).discardedPlan.title).toBe('Discarded');
+
+  await app.signUp(sampleTraveller('first'));
+  await settle();
+  expect(phone.server.itineraries.rows.get(ID)).toMatchObject({ title: 'Queued', version: 2 });
+});
+
+it('refuses a draft of a newer format, and never writes over it', async () => {
+  const text = JSON.stringify({ format: DRAFT_FORMAT + 1, anything: 'at all' });
+  const phone = new TestPhone();
+  phone.storage.entries.set(KEY, text);
+  const { drafts } = await phone.launch();
+  expect(drafts.unreadable()).toEqual(['newer']);
+
+  drafts.create({ id: ID, plan: samplePlan(), keep: true });
+  await settle();
+  expect(drafts.get(ID).writeFailed).toBe(true);
+  expect(phone.storage.entries.get(KEY)).toBe(text);
+});
+
+it.each(['{"format":1,"working":{"ti', '{"format":1}', 'null'])('sets aside %s', async text => {
+  const phone = new TestPhone();
+  phone.storage.entries.set(KEY, text);
+  (await phone.launch()).drafts.create({ id: ID, plan: samplePlan(), keep: true });
+  await settle();
+
+  const { drafts } = await phone.launch();
+  expect(drafts.unreadable()).toEqual(['damaged']);
+  expect(drafts.get(ID).history.plan).toEqual(samplePlan());
+  expect([...phone.storage.entries.values()]).toContain(text);
+});
+
+it('does not start, and so writes nothing, while the stored drafts cannot be read', async () => {
+  const phone = new TestPhone();
+  phone.storage.getAllKeys = () => Promise.reject(new Error('Locked'));
+  await expect(phone.launch()).rejects.toThrow('Locked');
+  expect(phone.storage.entries.size).toBe(0);
+});
