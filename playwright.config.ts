@@ -12,6 +12,8 @@ export default defineConfig({
   use: {
     ...PHONE,
     launchOptions: chromiumLaunchOptions(),
+    // It would copy the whole app for each test. The offline tests allow it.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -67,7 +67,10 @@ for (const [name, connect] of Object.entries(SERVERS)) {
       await owner.create(createKey);
       await owner.update('Second', 1, updateKey);
       await owner.update('Third', 2);
-      expect(await owner.update('Second', 1, updateKey)).toMatchObject({ title: 'Second', version: 2 });
+      expect(await owner.update('Second', 1, updateKey)).toMatchObject({
+        title: 'Second',
+        version: 2,
+      });
       expect(await owner.read()).toMatchObject({ title: 'Third', version: 3 });
 
       expect(await owner.send('delete', `/itineraries/${owner.id}`)).toEqual({ status: 204 });
@@ -108,8 +111,13 @@ for (const [name, connect] of Object.entries(SERVERS)) {
     test('signs in, repeats a refresh, and signs out', async ({ backend }) => {
       const { call, send, traveller, session } = await signUp(connect(backend.url));
       const signIn = changes => call('post', '/auth/signin', { ...traveller, ...changes });
-      expect(await signIn({ email: ` ${traveller.email.toUpperCase()}` })).toMatchObject({ status: 200 });
-      expect(await signIn({ password: 'wrong' })).toMatchObject({ status: 401, code: 'wrong_credentials' });
+      expect(await signIn({ email: ` ${traveller.email.toUpperCase()}` })).toMatchObject({
+        status: 200,
+      });
+      expect(await signIn({ password: 'wrong' })).toMatchObject({
+        status: 401,
+        code: 'wrong_credentials',
+      });
       expect(await call('post', '/auth/signup', traveller)).toMatchObject({ code: 'email_taken' });
 
       const refresh = ({ refreshToken }) => call('post', '/auth/refresh', { refreshToken });

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { defineConfig } from 'vite';
+import { offlineShell } from './web/offlineShell.mjs';
 import { worklets } from './web/worklets.mjs';
 
 const fromHere = relative => path.join(import.meta.dirname, relative);
@@ -12,7 +13,7 @@ export default defineConfig({
   base: '/app/',
   publicDir: fromHere('bundled'),
   worker: { format: 'es' },
-  plugins: [worklets(fromHere('../node_modules/.cache/worklets'))],
+  plugins: [worklets(fromHere('../node_modules/.cache/worklets')), offlineShell()],
   define: { __DEV__: 'false', global: 'globalThis' },
   resolve: {
     extensions,

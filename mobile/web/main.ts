@@ -5,3 +5,6 @@ import { name } from '../app.json';
 
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
+
+// Browsers offer this only over HTTPS and on this machine. Without it the app still runs.
+navigator.serviceWorker?.register('/app/serviceWorker.js').catch(() => undefined);

@@ -32,7 +32,10 @@ async function phoneWithTrip() {
 it('opens a saved trip and its row offline after a restart, without ever fetching them', async () => {
   const { phone, id, server } = await phoneWithTrip();
   server.isReachable = false;
-  const { result } = use(() => [useItinerary(id).data, useMyItineraries().data], await phone.launch());
+  const { result } = use(
+    () => [useItinerary(id).data, useMyItineraries().data],
+    await phone.launch(),
+  );
   await waitFor(() => expect(result.current).toMatchObject([{ id }, [{ id, stopCount: 2 }]]));
 });
 

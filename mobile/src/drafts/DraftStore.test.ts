@@ -26,7 +26,8 @@ async function phoneWithTrip() {
   return { phone, app, id, server, onServer, saveTitle, saveElsewhere };
 }
 
-const draftKeys = phone => [...phone.storage.entries.keys()].filter(key => key.startsWith('drafts/'));
+const draftKeys = phone =>
+  [...phone.storage.entries.keys()].filter(key => key.startsWith('drafts/'));
 
 describe('keeping drafts', () => {
   it('stores an edit, but neither an untouched copy nor a saved trip', async () => {
