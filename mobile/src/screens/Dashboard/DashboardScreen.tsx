@@ -1,5 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useMyBookings } from '../../api/bookings';
 import { useCities } from '../../api/catalog';
 import { useMyItineraries } from '../../api/itineraries';
 import {
@@ -15,6 +16,7 @@ import {
 import { useAccount, useDrafts, useDraftStore, useIsOnline } from '../../context';
 import type { TabScreenProps } from '../../navigation/routes';
 import { space } from '../../theme';
+import { BookingList } from './BookingList';
 import { DashboardNotices } from './DashboardNotices';
 import { TripRowCard } from './TripRowCard';
 import { tripRows } from './tripRows';
@@ -24,6 +26,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
   const { user } = useAccount();
   const online = useIsOnline();
   const saved = useMyItineraries();
+  const bookings = useMyBookings();
   const { data: cities } = useCities();
   const store = useDraftStore();
   const { trips, unsaved } = tripRows(saved.data ?? [], useDrafts(), store.removedIds());
@@ -40,7 +43,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
   async function refresh(): Promise<void> {
     setRefreshing(true);
     store.retry();
-    await saved.refetch();
+    await Promise.all([saved.refetch(), bookings.refetch()]);
     setRefreshing(false);
   }
 
@@ -72,7 +75,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
   const footer = (
     <View style={styles.stack}>
       {!isLoaded && <LoadState query={saved} online={online} />}
-      {isLoaded && trips.length === 0 && (
+      {isLoaded && trips.length === 0 && !bookings.data?.length && (
         <EmptyState
           icon="map-outline"
           title="No trips yet"
@@ -88,6 +91,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
           onPress={showMore}
         />
       )}
+      <BookingList />
     </View>
   );
 
