@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { slugSchema, type StreetPack, type StreetPackSummary } from '@trip-planner/rules';
+import type { StreetPack, StreetPackSummary } from '@trip-planner/rules';
 import { createHash } from 'node:crypto';
 import { ApiError } from '../common/api-error';
 import { PreparedJson } from '../common/prepared-json';
@@ -22,9 +22,6 @@ export class MapService {
   /** The version is read on every call, so an import by another process shows at once. */
   async read(cityId: string): Promise<PreparedJson> {
     const missing = (): ApiError => ApiError.notFound('This city has no street pack.');
-    if (!slugSchema.safeParse(cityId).success) {
-      throw missing();
-    }
     const pack = this.db.selectFrom('streetPacks').where('cityId', '=', cityId);
     const current = await pack.select('version').executeTakeFirstOrThrow(missing);
     const held = this.prepared.get(cityId);
