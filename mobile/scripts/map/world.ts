@@ -17,7 +17,7 @@ const atlas: Atlas = JSON.parse(
 );
 
 /** The atlas is drawn on a sphere, so a line may jump from 180° to -180°. This carries it on. */
-function unwrap(line: Position[]): Position[] {
+function unwrap(line: Position[]): [number, number][] {
   let previous = line[0]?.[0] ?? 0;
   return line.map(([lon = 0, lat = 0]) => {
     previous = lon + 360 * Math.round((previous - lon) / 360);

@@ -63,12 +63,13 @@ it('draws a scale bar as long as the distance that it names', () => {
 
 it('puts each ring where the timeline’s walk takes that long, in every direction', () => {
   const center = { lat: 55.95, lon: -3.19 };
-  const rings = walkingRings(center).ringNames!.features.map(({ geometry, properties }) => {
-    const outline = (geometry as GeoJSON.LineString).coordinates.map(fromLngLat);
+  const { rings, ringNames } = walkingRings(center);
+  const found = rings!.features.map(({ geometry }, at) => {
+    const outline = (geometry as GeoJSON.Polygon).coordinates.flat().map(fromLngLat);
     const minutes = outline.map(corner => walkMinutes(distanceMeters(center, corner)));
-    return [properties?.name, ...new Set(minutes)];
+    return [ringNames!.features[at]?.properties?.name, ...new Set(minutes)];
   });
-  expect(rings).toEqual([
+  expect(found).toEqual([
     ['5 min walk', 5],
     ['10 min walk', 10],
     ['20 min walk', 20],

@@ -2,7 +2,10 @@ import type { FeatureCollection } from 'geojson';
 import { toScreen, type Camera, type Frame, type Pixel } from './camera';
 import { discSize, isProminent, type Pin } from './pin';
 import { collect, mark } from './shapes';
-import { ANCHORS, type Anchor } from './style/pinNameLayers';
+
+/** The edge of a name that touches its pin, so `top` puts the name below it. Best first. */
+export const ANCHORS = ['left', 'right', 'top', 'bottom'] as const;
+export type Anchor = (typeof ANCHORS)[number];
 
 /** About how far a name reaches from its pin, along the way that each anchor sends it. */
 const REACH: Record<Anchor, Pixel> = {

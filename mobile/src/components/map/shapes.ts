@@ -51,15 +51,15 @@ export function walkingRings(center: Point): Overlays {
       const pixel = { x: x + radius * Math.cos(angle), y: y + radius * Math.sin(angle) };
       return toLngLat(unproject(pixel, 0));
     });
-    return { outline, name: `${minutes} min walk` };
+    const ends = [y - radius, y + radius].map(edge => toLngLat(unproject({ x, y: edge }, 0)));
+    return {
+      ring: shape({ type: 'Polygon', coordinates: [outline] }),
+      name: shape({ type: 'MultiPoint', coordinates: ends }, { name: `${minutes} min walk` }),
+    };
   });
   return {
-    rings: collect(rings.map(({ outline }) => shape({ type: 'Polygon', coordinates: [outline] }))),
-    ringNames: collect(
-      rings.map(({ outline, name }) =>
-        shape({ type: 'LineString', coordinates: outline }, { name }),
-      ),
-    ),
+    rings: collect(rings.map(({ ring }) => ring)),
+    ringNames: collect(rings.map(({ name }) => name)),
   };
 }
 

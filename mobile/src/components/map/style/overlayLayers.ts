@@ -96,13 +96,13 @@ export const OVERLAY_LAYERS: Record<OverlayId, OverlayLayer[]> = {
     {
       id: 'ring-reach',
       type: 'fill',
-      minzoom: 11,
+      minzoom: COAST_GONE + 1,
       paint: { 'fill-color': colors.white, 'fill-opacity': 0.018 },
     },
     {
       id: 'ring-edge',
       type: 'line',
-      minzoom: 11,
+      minzoom: COAST_GONE + 1,
       paint: { 'line-color': mapColors.label, 'line-opacity': 0.45, 'line-dasharray': [3, 4] },
     },
   ],
@@ -155,8 +155,8 @@ export const OVERLAY_LAYERS: Record<OverlayId, OverlayLayer[]> = {
     {
       id: 'ring-names',
       type: 'symbol',
-      minzoom: 11,
-      layout: { ...LABEL_LAYOUT, 'symbol-placement': 'line', 'symbol-spacing': 320 },
+      minzoom: 12,
+      layout: { ...LABEL_LAYOUT, 'text-padding': 8 },
       paint: LABEL_PAINT,
     },
   ],

@@ -1,13 +1,12 @@
 import type { SymbolLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { colors } from '../../../theme';
+import { ANCHORS, type Anchor } from '../pinNames';
 import { LABEL_LAYOUT, LABEL_PAINT, LABEL_SIZE } from './layerParts';
-
-/** The edge of a name that touches its pin, so `top` puts the name below it. Best first. */
-export const ANCHORS = ['left', 'right', 'top', 'bottom'] as const;
-export type Anchor = (typeof ANCHORS)[number];
 
 type NameLayer = Omit<SymbolLayerSpecification, 'source'>;
 
+/** A name above or below its pin is the least likely to run off a narrow screen. */
+const FALLBACKS: Anchor[] = ['top', 'bottom', 'left', 'right'];
 const SPRITE_SIZE = 16;
 const NAME_GAP = 4;
 /** A disc leaves the corners of its square free. */
@@ -24,7 +23,7 @@ function names(strong: boolean, anchor: Anchor): NameLayer {
       'symbol-sort-key': ['get', 'rank'],
       'text-max-width': 8,
       'text-justify': 'auto',
-      'text-variable-anchor': [anchor, ...ANCHORS.filter(other => other !== anchor)],
+      'text-variable-anchor': [anchor, ...FALLBACKS.filter(other => other !== anchor)],
       'text-radial-offset': ['/', ['+', ['/', ['get', 'size'], 2], NAME_GAP], LABEL_SIZE],
       'text-padding': 1,
     },
