@@ -35,8 +35,14 @@ export type StackRoutes = {
   ItineraryDetail: { itineraryId: string };
   SharedItinerary: { token: string };
   CityPlanner: { itineraryId: string };
-  /** `itineraryId` or `token` names the trip that it was opened from, and `stopId` the visit. */
-  AttractionDetail: { attractionId: string; itineraryId?: string; token?: string; stopId?: string };
+  /** From a trip, `stopId` names the visit, beside `draftId` (the planner), `itineraryId` or `token`. */
+  AttractionDetail: {
+    attractionId: string;
+    draftId?: string;
+    itineraryId?: string;
+    token?: string;
+    stopId?: string;
+  };
   SignIn: undefined;
   Preferences: undefined;
   Recommendations: { preferenceId: string };

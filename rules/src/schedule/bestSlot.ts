@@ -106,11 +106,30 @@ export function findBestSlot(days: readonly TimedDay[], stop: Stop, catalog: Cat
   return best;
 }
 
+/** "after Pantheon, +4 min" */
+export function describeSlotWithinDay(slot: Slot, catalog: Catalog): string {
+  const place = slot.after ? `after ${stopName(slot.after, catalog)}` : 'first stop';
+  return slot.addedTravelMinutes > 0 ? `${place}, +${slot.addedTravelMinutes} min` : place;
+}
+
 /** "Day 2, after Pantheon, +4 min" */
 export function describeSlot(slot: Slot, catalog: Catalog): string {
-  const place = slot.after ? `after ${stopName(slot.after, catalog)}` : 'first stop';
-  const detour = slot.addedTravelMinutes > 0 ? `, +${slot.addedTravelMinutes} min` : '';
-  return `${dayNumber(slot.dayIndex)}, ${place}${detour}`;
+  return `${dayNumber(slot.dayIndex)}, ${describeSlotWithinDay(slot, catalog)}`;
+}
+
+const SLOT_PROBLEMS: Record<Problem, string> = {
+  closed: 'Closed that day',
+  beforeOpening: 'Not open yet',
+  pastClosing: 'Closes too soon',
+  missesFixedTime: 'Misses its fixed time',
+};
+
+/** The warning that the slot would bring, in a few words, or null. */
+export function describeSlotProblem({ problem, addsWarning }: Slot): string | null {
+  if (problem) {
+    return SLOT_PROBLEMS[problem];
+  }
+  return addsWarning ? 'Makes another stop late' : null;
 }
 
 export function daysInCity(days: readonly TimedDay[], cityId: string): TimedDay[] {

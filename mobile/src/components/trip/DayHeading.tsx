@@ -1,0 +1,81 @@
+import {
+  cityName,
+  dayNumber,
+  describeOverLimit,
+  formatDate,
+  formatDuration,
+  LIMITS,
+  type Catalog,
+  type TimedDay,
+} from '@trip-planner/rules';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Money } from '../../context';
+import { colors, radius, space } from '../../theme';
+import { Notice, Text } from '../ui';
+import { describeDayCost, describeFullness } from './dayWording';
+
+interface DayHeadingProps {
+  day: TimedDay;
+  catalog: Catalog;
+  money: Money;
+  /** Buttons at the end of the title's line. */
+  children?: ReactNode;
+}
+
+export function DayHeading({ day, catalog, money, children }: DayHeadingProps): ReactElement {
+  const { date, dayIndex, fromCityId } = day;
+  const fullness = Math.max(
+    day.steps.length / LIMITS.stopsPerDay,
+    day.visitMinutes / LIMITS.minutesPerDay,
+  );
+  const overLimit = describeOverLimit(day);
+  const above = date
+    ? [dayNumber(dayIndex), day.day.theme]
+    : [cityName(day.cityId, catalog), day.day.theme];
+  return (
+    <View style={styles.heading}>
+      <View style={styles.row}>
+        <View style={styles.titles}>
+          <Text variant="heading" role="heading">
+            {date ? formatDate(date, 'EEEE d MMM') : dayNumber(dayIndex)}
+          </Text>
+          <Text variant="caption" color="body">
+            {above.filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        {children}
+      </View>
+      <View style={styles.load}>
+        <Text variant="caption">
+          {[describeFullness(day), describeDayCost(day, money)].filter(Boolean).join(' · ')}
+        </Text>
+        <View style={styles.meter}>
+          <View style={[styles.filled, { width: `${Math.min(1, fullness) * 100}%` }]} />
+        </View>
+      </View>
+      {fromCityId && (
+        <Notice
+          icon="swap-horizontal-outline"
+          message={`From ${cityName(fromCityId, catalog)} to ${cityName(day.cityId, catalog)}: roughly ${formatDuration(day.journeyMinutes)}, so the day starts later.`}
+        />
+      )}
+      {overLimit && <Notice color="warning" message={overLimit} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: space.xs, paddingBottom: space.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  titles: { flex: 1 },
+  load: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  meter: {
+    flexGrow: 1,
+    minWidth: 40,
+    height: 4,
+    borderRadius: radius.pill,
+    backgroundColor: colors.line,
+  },
+  filled: { height: 4, borderRadius: radius.pill, backgroundColor: colors.ink },
+});

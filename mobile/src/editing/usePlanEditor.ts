@@ -1,0 +1,42 @@
+import type { Booking, Plan, Scheduler, TimedDay } from '@trip-planner/rules';
+import { useMemo } from 'react';
+import { useDraft, useDraftStore } from '../context';
+import type { Draft } from '../drafts';
+import { planActions, type PlanActions } from './planActions';
+import { useScheduler, type TripScheduler } from './useScheduler';
+import { useTripBookings } from './useTripBookings';
+
+export interface PlanEditor {
+  draft: Draft;
+  plan: Plan;
+  days: readonly TimedDay[];
+  scheduler: Scheduler;
+  bookings: readonly Booking[];
+  /** The same object from edit to edit. */
+  actions: PlanActions;
+}
+
+export interface PlanEditorState {
+  /** Undefined without a draft, and until its places have loaded. */
+  editor: PlanEditor | undefined;
+  catalogQuery: TripScheduler['catalogQuery'];
+}
+
+export function usePlanEditor(draftId: string | undefined): PlanEditorState {
+  const store = useDraftStore();
+  const draft = useDraft(draftId);
+  const { bookings, originOf } = useTripBookings(draft?.id);
+  const { scheduler, catalogQuery } = useScheduler(draft?.history.plan, originOf);
+  const actions = useMemo(
+    () => draftId && scheduler && planActions(store, draftId, scheduler.catalog, bookings),
+    [store, draftId, scheduler, bookings],
+  );
+  const editor = useMemo(() => {
+    if (!draft || !scheduler || !actions) {
+      return undefined;
+    }
+    const { plan } = draft.history;
+    return { draft, plan, days: scheduler.time(plan), scheduler, bookings, actions };
+  }, [draft, scheduler, bookings, actions]);
+  return { editor, catalogQuery };
+}
