@@ -6,11 +6,14 @@ import { planActions, type PlanActions } from './planActions';
 import { useScheduler, type TripScheduler } from './useScheduler';
 import { useTripBookings } from './useTripBookings';
 
-export interface PlanEditor {
-  draft: Draft;
+export interface TimedPlan {
   plan: Plan;
   days: readonly TimedDay[];
   scheduler: Scheduler;
+}
+
+export interface PlanEditor extends TimedPlan {
+  draft: Draft;
   bookings: readonly Booking[];
   /** The same object from edit to edit. */
   actions: PlanActions;

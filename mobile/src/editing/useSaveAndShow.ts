@@ -60,14 +60,17 @@ export function useSaveAndShow(): (draftId: string) => void {
     }
   }, [awaitingSignIn, signedIn, focused, showTrip]);
 
-  return draftId => {
-    hideToast();
-    store.save(draftId);
-    if (signedIn) {
-      showTrip(draftId);
-    } else {
-      setAwaitingSignIn(draftId);
-      navigation.navigate('SignIn');
-    }
-  };
+  return useCallback(
+    draftId => {
+      hideToast();
+      store.save(draftId);
+      if (signedIn) {
+        showTrip(draftId);
+      } else {
+        setAwaitingSignIn(draftId);
+        navigation.navigate('SignIn');
+      }
+    },
+    [store, signedIn, showTrip, navigation],
+  );
 }

@@ -4,6 +4,7 @@ import { findBetterOrder } from './bestOrder';
 import { daysInCity, findBestSlot } from './bestSlot';
 import type { RouteStep } from './route';
 import { countWarnings, dayNumber, findStep, type Scheduler, type TimedDay } from './timeline';
+import { describeWarning } from './warnings';
 
 const EARLIEST_START = 8 * 60;
 const LATEST_FIXED_START = 21 * 60;
@@ -176,7 +177,7 @@ export function findFix(plan: Plan, stopId: string, scheduler: Scheduler, clock:
 export interface FixPlan {
   /** Every fix as one undo step. */
   edit: Edit;
-  fixes: (Fix & { stopName: string })[];
+  fixes: (Fix & { stopName: string; warning: string | null })[];
   /** The names of the stops whose warnings stay. */
   unfixed: string[];
 }
@@ -194,8 +195,10 @@ export function findAllFixes(plan: Plan, scheduler: Scheduler, clock: ClockForma
     for (const { visit } of warned(current)) {
       const fix = findCure(current, visit.stop.id, scheduler, clock);
       const result = fix && applyEdit(current, fix.edit, catalog);
-      if (fix && result?.ok) {
-        fixes.push({ ...fix, stopName: stopName(visit.stop, catalog) });
+      const found = findStep(scheduler.time(current), visit.stop.id);
+      if (fix && found && result?.ok) {
+        const warning = describeWarning(found.step, found.day.date, clock);
+        fixes.push({ ...fix, stopName: stopName(visit.stop, catalog), warning });
         current = result.plan;
       }
     }

@@ -3,6 +3,7 @@ export * from './bestSlot';
 export * from './cost';
 export * from './fixes';
 export * from './openingHours';
+export * from './placement';
 export * from './replacements';
 export * from './startDate';
 export * from './timeline';

@@ -1,6 +1,53 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components/ui';
+import { useEffect, type ReactElement } from 'react';
+import { EmptyState, LoadState, Screen } from '../../components/ui';
+import { useDraftStore, useIsOnline } from '../../context';
+import { usePlanEditor } from '../../editing/usePlanEditor';
+import { useStartEditing } from '../../editing/useStartEditing';
+import { useTripView } from '../../editing/useTripView';
+import type { StackScreenProps } from '../../navigation/routes';
+import { Planner } from './Planner';
 
-export function CityPlannerScreen(): ReactElement {
-  return <Screen title="CityPlanner">{null}</Screen>;
+export function CityPlannerScreen({
+  route,
+  navigation,
+}: StackScreenProps<'CityPlanner'>): ReactElement {
+  const { itineraryId } = route.params;
+  const store = useDraftStore();
+  const online = useIsOnline();
+  const { editor, catalogQuery } = usePlanEditor(itineraryId);
+  const { view, draft, unavailable, query } = useTripView({ itineraryId });
+  const { draftFor } = useStartEditing();
+  const itinerary = view?.itinerary;
+  const hasDraft = draft !== undefined;
+
+  // A newer version from another device replaces a draft that holds no edit.
+  useEffect(() => {
+    if (hasDraft && itinerary) {
+      store.open(itinerary);
+    }
+  }, [store, hasDraft, itinerary]);
+
+  // Opened from a link: one's own trip is edited in place, and any other as a copy.
+  useEffect(() => {
+    if (!hasDraft && view && navigation.isFocused()) {
+      navigation.setParams({ itineraryId: draftFor(view) });
+    }
+  });
+
+  if (editor) {
+    return <Planner editor={editor} onBack={navigation.goBack} />;
+  }
+  return (
+    <Screen onBack={navigation.goBack}>
+      {unavailable ? (
+        <EmptyState
+          icon="lock-closed-outline"
+          title="Itinerary not available"
+          message="It is private, or it has been deleted."
+        />
+      ) : (
+        <LoadState query={hasDraft ? catalogQuery : query} online={online} />
+      )}
+    </Screen>
+  );
 }

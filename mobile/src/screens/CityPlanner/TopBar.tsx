@@ -1,0 +1,89 @@
+import { countOf } from '@trip-planner/rules';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, IconButton, Text, Touchable } from '../../components/ui';
+import { colors, radius, size, space } from '../../theme';
+import { usePlannerTools } from './plannerContext';
+
+export const TOP_BAR_HEIGHT = size.touch + 2 * space.sm;
+
+interface TopBarProps {
+  warningCount: number;
+  /** Undefined for a trip in one city. */
+  wholeTrip: boolean | undefined;
+  onToggleWholeTrip: () => void;
+  onBack: () => void;
+}
+
+/** Floats over the map, above the sheet at its highest. */
+export const TopBar = memo(function TopBarView({
+  warningCount,
+  wholeTrip,
+  onToggleWholeTrip,
+  onBack,
+}: TopBarProps): ReactElement {
+  const { openSheet } = usePlannerTools();
+  return (
+    <View style={[styles.bar, { top: useSafeAreaInsets().top }]}>
+      <IconButton variant="soft" icon="arrow-back-outline" label="Back" onPress={onBack} />
+      <View style={styles.middle}>
+        {warningCount > 0 && (
+          <Touchable onPress={() => openSheet({ type: 'fixAll' })} style={styles.warnings}>
+            <Icon name="warning-outline" size={18} color="warning" />
+            <Text
+              variant="small"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={styles.words}>
+              Fix all
+              <Text
+                variant="small"
+                color="warning"
+                maxFontSizeMultiplier={1.3}>{` · ${countOf(warningCount, 'warning')}`}</Text>
+            </Text>
+          </Touchable>
+        )}
+      </View>
+      {wholeTrip !== undefined && (
+        <IconButton
+          variant="soft"
+          icon={wholeTrip ? 'today-outline' : 'globe-outline'}
+          label={wholeTrip ? 'Show the day on the map' : 'Show the whole trip on the map'}
+          onPress={onToggleWholeTrip}
+        />
+      )}
+      <IconButton
+        variant="soft"
+        icon="ellipsis-vertical"
+        label="Trip options"
+        onPress={() => openSheet({ type: 'tripMenu' })}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    height: TOP_BAR_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
+  middle: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
+  warnings: {
+    maxWidth: '100%',
+    height: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: radius.pill,
+    backgroundColor: colors.warningFill,
+  },
+  words: { flexShrink: 1 },
+});

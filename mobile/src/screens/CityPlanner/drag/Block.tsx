@@ -1,0 +1,42 @@
+import {
+  useCallback,
+  useMemo,
+  useSyncExternalStore,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { usePlannerTools } from '../plannerContext';
+import type { BlockId } from './ListGeometry';
+
+const MAKE_WAY = { transitionProperty: 'transform', transitionDuration: 160 } as const;
+
+interface BlockProps extends BlockId {
+  children: ReactNode;
+}
+
+/** A part of the list that makes way for a dragged stop. */
+export function Block({ zone, stopId, children }: BlockProps): ReactElement {
+  const { list, drag } = usePlannerTools();
+  const id = useMemo(() => ({ zone, stopId }), [zone, stopId]);
+  const register = useCallback((view: View) => list.register(id, view), [list, id]);
+  const shift = useSyncExternalStore(drag.subscribe, () => drag.shiftOf(id));
+  const lifted = useSyncExternalStore(
+    drag.subscribe,
+    () => stopId !== undefined && drag.carried()?.stopId === stopId,
+  );
+  const glides = !useReducedMotion() && shift !== null;
+  return (
+    <View ref={register} collapsable={false} style={lifted && styles.lifted}>
+      <Animated.View style={[{ transform: [{ translateY: shift ?? 0 }] }, glides && MAKE_WAY]}>
+        {children}
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Not quite invisible: iOS stops sending touches to a view with no opacity at all.
+  lifted: { opacity: 0.02 },
+});

@@ -1,0 +1,79 @@
+import {
+  applyEdit,
+  dayNumber,
+  describeWarning,
+  findStep,
+  findStop,
+  stopName,
+} from '@trip-planner/rules';
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { PlaceRow } from '../../../components/trip/PlaceRow';
+import { Text } from '../../../components/ui';
+import type { PlanEditor } from '../../../editing/usePlanEditor';
+import { clockFormat } from '../../../lib/clockFormat';
+import { floatingShadow, radius, space, type InkRole } from '../../../theme';
+import { usePlannerTools } from '../plannerContext';
+import { dropEdit } from './dropEdit';
+import type { Carried } from './StopDrag';
+
+/** What letting go here would do. */
+function foresee({ plan, scheduler }: PlanEditor, { stopId, drop }: Carried): [string, InkRole] {
+  const result = applyEdit(plan, dropEdit(stopId, drop), scheduler.catalog);
+  if (!result.ok) {
+    return [result.message, 'danger'];
+  }
+  const landed = findStep(scheduler.time(result.plan), stopId);
+  if (!landed) {
+    return ['Set aside', 'accent'];
+  }
+  const when = `${dayNumber(landed.day.dayIndex)}, ${clockFormat(landed.step.start)}`;
+  const warning = describeWarning(landed.step, landed.day.date, clockFormat);
+  return warning ? [`${when} · ${warning}`, 'warning'] : [when, 'accent'];
+}
+
+interface CarriedStopProps {
+  editor: PlanEditor;
+}
+
+/** The card under the finger. */
+export function CarriedStop({ editor }: CarriedStopProps): ReactElement | null {
+  const { drag, catalog } = usePlannerTools();
+  const { travel } = drag;
+  const carried = useSyncExternalStore(drag.subscribe, drag.carried);
+  const following = useAnimatedStyle(() => ({
+    transform: [{ translateY: travel.get() }, { scale: 1.02 }],
+  }));
+  const stop = carried && findStop(editor.plan, carried.stopId)?.stop;
+  if (!carried || !stop) {
+    return null;
+  }
+  const [outlook, color] = foresee(editor, carried);
+  return (
+    <Animated.View
+      testID="carried-stop"
+      style={[styles.card, { top: carried.top + space.md }, following]}>
+      <PlaceRow
+        selected
+        name={stopName(stop, catalog)}
+        attraction={catalog.attraction(stop.attractionId ?? '')}>
+        <Text variant="caption" color={color} style={styles.outlook}>
+          {outlook}
+        </Text>
+      </PlaceRow>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    ...floatingShadow,
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    borderRadius: radius.card,
+    pointerEvents: 'none',
+  },
+  outlook: { fontWeight: '700' },
+});

@@ -1,0 +1,53 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Icon } from '../../../components/ui';
+import { size } from '../../../theme';
+import { usePlannerTools } from '../plannerContext';
+
+interface DragHandleProps {
+  stopId: string;
+  name: string;
+}
+
+export function DragHandle({ stopId, name }: DragHandleProps): ReactElement {
+  const { drag } = usePlannerTools();
+  const gesture = useMemo(() => {
+    const { travel } = drag;
+    const lift = (): void => drag.lift(stopId);
+    const release = (distance: number | null): void => drag.release(stopId, distance);
+    // With no least distance the handle takes the touch before the list can scroll with it.
+    return Gesture.Pan()
+      .minDistance(0)
+      .maxPointers(1)
+      .onStart(() => {
+        travel.set(0);
+        scheduleOnRN(lift);
+      })
+      .onUpdate(event => travel.set(event.translationY))
+      .onEnd((event, finished) => scheduleOnRN(release, finished ? event.translationY : null));
+  }, [drag, stopId]);
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="img"
+        aria-label={`Drag ${name}`}
+        collapsable={false}
+        style={styles.handle}>
+        <Icon name="reorder-two-outline" size={24} color="muted" />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: {
+    width: size.touch,
+    minHeight: size.control,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

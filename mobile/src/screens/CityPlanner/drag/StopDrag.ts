@@ -1,0 +1,121 @@
+import { makeMutable } from 'react-native-reanimated';
+import { haptics } from '../../../lib/haptics';
+import { autoScrollSpeed, findDrop, shiftOf, type Drop, type Frame } from './dropTarget';
+import type { BlockId, ListGeometry } from './ListGeometry';
+
+const LONGEST_FRAME_MS = 50;
+
+export interface Carried {
+  stopId: string;
+  /** Where the row was in the list's window when it was lifted. */
+  top: number;
+  drop: Drop;
+}
+
+interface Session {
+  frames: Map<BlockId, Frame>;
+  source: Frame;
+  offsetAtLift: number;
+  offset: number;
+  lastOffset: number;
+  carried: Carried;
+}
+
+/** One drag at a time: follows the finger, scrolls at the edges, and says which blocks make way. */
+export class StopDrag {
+  /** The finger's distance from where it started. The gesture writes it on the UI thread. */
+  readonly travel = makeMutable(0);
+  onDrop: (stopId: string, drop: Drop) => void = () => undefined;
+  private session: Session | null = null;
+  private nextFrame = 0;
+  private readonly moved = new Set<BlockId>();
+  private readonly listeners = new Set<() => void>();
+
+  constructor(private readonly list: ListGeometry) {}
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  readonly carried = (): Carried | null => this.session?.carried ?? null;
+
+  /** Null for a block that has not had to move during this drag, and at all other times. */
+  shiftOf(id: BlockId): number | null {
+    const frame = this.session?.frames.get(id);
+    if (!this.session || !frame) {
+      return null;
+    }
+    const shift = shiftOf(frame, this.session.source, this.session.carried.drop);
+    if (shift !== 0) {
+      this.moved.add(id);
+    }
+    return this.moved.has(id) ? shift : null;
+  }
+
+  lift(stopId: string): void {
+    if (this.session) {
+      return;
+    }
+    const frames = this.list.measure();
+    const all = [...frames.values()];
+    const source = all.find(frame => frame.stopId === stopId);
+    const last = all[all.length - 1];
+    if (!source || !last) {
+      return;
+    }
+    const { offset, visibleHeight } = this.list;
+    const carried = { stopId, top: source.top - offset, drop: findDrop(all, source, 0) };
+    const lastOffset = Math.max(offset, last.top + last.height - visibleHeight);
+    this.session = { frames, source, offsetAtLift: offset, offset, lastOffset, carried };
+    haptics.lift();
+    this.notify();
+    this.follow(Date.now());
+  }
+
+  /** `travel` is null when the gesture was interrupted, and the stop goes back. */
+  release(stopId: string, travel: number | null): void {
+    const { session } = this;
+    if (session?.carried.stopId !== stopId) {
+      return;
+    }
+    cancelAnimationFrame(this.nextFrame);
+    this.session = null;
+    this.moved.clear();
+    // Both updates land in one render, so the rows take their new places as their shifts end.
+    if (travel !== null) {
+      this.onDrop(stopId, this.dropAt(session, travel));
+    }
+    this.notify();
+  }
+
+  private dropAt({ frames, source, offset, offsetAtLift }: Session, travel: number): Drop {
+    return findDrop([...frames.values()], source, travel + offset - offsetAtLift);
+  }
+
+  private follow(then: number): void {
+    const { session } = this;
+    if (!session) {
+      return;
+    }
+    const now = Date.now();
+    const travel = this.travel.get();
+    const centre = session.carried.top + session.source.height / 2 + travel;
+    const speed = autoScrollSpeed(centre, this.list.visibleHeight, travel);
+    if (speed !== 0) {
+      const step = speed * Math.min(now - then, LONGEST_FRAME_MS);
+      session.offset = Math.max(0, Math.min(session.lastOffset, session.offset + step));
+      this.list.scrollTo(session.offset, false);
+    }
+    const drop = this.dropAt(session, travel);
+    if (drop.gapAt !== session.carried.drop.gapAt) {
+      session.carried = { ...session.carried, drop };
+      this.notify();
+    }
+    this.nextFrame = requestAnimationFrame(() => this.follow(now));
+  }
+
+  private notify(): void {
+    this.listeners.forEach(listener => listener());
+  }
+}

@@ -1,0 +1,139 @@
+import { cityName, type TimedDay } from '@trip-planner/rules';
+import {
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  useSyncExternalStore,
+  type ReactElement,
+} from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/ui';
+import type { PlanEditor } from '../../../editing/usePlanEditor';
+import { space } from '../../../theme';
+import { CarriedStop } from '../drag/CarriedStop';
+import type { BlockId } from '../drag/ListGeometry';
+import { usePlannerTools } from '../plannerContext';
+import { AsideSection } from './AsideSection';
+import { DaySection } from './DaySection';
+import { StayNotices } from './StayNotices';
+
+/** Days this close to the one in view are drawn at once, and the others when there is time. */
+const NEAR_DAYS = 1;
+const SCROLL_SETTLES_MS = 80;
+/** A free day and an empty "Set aside". The space after them lets the last day reach the top. */
+const SHORTEST_ENDING = 320;
+const NO_DAYS: readonly TimedDay[] = [];
+
+interface StayListProps {
+  editor: PlanEditor;
+  dayInView: number;
+  selectedId: string | null;
+  /** A block to scroll to. A new object asks again. */
+  wanted: BlockId | null;
+  /** The height at the foot that is below the screen or under the toolbar. */
+  covered: number;
+  onDayInView: (dayIndex: number) => void;
+}
+
+/** The days of one city, which is as far as a stop can be dragged. */
+export function StayList({
+  editor,
+  dayInView,
+  selectedId,
+  wanted,
+  covered,
+  onDayInView,
+}: StayListProps): ReactElement {
+  const { list, drag, catalog, showDay } = usePlannerTools();
+  const stayId = editor.days[dayInView]?.stayId;
+  const days = editor.days.filter(day => day.stayId === stayId);
+  const nextDay = editor.days[(days[days.length - 1]?.dayIndex ?? 0) + 1];
+  const settledDays = useDeferredValue(editor.days, NO_DAYS);
+  const dragging = useSyncExternalStore(drag.subscribe, () => drag.carried() !== null);
+  const [height, setHeight] = useState(0);
+  const reached = useRef<BlockId | null>(null);
+  const scrollTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const drawn = settledDays !== NO_DAYS;
+
+  useEffect(() => {
+    list.offset = 0;
+    return () => clearTimeout(scrollTimer.current);
+  }, [list]);
+
+  useEffect(() => {
+    list.visibleHeight = height - covered;
+  }, [list, height, covered]);
+
+  useEffect(() => {
+    if (!wanted || !drawn || reached.current === wanted) {
+      return;
+    }
+    const [frame] = list
+      .measure(id => id.zone === wanted.zone && id.stopId === wanted.stopId)
+      .values();
+    if (frame) {
+      const isFirst = !wanted.stopId && wanted.zone === days[0]?.dayIndex;
+      list.scrollTo(isFirst ? 0 : frame.top, reached.current !== null);
+    }
+    reached.current = wanted;
+  });
+
+  const followScroll = (offset: number): void => {
+    list.offset = offset;
+    clearTimeout(scrollTimer.current);
+    scrollTimer.current = setTimeout(() => {
+      const zone = list.zoneInView();
+      if (typeof zone === 'number') {
+        onDayInView(zone);
+      }
+    }, SCROLL_SETTLES_MS);
+  };
+
+  return (
+    <View style={styles.window} onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+      <ScrollView
+        ref={list.scroller}
+        testID="planner-list"
+        scrollEnabled={!dragging}
+        scrollEventThrottle={16}
+        onScroll={event => followScroll(event.nativeEvent.contentOffset.y)}>
+        <View
+          ref={list.content}
+          collapsable={false}
+          style={[styles.content, { paddingBottom: Math.max(covered, height - SHORTEST_ENDING) }]}>
+          <StayNotices editor={editor} days={days} />
+          {days.map(fresh => {
+            const near = Math.abs(fresh.dayIndex - dayInView) <= NEAR_DAYS;
+            const day = near ? fresh : settledDays[fresh.dayIndex];
+            const selected = day?.day.stops.some(stop => stop.id === selectedId);
+            return (
+              day && (
+                <DaySection
+                  key={fresh.dayIndex}
+                  day={day}
+                  selectedId={selected ? selectedId : null}
+                />
+              )
+            );
+          })}
+          {drawn && <AsideSection stops={editor.plan.setAside} />}
+          {drawn && nextDay && (
+            <Button
+              variant="secondary"
+              icon="arrow-forward-outline"
+              label={`On to ${cityName(nextDay.cityId, catalog)}`}
+              onPress={() => showDay(nextDay.dayIndex)}
+            />
+          )}
+        </View>
+      </ScrollView>
+      <CarriedStop editor={editor} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1 },
+  content: { paddingHorizontal: space.lg },
+});

@@ -1,0 +1,109 @@
+import {
+  dayNumber,
+  daysInCity,
+  DEFAULT_STOP_MINUTES,
+  describeSlot,
+  formatDuration,
+  LIMITS,
+  placeStop,
+} from '@trip-planner/rules';
+import { useState, type ReactElement } from 'react';
+import { Button, Chip, ChipRow, Field, Section, Sheet, Stepper } from '../../../components/ui';
+import { newId } from '../../../lib/newId';
+import { usePlannerTools, type OpenSheet } from '../plannerContext';
+import type { PlannerSheetProps } from './sheetProps';
+
+const COMMON_STOPS = [
+  ['Lunch', 60],
+  ['Dinner', 90],
+  ['Coffee', 30],
+  ['Rest', 60],
+] as const;
+
+interface OwnStopSheetProps extends PlannerSheetProps {
+  start: Extract<OpenSheet, { type: 'ownStop' }>;
+}
+
+export function OwnStopSheet({
+  editor: { plan, scheduler, days },
+  start,
+  onClose,
+}: OwnStopSheetProps): ReactElement {
+  const { actions, catalog } = usePlannerTools();
+  const { cityId, point } = start;
+  const [name, setName] = useState(start.name ?? '');
+  const [visitMinutes, setVisitMinutes] = useState(DEFAULT_STOP_MINUTES);
+  const [dayIndex, setDayIndex] = useState(start.dayIndex);
+  const [tried, setTried] = useState(false);
+
+  const add = (): void => {
+    const own = { name: name.trim(), ...(point && { point }) };
+    setTried(true);
+    if (own.name) {
+      const { edit, slot } = placeStop(
+        plan,
+        { id: newId(), own, visitMinutes },
+        cityId,
+        scheduler,
+        dayIndex,
+      );
+      onClose();
+      actions.apply(edit, slot ? `Added ${own.name}: ${describeSlot(slot, catalog)}` : undefined);
+    }
+  };
+
+  return (
+    <Sheet
+      title="A stop of your own"
+      subtitle={point && 'At the point that you chose on the map'}
+      onClose={onClose}
+      footer={<Button label="Add stop" onPress={add} />}>
+      <Field
+        label="Name"
+        value={name}
+        onChangeText={setName}
+        onSubmitEditing={add}
+        maxLength={LIMITS.titleLength}
+        error={tried && !name.trim() ? 'Give the stop a name.' : undefined}
+      />
+      <ChipRow>
+        {COMMON_STOPS.map(([common, minutes]) => (
+          <Chip
+            key={common}
+            label={common}
+            onPress={() => {
+              setName(common);
+              setVisitMinutes(minutes);
+            }}
+          />
+        ))}
+      </ChipRow>
+      <Stepper
+        label="Length"
+        value={visitMinutes}
+        min={15}
+        max={LIMITS.minutesPerDay}
+        step={15}
+        format={formatDuration}
+        onChange={setVisitMinutes}
+      />
+      <Section label="Day">
+        <ChipRow scrolls>
+          <Chip
+            label="Best day"
+            selected={dayIndex === undefined}
+            onPress={() => setDayIndex(undefined)}
+          />
+          {daysInCity(days, cityId).map(day => (
+            <Chip
+              key={day.dayIndex}
+              label={dayNumber(day.dayIndex)}
+              selected={day.dayIndex === dayIndex}
+              onPress={() => setDayIndex(day.dayIndex)}
+            />
+          ))}
+        </ChipRow>
+      </Section>
+    </Sheet>
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ActionRow, ConfirmSheet, Sheet } from '../../../components/ui';
+import { useDraftStore } from '../../../context';
+import { usePlannerTools } from '../plannerContext';
+import type { PlannerSheetProps } from './sheetProps';
+
+export function TripMenuSheet({
+  editor: { plan, draft },
+  onClose,
+}: PlannerSheetProps): ReactElement {
+  const { openSheet } = usePlannerTools();
+  return (
+    <Sheet title={plan.title} onClose={onClose}>
+      <View>
+        <ActionRow
+          variant="menu"
+          icon="create-outline"
+          label="Title, dates and budget"
+          onPress={() => openSheet({ type: 'settings' })}
+        />
+        <ActionRow
+          variant="menu"
+          icon="business-outline"
+          label="Cities and nights"
+          onPress={() => openSheet({ type: 'cities' })}
+        />
+        {draft.sourceItineraryId && (
+          <ActionRow
+            variant="menu"
+            icon="git-compare-outline"
+            label="What I changed"
+            onPress={() => openSheet({ type: 'changes' })}
+          />
+        )}
+        {draft.edited && (
+          <ActionRow
+            variant="menu"
+            danger
+            icon="trash-outline"
+            label="Discard unsaved changes"
+            onPress={() => openSheet({ type: 'discard' })}
+          />
+        )}
+      </View>
+    </Sheet>
+  );
+}
+
+interface DiscardSheetProps extends PlannerSheetProps {
+  onLeave: () => void;
+}
+
+export function DiscardSheet({
+  editor: { draft },
+  onClose,
+  onLeave,
+}: DiscardSheetProps): ReactElement {
+  const store = useDraftStore();
+  return (
+    <ConfirmSheet
+      title="Discard unsaved changes?"
+      message={
+        draft.isNew && !draft.pendingPlan
+          ? 'This trip has never been saved, so all of it goes.'
+          : 'The trip goes back to how it was when you last saved it.'
+      }
+      confirmLabel="Discard"
+      onCancel={onClose}
+      onConfirm={() => {
+        onClose();
+        onLeave();
+        store.discard(draft.id);
+      }}
+    />
+  );
+}

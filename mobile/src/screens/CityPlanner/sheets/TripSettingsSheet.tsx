@@ -1,0 +1,103 @@
+import {
+  DEFAULT_STYLE,
+  DEFAULT_TRAVELLERS,
+  LIMITS,
+  parseAmount,
+  tripSettingsSchema,
+  type TripSettings,
+} from '@trip-planner/rules';
+import { useState, type ReactElement } from 'react';
+import { InterestChips } from '../../../components/trip/InterestChips';
+import { StyleChips } from '../../../components/trip/StyleChips';
+import { Button, DateField, Field, Section, Sheet, Stepper } from '../../../components/ui';
+import { usePlannerTools } from '../plannerContext';
+import type { PlannerSheetProps } from './sheetProps';
+
+const { shape } = tripSettingsSchema;
+
+/** Choices apply as they are made, and typed text when the sheet closes. */
+export function TripSettingsSheet({
+  editor: { plan, days, draft },
+  onClose,
+}: PlannerSheetProps): ReactElement {
+  const { actions, money } = usePlannerTools();
+  const [title, setTitle] = useState(plan.title);
+  const [summary, setSummary] = useState(plan.summary ?? '');
+  const [budget, setBudget] = useState(String(plan.budgetPerPerson ?? ''));
+  const currency = (plan.budgetPerPerson && plan.currency) || money.currency;
+  const budgetPerPerson = budget.trim() === '' ? undefined : parseAmount(budget);
+  const titleError = shape.title.safeParse(title).error?.issues[0]?.message;
+  const budgetError =
+    budgetPerPerson === null
+      ? 'Enter an amount, such as 1500.'
+      : shape.budgetPerPerson.safeParse(budgetPerPerson).error?.issues[0]?.message;
+  const change = (changes: Partial<TripSettings>): boolean =>
+    actions.apply({ type: 'changeTrip', changes });
+
+  const finish = (): void => {
+    const typed = {
+      title,
+      summary: summary.trim() || undefined,
+      budgetPerPerson: budgetPerPerson ?? undefined,
+    };
+    if (!titleError && !budgetError && change({ ...typed, ...(budgetPerPerson && { currency }) })) {
+      onClose();
+    }
+  };
+
+  return (
+    <Sheet title="Your trip" onClose={finish} footer={<Button label="Done" onPress={finish} />}>
+      <Field label="Title" value={title} onChangeText={setTitle} error={titleError} />
+      {draft.kind === 'curated' ? (
+        <Field
+          label="Summary"
+          multiline
+          value={summary}
+          onChangeText={setSummary}
+          maxLength={LIMITS.summaryLength}
+        />
+      ) : (
+        <DateField
+          label="Start date"
+          value={plan.startDate}
+          onChange={startDate => change({ startDate })}
+        />
+      )}
+      <Stepper
+        label="Days"
+        value={days.length}
+        min={1}
+        max={LIMITS.tripDays}
+        onChange={length => actions.apply({ type: 'setLength', days: length })}
+      />
+      {draft.kind === 'user' && (
+        <>
+          <Stepper
+            label="Travellers"
+            value={plan.travellers ?? DEFAULT_TRAVELLERS}
+            min={1}
+            max={LIMITS.travellers}
+            onChange={travellers => change({ travellers })}
+          />
+          <Field
+            label={`Budget per person (${currency})`}
+            value={budget}
+            onChangeText={setBudget}
+            inputMode="decimal"
+            placeholder="No budget"
+            error={budgetError}
+          />
+          <Section label="Travel style">
+            <StyleChips value={plan.style ?? DEFAULT_STYLE} onChange={style => change({ style })} />
+          </Section>
+          <Section label="Interests, for filling days">
+            <InterestChips
+              value={plan.interests ?? []}
+              onChange={interests => change({ interests })}
+            />
+          </Section>
+        </>
+      )}
+    </Sheet>
+  );
+}
