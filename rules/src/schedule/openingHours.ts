@@ -1,4 +1,4 @@
-import { addDays, MINUTES_PER_DAY, weekdayOf } from '../calendar';
+import { addDays, MINUTES_PER_DAY, weekdayOf, type ClockFormat } from '../calendar';
 import type { DayHours, OpeningTable, TimeRange } from '../contract';
 
 interface CalendarDay {
@@ -81,4 +81,14 @@ export function openStateAt(table: OpeningTable | null, date: string, minutes: n
   return today
     ? { state: 'closed', opensAt: today.find(([open]) => open > minutes)?.[0] ?? null }
     : { state: 'unknown' };
+}
+
+/** "09:00 – 13:00, 15:00 – 19:00" */
+export function describeDayHours(hours: DayHours, clock: ClockFormat): string {
+  if (!hours?.length) {
+    return hours ? 'Closed' : 'Hours unknown';
+  }
+  const describe = ([open, close]: TimeRange): string =>
+    close - open >= MINUTES_PER_DAY ? 'Open all day' : `${clock(open)} – ${clock(close)}`;
+  return hours.map(describe).join(', ');
 }

@@ -4,6 +4,7 @@ import {
   describeOverLimit,
   formatDate,
   formatDuration,
+  FREE_DAY_THEME,
   LIMITS,
   type Catalog,
   type TimedDay,
@@ -30,9 +31,9 @@ export function DayHeading({ day, catalog, money, children }: DayHeadingProps): 
     day.visitMinutes / LIMITS.minutesPerDay,
   );
   const overLimit = describeOverLimit(day);
-  const above = date
-    ? [dayNumber(dayIndex), day.day.theme]
-    : [cityName(day.cityId, catalog), day.day.theme];
+  const theme =
+    day.day.theme === FREE_DAY_THEME && day.steps.length > 0 ? undefined : day.day.theme;
+  const above = date ? [dayNumber(dayIndex), theme] : [cityName(day.cityId, catalog), theme];
   return (
     <View style={styles.heading}>
       <View style={styles.row}>

@@ -1,5 +1,5 @@
 import type { TimedDay } from '@trip-planner/rules';
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { usePlannerTools } from './plannerContext';
 import { PlannerMap } from './PlannerMap';
 import type { PlannerLayout } from './usePlannerLayout';
@@ -14,7 +14,8 @@ interface MapBehindProps {
   onLeaveWholeTrip: () => void;
 }
 
-const ConnectedMap = memo(function ConnectedMapView({
+/** Turns touches on the map into the planner's commands. */
+export const MapBehind = memo(function MapBehindView({
   days,
   dayInView,
   onSelect,
@@ -22,7 +23,7 @@ const ConnectedMap = memo(function ConnectedMapView({
   ...shown
 }: MapBehindProps): ReactElement | null {
   const { catalog, openSheet, showStay } = usePlannerTools();
-  const day = days[Math.min(dayInView, days.length - 1)];
+  const day = days[dayInView];
   const city = day && catalog.city(day.cityId);
   if (!day || !city) {
     return null;
@@ -42,8 +43,3 @@ const ConnectedMap = memo(function ConnectedMapView({
     />
   );
 });
-
-/** The map follows an edit a moment after the list, so that it never holds the list up. */
-export function MapBehind({ days, ...rest }: MapBehindProps): ReactElement {
-  return <ConnectedMap {...rest} days={useDeferredValue(days)} />;
-}

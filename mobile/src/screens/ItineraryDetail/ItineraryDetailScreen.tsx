@@ -1,6 +1,50 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/ui';
+import { EmptyState, LoadState, Screen } from '../../components/ui';
+import { useIsOnline } from '../../context';
+import { useTripView } from '../../editing/useTripView';
+import type { StackScreenProps } from '../../navigation/routes';
+import { TripDays } from './TripDays';
+import { TripFooter } from './TripFooter';
+import { TripOverview } from './TripOverview';
 
-export function ItineraryDetailScreen(): ReactElement {
-  return <Screen title="ItineraryDetail">{null}</Screen>;
+export function ItineraryDetailScreen({
+  route,
+  navigation,
+}: StackScreenProps<'ItineraryDetail' | 'SharedItinerary'>): ReactElement {
+  const address = route.params;
+  const online = useIsOnline();
+  const { view, draft, unavailable, query } = useTripView(address);
+
+  if (!view) {
+    return (
+      <Screen onBack={navigation.goBack}>
+        {unavailable ? (
+          <EmptyState
+            icon="lock-closed-outline"
+            title="Itinerary not available"
+            message="It is private, or it has been deleted."
+            action={{
+              label: 'Browse other trips',
+              onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
+            }}
+          />
+        ) : (
+          <LoadState query={query} online={online} />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={view.plan.title}
+      onBack={navigation.goBack}
+      scrolls={false}
+      footer={<TripFooter view={view} online={online} />}>
+      <TripDays
+        view={view}
+        address={address}
+        overview={<TripOverview view={view} draft={draft} online={online} />}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,112 @@
+import { cityName, countOf, countWarnings, formatTripDates } from '@trip-planner/rules';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TripMap } from '../../components/map/TripMap';
+import { CityPicture } from '../../components/place/CityPicture';
+import { RunningTotal } from '../../components/trip/RunningTotal';
+import { SaveStatus } from '../../components/trip/SaveStatus';
+import { Notice, Text } from '../../components/ui';
+import { useMoney } from '../../context';
+import type { Draft } from '../../drafts';
+import { SaveProblemNotice } from '../../editing/SaveProblemNotice';
+import { useShowTrip } from '../../editing/useSaveAndShow';
+import type { TripView } from '../../editing/useTripView';
+import { radius, space } from '../../theme';
+import { BookingsSection } from './BookingsSection';
+import { OwnerActions } from './OwnerActions';
+
+const PICTURE_HEIGHT = 156;
+
+interface TripPicturesProps {
+  view: TripView;
+}
+
+const TripPictures = memo(function TripPicturesView({
+  view: { plan, days, scheduler },
+}: TripPicturesProps): ReactElement {
+  const cities = plan.stays.flatMap(stay => scheduler.catalog.city(stay.cityId) ?? []);
+  const points = days.flatMap(day => day.visits.flatMap(visit => visit.point ?? []));
+  return (
+    <View style={styles.pictures}>
+      <CityPicture cityId={cities[0]?.id ?? ''} style={styles.picture} />
+      <TripMap cities={cities} points={points} style={[styles.picture, styles.map]} />
+    </View>
+  );
+});
+
+interface TripOverviewProps {
+  view: TripView;
+  draft: Draft | undefined;
+  online: boolean;
+}
+
+export function TripOverview({ view, draft, online }: TripOverviewProps): ReactElement {
+  const { id, plan, days, own, itinerary } = view;
+  const { catalog } = view.scheduler;
+  const money = useMoney();
+  const showTrip = useShowTrip();
+  const warnings = countWarnings(days);
+  const route = plan.stays.map(
+    stay => `${cityName(stay.cityId, catalog)}, ${countOf(stay.days.length, 'night')}`,
+  );
+  const facts = [
+    plan.startDate && formatTripDates(plan.startDate, days.length),
+    countOf(days.length, 'day'),
+    own && plan.travellers && countOf(plan.travellers, 'traveller'),
+    itinerary?.kind === 'curated'
+      ? 'Ready-made'
+      : !own && itinerary?.authorName && `by ${itinerary.authorName}`,
+  ];
+  return (
+    <View style={styles.overview}>
+      {!online && (
+        <Notice
+          icon="cloud-offline-outline"
+          title="You're offline"
+          message="This is the copy on your phone, and it is read-only."
+        />
+      )}
+      {own && <SaveProblemNotice itineraryId={id} onCopied={showTrip} />}
+      <TripPictures view={view} />
+      <View style={styles.summary}>
+        <View style={styles.words}>
+          <Text variant="strong">{route.join(' → ')}</Text>
+          <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
+          <RunningTotal plan={plan} days={days} money={money} />
+        </View>
+        {own && (
+          <View role="status">
+            <SaveStatus status={draft?.status ?? 'saved'} />
+          </View>
+        )}
+      </View>
+      {plan.summary ? <Text>{plan.summary}</Text> : null}
+      {own && draft?.status === 'waiting' && (
+        <Notice
+          icon="time-outline"
+          message="Your save is waiting on this phone, and is sent as soon as it can be."
+        />
+      )}
+      {own && draft?.status === 'unsaved' && (
+        <Notice message="You have edits that are not saved. Tap Edit to carry on with them." />
+      )}
+      {own && warnings > 0 && (
+        <Notice
+          color="warning"
+          message={`${countOf(warnings, 'stop')} may meet a closed door. Tap Edit, then Fix all.`}
+        />
+      )}
+      {own && online && <OwnerActions view={view} />}
+      {own && <BookingsSection itineraryId={id} plan={plan} catalog={catalog} readOnly={!online} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: space.md },
+  pictures: { flexDirection: 'row', gap: space.sm },
+  picture: { flex: 2, height: PICTURE_HEIGHT, borderRadius: radius.card },
+  map: { flex: 3 },
+  summary: { flexDirection: 'row', gap: space.sm },
+  words: { flex: 1, gap: space.xxs },
+});
