@@ -1,3 +1,7 @@
 export * from './catalog';
+export * from './hoursWording';
+export * from './hoursYear';
+export * from './nearby';
+export * from './placeInPlan';
 export * from './search';
 export * from './wording';

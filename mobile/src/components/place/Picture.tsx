@@ -8,16 +8,21 @@ interface PictureProps {
   scene: Scene;
   /** A path on our server. The scene shows until the photo has loaded, and if it never does. */
   photoPath?: string;
+  onPhotoLoad?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Decoration: the name beside it tells a screen reader what it shows. */
-export function Picture({ scene, photoPath, style }: PictureProps): ReactElement {
+export function Picture({ scene, photoPath, onPhotoLoad, style }: PictureProps): ReactElement {
   return (
     <View aria-hidden style={[styles.frame, style, { backgroundColor: scene.sky }]}>
       <Artwork scene={scene} />
       {photoPath ? (
-        <Image source={{ uri: SERVER_URL + photoPath }} style={StyleSheet.absoluteFill} />
+        <Image
+          onLoad={onPhotoLoad}
+          source={{ uri: SERVER_URL + photoPath }}
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
     </View>
   );

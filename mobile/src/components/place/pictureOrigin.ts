@@ -10,18 +10,19 @@ export interface PictureFrame {
 /** A tap that led nowhere must not animate some later screen. */
 const FRESH_MS = 1000;
 
-let origin: { frame: PictureFrame; at: number } | undefined;
+let origin: { frame: PictureFrame | undefined; at: number } | undefined;
+
+/** Measures at once: in a browser `measureInWindow` answers after the view has been hidden. */
+export function frameOf(view: View | null): PictureFrame | undefined {
+  const rect = view?.getBoundingClientRect();
+  return rect?.width ? { x: rect.x, y: rect.y, width: rect.width, height: rect.height } : undefined;
+}
 
 /** Call with the tapped thumbnail just before navigating, and the details' picture grows out of it. */
 export function rememberPictureOrigin(view: View | null): void {
-  origin = undefined;
-  view?.measureInWindow((x, y, width, height) => {
-    origin = width > 0 ? { frame: { x, y, width, height }, at: Date.now() } : undefined;
-  });
+  origin = { frame: frameOf(view), at: Date.now() };
 }
 
-export function takePictureOrigin(): PictureFrame | undefined {
-  const frame = origin && Date.now() - origin.at < FRESH_MS ? origin.frame : undefined;
-  origin = undefined;
-  return frame;
+export function recentPictureOrigin(): PictureFrame | undefined {
+  return origin && Date.now() - origin.at < FRESH_MS ? origin.frame : undefined;
 }

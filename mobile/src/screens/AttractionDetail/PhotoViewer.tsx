@@ -1,0 +1,122 @@
+import type { Photo } from '@trip-planner/rules';
+import { useRef, useState, type ReactElement } from 'react';
+import { Image, Modal, StyleSheet, useWindowDimensions, View, type FlatList } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton, Text } from '../../components/ui';
+import { SERVER_URL } from '../../lib/serverAddress';
+import { colors, space, ToneContext } from '../../theme';
+import { photoCredit } from './photoCredit';
+import { PhotoPager } from './PhotoPager';
+
+interface PhotoViewerProps {
+  name: string;
+  photos: readonly Photo[];
+  startAt: number;
+  onClose: () => void;
+}
+
+export function PhotoViewer({ name, photos, startAt, onClose }: PhotoViewerProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const pager = useRef<FlatList<Photo>>(null);
+  const [index, setIndex] = useState(startAt);
+  const [failedIds, setFailedIds] = useState<readonly string[]>([]);
+  const current = photos[index];
+
+  function renderPhoto({ id, url }: Photo, position: number): ReactElement {
+    return failedIds.includes(id) ? (
+      <Text style={styles.failure}>This photo did not load. Try again when you are online.</Text>
+    ) : (
+      <Image
+        accessibilityLabel={`${name}, photo ${position + 1}`}
+        source={{ uri: SERVER_URL + url }}
+        resizeMode="contain"
+        onError={() => setFailedIds(ids => [...ids, id])}
+        style={StyleSheet.absoluteFill}
+      />
+    );
+  }
+
+  const turn = (by: number): void => pager.current?.scrollToIndex({ index: index + by });
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={`Photos of ${name}`}
+      onRequestClose={onClose}>
+      <ToneContext value="dark">
+        <View style={styles.viewer}>
+          <PhotoPager
+            ref={pager}
+            photos={photos}
+            width={width}
+            height={height}
+            startAt={startAt}
+            renderPhoto={renderPhoto}
+            onTurn={setIndex}
+          />
+          <View style={[styles.bar, styles.top, { paddingTop: insets.top + space.md }]}>
+            <View style={styles.words}>
+              <Text variant="heading" numberOfLines={2}>
+                {name}
+              </Text>
+              <Text variant="caption" color="body">
+                {index + 1} of {photos.length}
+              </Text>
+            </View>
+            <IconButton icon="close-outline" label="Close" variant="soft" onPress={onClose} />
+          </View>
+          <View style={[styles.bar, styles.bottom, { paddingBottom: insets.bottom + space.md }]}>
+            <View style={styles.words}>
+              <Text variant="caption" color="ink">
+                {current && photoCredit(current)}
+              </Text>
+              {current?.source ? (
+                <Text variant="caption" color="body" selectable>
+                  {current.source}
+                </Text>
+              ) : null}
+            </View>
+            {photos.length > 1 && (
+              <>
+                <IconButton
+                  icon="chevron-back-outline"
+                  label="Previous photo"
+                  variant="soft"
+                  disabled={index === 0}
+                  onPress={() => turn(-1)}
+                />
+                <IconButton
+                  icon="chevron-forward-outline"
+                  label="Next photo"
+                  variant="soft"
+                  disabled={index === photos.length - 1}
+                  onPress={() => turn(1)}
+                />
+              </>
+            )}
+          </View>
+        </View>
+      </ToneContext>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, backgroundColor: colors.black },
+  bar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.md,
+    backgroundColor: colors.scrim,
+  },
+  top: { top: 0 },
+  bottom: { bottom: 0 },
+  words: { flex: 1 },
+  failure: { margin: 'auto', padding: space.xl, textAlign: 'center' },
+});

@@ -1,0 +1,45 @@
+import type { Edit, Plan, Scheduler, TimedDay } from '@trip-planner/rules';
+import { usePlanEditor } from '../../editing/usePlanEditor';
+import { useStartEditing } from '../../editing/useStartEditing';
+import { useTripView, type TripAddress } from '../../editing/useTripView';
+
+export interface OpenedTrip {
+  plan: Plan;
+  days: readonly TimedDay[];
+  scheduler: Scheduler;
+  /** Set where the trip is the traveller's own, so that tickets can be bought for it. */
+  ownId: string | undefined;
+  apply(edit: Edit, said?: string): boolean;
+}
+
+/** A draft is edited in place. An edit to any other trip opens the planner, on a copy if need be. */
+export function useOpenedTrip({
+  draftId,
+  ...address
+}: TripAddress & { draftId?: string }): OpenedTrip | undefined {
+  const { editor } = usePlanEditor(draftId);
+  const { view } = useTripView(address);
+  const startEditing = useStartEditing();
+  if (editor) {
+    const { draft, plan, days, scheduler, actions } = editor;
+    return {
+      plan,
+      days,
+      scheduler,
+      ownId: draft.kind === 'user' ? draft.id : undefined,
+      apply: actions.apply,
+    };
+  }
+  return (
+    view && {
+      plan: view.plan,
+      days: view.days,
+      scheduler: view.scheduler,
+      ownId: view.own ? view.id : undefined,
+      apply(edit) {
+        startEditing.edit(view, edit);
+        return true;
+      },
+    }
+  );
+}

@@ -1,0 +1,118 @@
+import { formatClock, formatClock12, localTimeIn } from '../calendar';
+import { dayHoursLines, describeDoors } from './hoursWording';
+import { describeHoursYear } from './hoursYear';
+
+const hours = (open, close) => [open * 60, close * 60];
+const daily = (open, close) => Array(7).fill([hours(open, close)]);
+const onlyOn = (weekday, ...ranges) =>
+  Array.from({ length: 7 }, (_, day) => (day === weekday ? ranges : []));
+const tableOf = (week, exceptions = {}) => ({
+  weeks: [week],
+  seasons: [{ from: '2027-01-01', week: 0 }],
+  exceptions,
+  until: '2028-12-31',
+});
+const doorsAt = (table, date, hour) =>
+  describeDoors(table, { date, minutes: hour * 60 }, formatClock);
+
+const CLOSED_IN_WINTER = {
+  weeks: [Array(7).fill([]), [[], ...daily(9, 19).slice(1)]],
+  seasons: [
+    { from: '2027-01-01', week: 0 },
+    { from: '2027-04-01', week: 1 },
+    { from: '2027-11-01', week: 0 },
+    { from: '2028-04-01', week: 1 },
+  ],
+  exceptions: {
+    '2027-05-01': [],
+    '2027-06-02': [hours(13, 19)],
+    '2027-08-14': [],
+    '2027-08-15': [],
+    '2028-05-02': [],
+  },
+  until: '2028-10-31',
+};
+
+describe('describeDoors', () => {
+  test("case 13: open now follows the city's clock, not the phone's", () => {
+    const inRome = localTimeIn('Europe/Rome', new Date('2027-05-11T15:00Z'));
+    expect(describeDoors(tableOf(daily(9, 19)), inRome, formatClock)).toEqual({
+      state: 'open',
+      next: 'Open until 19:00',
+    });
+  });
+
+  test('case 14: a midday break reads right on both clocks, and is closed', () => {
+    const ranges = [hours(13, 15), hours(17, 20)];
+    expect(dayHoursLines(ranges, formatClock)).toEqual(['13:00 – 15:00', '17:00 – 20:00']);
+    expect(dayHoursLines(ranges, formatClock12)).toEqual([
+      '1:00 pm – 3:00 pm',
+      '5:00 pm – 8:00 pm',
+    ]);
+    expect(doorsAt(tableOf(onlyOn(2, ...ranges)), '2027-05-12', 16)).toEqual({
+      state: 'closed',
+      next: 'Opens at 17:00',
+    });
+  });
+
+  test("case 14: Friday's night is still open early on Saturday", () => {
+    const table = tableOf(onlyOn(4, hours(22, 28)));
+    expect(dayHoursLines([hours(22, 28)], formatClock)).toEqual(['22:00 – 04:00']);
+    expect(doorsAt(table, '2027-05-15', 1)).toEqual({ state: 'open', next: 'Open until 04:00' });
+    expect(doorsAt(table, '2027-05-15', 4)).toEqual({
+      state: 'closed',
+      next: 'Opens on Friday at 22:00',
+    });
+  });
+
+  test.each([
+    [tableOf(daily(0, 24)), '2027-05-11', 'Open 24 hours'],
+    [tableOf(daily(18, 24)), '2027-05-11', 'Open until midnight'],
+    [tableOf(daily(9, 19)), '2027-05-11', 'Opens tomorrow at 09:00'],
+    [tableOf(daily(9, 19), { '2027-05-12': [] }), '2027-05-11', 'Opens on Thursday at 09:00'],
+    [CLOSED_IN_WINTER, '2027-01-10', 'Opens on 1 April at 09:00'],
+    [tableOf(daily(9, 19)), '2028-12-31', null],
+    [null, '2027-05-11', null],
+  ])('says what happens next at 20:00 (%#)', (table, date, next) => {
+    expect(doorsAt(table, date, 20).next).toBe(next);
+  });
+});
+
+describe('describeHoursYear', () => {
+  test('folds a week that never changes into one row', () => {
+    expect(describeHoursYear(tableOf(daily(9, 19)), '2027-05-11', formatClock)).toEqual({
+      seasons: [
+        { dates: null, rows: [{ days: 'Every day', hours: ['09:00 – 19:00'], applies: true }] },
+      ],
+      specialDates: [],
+    });
+  });
+
+  test("lists one year of seasons and special dates, and marks the date's own row", () => {
+    const year = describeHoursYear(CLOSED_IN_WINTER, '2027-04-20', formatClock);
+    expect(year.seasons.map(season => season.dates)).toEqual([
+      'Until 31 Oct',
+      '1 Nov – 31 Mar',
+      '1 Apr – 31 Oct',
+    ]);
+    expect(year.seasons[0].rows).toEqual([
+      { days: 'Mon', hours: ['Closed'], applies: false },
+      { days: 'Tue – Sun', hours: ['09:00 – 19:00'], applies: true },
+    ]);
+    expect(year.specialDates).toEqual([
+      { days: '1 May, 14 Aug – 15 Aug', hours: ['Closed'], applies: false },
+      { days: '2 Jun', hours: ['13:00 – 19:00'], applies: false },
+    ]);
+  });
+
+  test('marks a closing date instead of its weekday', () => {
+    const year = describeHoursYear(CLOSED_IN_WINTER, '2027-05-01', formatClock);
+    expect(year.seasons[0].rows.some(row => row.applies)).toBe(false);
+    expect(year.specialDates[0]).toMatchObject({ hours: ['Closed'], applies: true });
+  });
+
+  test('says nothing of dates beyond the table', () => {
+    expect(describeHoursYear(CLOSED_IN_WINTER, '2028-11-01', formatClock)).toBeNull();
+    expect(describeHoursYear(CLOSED_IN_WINTER, '2026-12-31', formatClock)).toBeNull();
+  });
+});

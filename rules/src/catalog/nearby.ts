@@ -1,0 +1,18 @@
+import type { Attraction } from '../contract';
+import { legBetween, type Leg } from '../schedule/travel';
+import type { Catalog } from './catalog';
+
+export interface Neighbour {
+  attraction: Attraction;
+  leg: Leg;
+}
+
+/** The city's other places, nearest first. */
+export function findNeighbours(place: Attraction, catalog: Catalog, count: number): Neighbour[] {
+  return catalog
+    .attractionsIn(place.cityId)
+    .filter(attraction => attraction.id !== place.id)
+    .map(attraction => ({ attraction, leg: legBetween(place, attraction) }))
+    .sort((a, b) => a.leg.meters - b.leg.meters)
+    .slice(0, count);
+}
