@@ -51,7 +51,11 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="ItineraryDetail" component={ItineraryDetailScreen} />
         <Stack.Screen name="SharedItinerary" component={ItineraryDetailScreen} />
         <Stack.Screen name="CityPlanner" component={CityPlannerScreen} />
-        <Stack.Screen name="AttractionDetail" component={AttractionDetailScreen} />
+        <Stack.Screen
+          name="AttractionDetail"
+          component={AttractionDetailScreen}
+          options={{ animation: 'fade', animationDuration: 150 }}
+        />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="Preferences" component={PreferencesScreen} />
         <Stack.Screen name="Recommendations" component={RecommendationsScreen} />
