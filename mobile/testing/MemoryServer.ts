@@ -84,6 +84,7 @@ export class MemoryServer {
       'PATCH /me': ({ user, body }) => Object.assign(user(), profileChangeSchema.parse(body)),
       'DELETE /me': ({ user }) => accounts.remove(user().id),
       'GET /rates': () => SAMPLE_RATES,
+      'GET /bookings': () => wholePage([]),
       'GET /map/streets': () => wholePage([]),
       'GET /cities': () => wholePage(cities),
       'GET /cities/:id/attractions': ({ id }) => wholePage(catalog.attractionsIn(id)),

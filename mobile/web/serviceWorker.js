@@ -32,7 +32,17 @@ async function openPage(request) {
 }
 
 async function openFile(request) {
-  return (await fromCache(request)) ?? fetch(request);
+  const kept = await fromCache(request);
+  if (kept && request.url.startsWith(`${SHELL}assets/`)) {
+    return kept;
+  }
+  // The map is too large to copy whole, so its tiles are kept as they are seen.
+  const fresh = await fetch(request).catch(() => kept ?? Response.error());
+  if (fresh !== kept && fresh.status === 200) {
+    const copy = fresh.clone();
+    caches.open(CACHE).then(cache => cache.put(request, copy));
+  }
+  return fresh;
 }
 
 self.addEventListener('fetch', event => {

@@ -9,7 +9,7 @@ import type { TripRow } from './tripRows';
 
 function badgeOf(draft: Draft): { label: string; color: Emphasis } | undefined {
   if (draft.writeFailed) {
-    return { label: 'Not stored on this phone', color: 'danger' };
+    return { label: 'Not stored', color: 'danger' };
   }
   switch (draft.status) {
     case 'unsaved':
