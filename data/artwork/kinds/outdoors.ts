@@ -18,6 +18,7 @@ import {
   main,
   mirrored,
   needle,
+  onion,
   palm,
   peak,
   person,
@@ -98,14 +99,27 @@ export const OUTDOORS = {
   hill: [
     () =>
       drawing(
-        'hills',
-        shade(trace('-10,0 ~20,44 ~40,44 84,0')),
+        'town',
+        shade(trace('-84,0 ~-44,6 ~-38,34 0,34 ~38,34 ~44,6 84,0')),
         main(
-          trace('-76,0 ~-40,10 ~-32,52 -8,52 ~14,52 ~20,10 62,0'),
-          person(-12, 51, 15),
-          flag(-3, 51, 20),
+          tree(-12, 32, 44),
+          cypress(-35, 20, 28),
+          at(17, 31, floors(2, 4, box(0, 6, 20, 2.2)), both(box(8, -2, 1.8, 14))),
         ),
-        lines('detail', 1.4, trace('-6,0 ~40,12 ~-46,16 -14,27 ~10,35 ~-18,38 -9,48')),
+        lines('detail', 1.4, trace('-8,0 ~44,12 ~-36,12 -4,22 ~4,25 4,30')),
+      ),
+    () =>
+      drawing(
+        'hills',
+        shade(tree(-40, 0, 66), cypress(48, 0, 50)),
+        main(
+          box(0, 0, 440, 4),
+          box(0, 22, 440, 3.4),
+          row(44, 10, onion(0, 4, 5.6, 16), box(0, 4, 2, 19)),
+          box(10, 0, 3.4, 46),
+          at(10, 49, turn(14, trace('-16,-2 20,-5.5 20,5.5 -16,2'), box(21.6, -6.4, 2.4, 12.8))),
+          disc(10, 46, 4),
+        ),
       ),
   ],
   cave: [
