@@ -39,6 +39,10 @@ export class Backend {
     return backend;
   }
 
+  get pid(): number | undefined {
+    return this.child?.pid;
+  }
+
   /** Resolves once the server is healthy. Does nothing if it is already running. */
   async start(): Promise<void> {
     if (this.isRunning) {
