@@ -27,6 +27,7 @@ attractions:
     popularity: 5
     paid: true
     price: 40
+    sharedTicket: dubrovnik-walls
     hours: 'Apr-Sep Mo-Su 08:00-19:00; Oct Mo-Su 08:00-17:30; Nov-Mar Mo-Su 09:00-15:00; Dec 25 off'
     stepFree: none
     website: https://citywallsdubrovnik.hr
@@ -132,6 +133,7 @@ attractions:
     popularity: 4
     paid: true
     price: 15
+    sharedTicket: dubrovnik-walls
     hours: 'Apr-Sep Mo-Su 08:00-19:00; Oct Mo-Su 08:00-17:30; Nov-Mar Mo-Su 09:00-15:00; Dec 25 off'
     stepFree: none
     website: https://citywallsdubrovnik.hr

@@ -55,6 +55,7 @@ attractions:
     popularity: 4
     paid: true
     price: 30
+    sharedTicket: florence-cathedral
     hours: 'Mo-Fr 08:15-19:30; Sa 08:15-17:15; Su 12:45-17:15'
     stepFree: none
     website: https://duomo.firenze.it
@@ -82,6 +83,7 @@ attractions:
     popularity: 3
     paid: true
     price: 20
+    sharedTicket: florence-cathedral
     hours: 'Mo-Su 08:15-19:00'
     stepFree: none
     website: https://duomo.firenze.it
@@ -108,6 +110,7 @@ attractions:
     popularity: 3
     paid: true
     price: 15
+    sharedTicket: florence-cathedral
     hours: 'Mo-Su 08:30-19:00; Tu[1] off'
     stepFree: full
     website: https://duomo.firenze.it

@@ -30,6 +30,7 @@ attractions:
     popularity: 5
     paid: true
     price: 120000
+    sharedTicket: hoi-an-ancient-town
     hours: '07:00-21:30'
     stepFree: partial
     description: >-
@@ -58,6 +59,8 @@ attractions:
     visitMinutes: 20
     popularity: 5
     paid: true
+    price: 120000
+    sharedTicket: hoi-an-ancient-town
     hours: '07:00-21:30'
     stepFree: partial
     description: >-
@@ -85,6 +88,8 @@ attractions:
     visitMinutes: 35
     popularity: 4
     paid: true
+    price: 120000
+    sharedTicket: hoi-an-ancient-town
     hours: '07:00-17:30'
     stepFree: partial
     description: >-
@@ -112,6 +117,8 @@ attractions:
     visitMinutes: 25
     popularity: 3
     paid: true
+    price: 120000
+    sharedTicket: hoi-an-ancient-town
     hours: '07:30-17:30'
     stepFree: partial
     description: >-
@@ -136,6 +143,8 @@ attractions:
     visitMinutes: 25
     popularity: 4
     paid: true
+    price: 120000
+    sharedTicket: hoi-an-ancient-town
     hours: '08:30-17:30'
     stepFree: partial
     description: >-

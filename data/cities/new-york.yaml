@@ -117,6 +117,7 @@ attractions:
     popularity: 5
     paid: true
     price: 30
+    sharedTicket: met
     hours: 'Su-Tu,Th 10:00-17:00; Fr,Sa 10:00-21:00; We off; Jan 01,Dec 25 off; May Mo[1] off; Nov Th[4] off'
     stepFree: full
     website: https://www.metmuseum.org
@@ -137,8 +138,8 @@ attractions:
     name: Times Square
     category: nightlife
     kind: square
-    lat: 40.7580
-    lon: -73.9855
+    lat: 40.7573
+    lon: -73.9859
     address: Broadway and Seventh Avenue, 42nd to 47th Street
     visitMinutes: 40
     popularity: 5
@@ -901,6 +902,7 @@ attractions:
     popularity: 2
     paid: true
     price: 30
+    sharedTicket: met
     hours: 'Th-Tu 10:00-17:00; We off; Jan 01,Dec 25 off; Nov Th[4] off'
     stepFree: partial
     website: https://www.metmuseum.org

@@ -31,6 +31,7 @@ attractions:
     popularity: 5
     paid: true
     price: 18
+    sharedTicket: colosseum
     hours: 'Apr-Sep Mo-Su 08:30-19:15; Oct Mo-Su 08:30-18:30; Nov-Feb Mo-Su 08:30-16:30; Mar Mo-Su 08:30-17:30; Jan 01,Dec 25 off'
     stepFree: partial
     website: https://colosseo.it
@@ -58,6 +59,7 @@ attractions:
     popularity: 5
     paid: true
     price: 18
+    sharedTicket: colosseum
     hours: 'Apr-Sep Mo-Su 09:00-19:15; Oct Mo-Su 09:00-18:30; Nov-Feb Mo-Su 09:00-16:30; Mar Mo-Su 09:00-17:30; Jan 01,Dec 25 off'
     stepFree: partial
     website: https://colosseo.it
@@ -87,6 +89,7 @@ attractions:
     popularity: 4
     paid: true
     price: 18
+    sharedTicket: colosseum
     hours: 'Apr-Sep Mo-Su 09:00-19:15; Oct Mo-Su 09:00-18:30; Nov-Feb Mo-Su 09:00-16:30; Mar Mo-Su 09:00-17:30; Jan 01,Dec 25 off'
     stepFree: partial
     website: https://colosseo.it

@@ -78,8 +78,8 @@ attractions:
       - Sisi Museum
     category: history
     kind: palace
-    lat: 48.2077
-    lon: 16.3661
+    lat: 48.2072
+    lon: 16.3657
     address: Michaelerkuppel
     visitMinutes: 100
     popularity: 5
@@ -516,6 +516,7 @@ attractions:
     paid: false
     hours: '24/7'
     stepFree: full
+    wikidata: Q699937
     description: >-
       These two pedestrian streets link the cathedral to the Hofburg, and the court's jewellers,
       tailors and confectioners set up along them. The Graben, once the Roman moat, is centred on a

@@ -13,6 +13,7 @@ stays:
           - athens-acropolis-museum
           - athens-plaka
       - theme: Marketplaces old and new
+        start: '09:30'
         stops:
           - athens-ancient-agora
           - athens-roman-agora

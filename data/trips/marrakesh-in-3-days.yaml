@@ -7,6 +7,7 @@ stays:
   - city: marrakesh
     days:
       - theme: Palaces, tombs and the great square
+        start: '09:45'
         stops:
           - marrakesh-bahia-palace
           - marrakesh-el-badi-palace

@@ -54,6 +54,7 @@ stays:
       - theme: Pest and the river by night
         stops:
           - budapest-st-stephens-basilica
+          - budapest-state-opera
           - budapest-ruin-bars
           - budapest-danube-cruise
       - theme: Parliament and Castle Hill

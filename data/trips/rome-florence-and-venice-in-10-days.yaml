@@ -31,7 +31,7 @@ stays:
         stops:
           - { id: rome-baths-of-caracalla, minutes: 90 }
           - rome-orange-garden
-          - { id: rome-testaccio-market, minutes: 75 }
+          - { own: Lunch in Testaccio, minutes: 75 }
           - rome-santa-maria-in-trastevere
           - rome-janiculum
           - rome-trastevere

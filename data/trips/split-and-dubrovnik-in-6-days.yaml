@@ -13,15 +13,17 @@ stays:
           - split-riva
           - split-bacvice-beach
       - theme: Marjan and the sea
+        start: '08:30'
         stops:
+          - split-green-market
           - split-marjan-hill
           - split-mestrovic-gallery
           - { own: Lunch, minutes: 60 }
           - { id: split-kasjuni-beach, minutes: 135 }
           - split-veli-varos
       - theme: Romans and a fortress
+        start: '10:30'
         stops:
-          - split-green-market
           - split-salona
           - { own: Lunch, minutes: 75 }
           - split-klis-fortress

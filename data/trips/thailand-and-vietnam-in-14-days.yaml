@@ -48,7 +48,7 @@ stays:
           - chiang-mai-warorot-market
           - chiang-mai-night-bazaar
       - theme: Temples inside the moat
-        start: '09:30'
+        start: '10:30'
         stops:
           - chiang-mai-wat-chiang-man
           - chiang-mai-lanna-folklife-museum

@@ -83,11 +83,11 @@ stays:
           - osaka-shinsaibashi
           - osaka-dotonbori
       - theme: Old Osaka and the skyline
-        start: '09:30'
+        start: '09:00'
         stops:
           - osaka-sumiyoshi-taisha
           - osaka-shitenno-ji
-          - osaka-kuromon-market
           - osaka-shinsekai
+          - osaka-kuromon-market
+          - osaka-nakanoshima
           - osaka-umeda-sky-building
-          - osaka-ura-namba

@@ -43,7 +43,8 @@ export class PlaceFinder {
   /** Adds a place, or replaces it. A replaced one is still found by what it was called before. */
   put(place: Place): void {
     this.places.set(place.id, place);
-    const names = [place.name, place.localName, ...(place.aliases ?? [])];
+    const nameInId = place.id.replace(`${place.cityId}-`, '');
+    const names = [nameInId, place.name, place.localName, ...(place.aliases ?? [])];
     for (const key of [place.osmRef, place.wikidata, ...names.map(name => name && nameKey(name))]) {
       if (key) {
         this.idsByKey.set(key, (this.idsByKey.get(key) ?? new Set<string>()).add(place.id));

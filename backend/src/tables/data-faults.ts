@@ -48,7 +48,8 @@ export class FaultList {
 
   throwIfAny(): void {
     if (this.faults.length > 0) {
-      throw new DataFaults(this.faults);
+      // Rows are not always checked in their order.
+      throw new DataFaults(this.faults.sort(new Intl.Collator('en', { numeric: true }).compare));
     }
   }
 }

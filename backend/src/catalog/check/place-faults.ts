@@ -64,9 +64,6 @@ function attractionFaults(
     place.sharedTicket &&
       sharers.length < 2 &&
       `nothing else in ${city.name} shares the ticket ${place.sharedTicket}.`,
-    place.sharedTicket &&
-      sharers.some(({ price }) => price !== place.price) &&
-      `the sights on the ticket ${place.sharedTicket} differ in price.`,
   ]);
 }
 

@@ -8,7 +8,7 @@ import type { Place } from '../place';
 import { CITY_REACH_METERS, PlaceFinder } from '../place-finder';
 
 const SHAPE = {
-  columns: { ...POINT_HEADINGS, name: [], nameEn: [], wikidata: [] },
+  columns: { ...POINT_HEADINGS, name: [], city: [], nameEn: [], wikidata: [] },
   required: [['name', 'lat', 'lon']],
 } as const;
 
@@ -16,7 +16,8 @@ const MISS_METERS = 250;
 
 export interface ReferenceMatch {
   place: Place;
-  where: string;
+  /** "Row 12, Pantheon, Rome" */
+  row: string;
   meters: number;
 }
 
@@ -43,7 +44,11 @@ export function matchReference(text: string, { cities, places }: Places): Refere
     for (const place of [...finder.byRef(wikidata), ...named]) {
       const meters = distanceMeters(place, point);
       if (meters < (nearest.get(place)?.meters ?? Infinity)) {
-        nearest.set(place, { place, where, meters });
+        nearest.set(place, {
+          place,
+          row: [where, name, cells.city].filter(Boolean).join(', '),
+          meters,
+        });
       }
     }
   }
@@ -59,8 +64,8 @@ export function describeMatches(matches: readonly ReferenceMatch[], placeCount: 
     `${matches.length} of ${placeCount} attractions match (${Math.round((100 * matches.length) / placeCount)}%).`,
     `Of the ${pinpointed.length} that are not wide, ${pinpointed.length - misses.length} lie within ${MISS_METERS} m of their match. The median is ${Math.round(median)} m.`,
     ...misses.map(
-      ({ place, where, meters }) =>
-        `${place.id} is ${formatDistance(meters)} from ${where.toLowerCase()}.`,
+      ({ place, row, meters }) =>
+        `${place.id} is ${formatDistance(meters)} from its match (${row}).`,
     ),
   ];
 }

@@ -35,6 +35,8 @@ export function hoursLibrary(): typeof OpeningHours {
       exports: loaded.exports,
       require: createRequire(filename),
       Date: WallClockDate,
+      // It prints the errors that it throws.
+      console: { ...console, error: (): void => undefined },
     };
     const run = compileFunction(readFileSync(filename, 'utf8'), Object.keys(scope), { filename });
     run(...Object.values(scope));

@@ -15,6 +15,8 @@ export interface ImportRow {
   whenNew?: RowFields;
   /** The currency that the price was written in, as a code or a sign. */
   currencies?: string[];
+  /** A café, shop, hotel or stop, which is often named after the sight beside it. */
+  mayBorrowName?: boolean;
   /** An extract holds much that is no sight of ours, so such a row is skipped and not refused. */
   fromOsm: boolean;
 }

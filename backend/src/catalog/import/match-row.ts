@@ -42,7 +42,9 @@ export function matchRow(
   const named = finder.byNames(row.names).filter(place => !city || place.cityId === city.id);
   const sameItem = finder.byRef(wikidata);
   // Neighbours can share a name, such as a church and its square, but never two Wikidata items.
-  const namesakes = named.filter(place => !wikidata || !place.wikidata);
+  const namesakes = named
+    .filter(place => !wikidata || !place.wikidata)
+    .filter(place => !row.mayBorrowName || place.category === row.whenNew?.category);
   const [best, next] = [
     ...matches(finder.byRef(osmRef), 'osmRef'),
     ...matches(

@@ -39,15 +39,23 @@ const SIGHTS: readonly [tags: string, Category, PlaceKind, visitMinutes: number]
   ['tourism=attraction', 'architecture', 'building', 30],
 ];
 
+const NAME_BORROWERS =
+  'shop=* office=* public_transport=* railway=* highway=bus_stop tourism=information tourism=hotel ' +
+  'tourism=hostel tourism=guest_house tourism=apartment amenity=restaurant amenity=cafe amenity=bar ' +
+  'amenity=pub amenity=nightclub amenity=fast_food amenity=ice_cream amenity=parking amenity=taxi ' +
+  'amenity=bicycle_rental amenity=pharmacy amenity=cinema amenity=ferry_terminal';
+
 const STEP_FREE: Record<string, string> = { yes: 'full', limited: 'partial', no: 'none' };
 
-function sightOf(tags: OsmTags): RowFields {
-  const has = (tag: string): boolean => {
+function hasAny(tags: OsmTags, wanted: string): boolean {
+  return wanted.split(' ').some(tag => {
     const [key = '', value] = tag.split('=');
     return value === '*' ? tags[key] !== undefined : tags[key] === value;
-  };
-  const [, category, kind, visitMinutes] =
-    SIGHTS.find(([wanted]) => wanted.split(' ').some(has)) ?? [];
+  });
+}
+
+function sightOf(tags: OsmTags): RowFields {
+  const [, category, kind, visitMinutes] = SIGHTS.find(([wanted]) => hasAny(tags, wanted)) ?? [];
   return { category, kind, visitMinutes, evening: category === 'nightlife' || undefined };
 }
 
@@ -73,6 +81,7 @@ export function rowFromTags(
   return {
     where,
     fromOsm: true,
+    mayBorrowName: hasAny(tags, NAME_BORROWERS) && tags.tourism !== 'attraction',
     names: names.flatMap(each => each || []),
     fields: fitting({
       lat: point.lat,

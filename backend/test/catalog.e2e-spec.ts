@@ -1,0 +1,123 @@
+import {
+  attractionDetailSchema,
+  attractionSchema,
+  citySchema,
+  countrySchema,
+  type Attraction,
+  type City,
+} from '@trip-planner/rules';
+import { millisecondsInDay } from 'date-fns/constants';
+import { CatalogService, findTicketOffer, readBundledTrips } from '../src/catalog';
+import { ON_POSTGRES } from './support/storage';
+import { startTestApp, type TestApp } from './support/test-app';
+
+let server: TestApp;
+beforeAll(async () => (server = await startTestApp()));
+afterAll(() => server.close());
+
+const read = async (path: string) => (await server.guest.get(path).expect(200)).body;
+
+// No database holds the bundled catalogue, so once is enough.
+(ON_POSTGRES ? describe.skip : describe)('the bundled catalogue', () => {
+  it('has the promised countries, cities and attractions, each in full', async () => {
+    const cities: City[] = (await read('/cities')).items;
+    const countries = countrySchema.array().parse((await read('/countries')).items);
+    const counts: Record<string, number> = {};
+    let beachTowns = 0;
+    for (const city of citySchema.array().parse(cities)) {
+      const items: Attraction[] = (await read(`/cities/${city.id}/attractions`)).items;
+      const inCategory = (category: string) => items.filter(item => item.category === category);
+      expect(attractionSchema.strict().array().safeParse(items).error).toBeUndefined();
+      expect([city.id, inCategory('food').length > 0, inCategory('nightlife').length > 0]).toEqual([
+        city.id,
+        true,
+        true,
+      ]);
+      expect(items.filter(item => item.popularity >= 4 && !item.openingTable)).toEqual([]);
+      counts[city.id] = items.length;
+      beachTowns += inCategory('beaches').length >= 3 ? 1 : 0;
+    }
+    const below = (least: number, ids: string[]) => ids.filter(id => (counts[id] ?? 0) < least);
+    expect(countries.length).toBeGreaterThanOrEqual(18);
+    expect(cities.length).toBeGreaterThanOrEqual(54);
+    expect(Object.values(counts).reduce((a, b) => a + b)).toBeGreaterThanOrEqual(1100);
+    expect(beachTowns).toBeGreaterThanOrEqual(12);
+    expect(
+      below(15, [
+        ...Object.keys(counts),
+        ...'florence venice madrid berlin prague vienna athens sydney'.split(' '),
+      ]),
+    ).toEqual([]);
+    expect(
+      below(
+        35,
+        'rome paris london barcelona lisbon amsterdam istanbul tokyo kyoto bangkok new-york mexico-city'.split(
+          ' ',
+        ),
+      ),
+    ).toEqual([]);
+  });
+
+  it('has the promised ready-made trips', async () => {
+    const { catalog } = await server.app.get(CatalogService).current();
+    const trips = readBundledTrips().map(({ plan }) => ({
+      days: plan.stays.flatMap(stay => stay.days).length,
+      cities: plan.stays.length,
+      countries: new Set(plan.stays.map(stay => catalog.city(stay.cityId)?.countryCode)).size,
+    }));
+    expect(trips.length).toBeGreaterThanOrEqual(24);
+    expect(trips.filter(({ days }) => days < 2 || days > 14)).toEqual([]);
+    expect(trips.filter(({ cities }) => cities > 1).length).toBeGreaterThanOrEqual(6);
+    expect(trips.filter(({ countries }) => countries > 1).length).toBeGreaterThanOrEqual(3);
+  });
+});
+
+it('sends a city compressed, and not again while it is unchanged', async () => {
+  const { headers } = await server.guest
+    .get('/cities/rome/attractions')
+    .expect('Content-Encoding', 'gzip');
+  await server.guest
+    .get('/cities/rome/attractions')
+    .set('If-None-Match', headers.etag!)
+    .expect(304);
+});
+
+it('refuses what is not there, and a date that is none', async () => {
+  await server.guest.get('/cities/atlantis/attractions').expect(404);
+  await server.guest.get('/attractions/constructor').expect(404);
+  await server.guest.get('/attractions/rome-pantheon?date=2027-02-30').expect(400);
+});
+
+describe('ticket offers', () => {
+  const offers = async (path: string) =>
+    attractionDetailSchema.parse(await read(`/attractions/${path}`)).ticketOffers;
+
+  it('are entry and a tour, which can be priced again from their ids', async () => {
+    const [entry, tour] = await offers('rome-colosseum?date=2027-05-04');
+    expect(entry).toMatchObject({
+      price: 18,
+      currency: 'EUR',
+      discountPct: 0,
+      validDate: '2027-05-04',
+    });
+    expect(tour).toMatchObject({ price: 38.25, discountPct: 15 });
+    const { catalog } = await server.app.get(CatalogService).current();
+    expect(findTicketOffer(catalog, tour!.id, '2027-05-04')).toEqual(tour);
+    expect(findTicketOffer(catalog, 'rome-colosseum:free', '2027-05-04')).toBeUndefined();
+  });
+
+  it('are for today, or for the next open day', async () => {
+    expect((await offers('rome-colosseum'))[0]?.validDate).toBe('2027-03-01');
+    expect((await offers('rome-vatican-museums?date=2027-05-01'))[0]?.validDate).toBe('2027-05-03');
+  });
+
+  it('are none where entry is free', async () =>
+    expect(await offers('rome-spanish-steps')).toEqual([]));
+});
+
+it('renews the opening tables of a server that runs for years', async () => {
+  const until = async () => (await read('/cities/rome/attractions')).items[0].openingTable.until;
+  expect(await until()).toBe('2029-03-31');
+  server.clock.advance(400 * millisecondsInDay);
+  expect(await until()).toBe('2030-04-30');
+});
