@@ -43,8 +43,7 @@ export function TripChooser({
   const store = useDraftStore();
   const saved = useMyItineraries();
   const [defaults] = useTravellerDefaults();
-  const [startDate, setStartDate] = useState<string | null>(null);
-  const [dateError, setDateError] = useState<string>();
+  const [startDate, setStartDate] = useState(addDays(today, 1));
   const drafts = useDrafts()
     .filter(draft => draft.isNew && draft.kind === 'user')
     .map(({ id, history: { plan } }) => ({
@@ -60,10 +59,6 @@ export function TripChooser({
   );
 
   function saveNewTrip(): void {
-    if (!startDate) {
-      setDateError('Choose a date first.');
-      return;
-    }
     const id = newId();
     const plan = adoptPlan(source ?? dayTripTo(city, order.attractionId), startDate, defaults);
     store.create({ id, plan, sourceItineraryId: source && order.itineraryId });
@@ -104,7 +99,6 @@ export function TripChooser({
         label={source ? 'Start date' : 'Day of the visit'}
         value={startDate}
         earliest={today}
-        error={startDate ? undefined : dateError}
         onChange={setStartDate}
       />
       <Button label="Save and continue" onPress={saveNewTrip} />

@@ -1,0 +1,183 @@
+import { randomUUID } from 'node:crypto';
+import type { APIRequestContext, Page } from '@playwright/test';
+import { formatDate, toContent, type Booking } from '@trip-planner/rules';
+import {
+  cutNetwork,
+  expect,
+  openSignedIn,
+  signUpByApi,
+  signUpOnScreen,
+  test,
+  type TestAccount,
+} from './harness';
+
+// Past days cannot be booked, so trips are always in next year's May.
+const may = (day: number) => `${new Date().getFullYear() + 1}-05-${day}`;
+const dayName = (day: number) => formatDate(may(day));
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
+const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+const bookingCards = (page: Page) => page.getByTestId('booking').filter({ visible: true });
+
+/** Three days in Rome from 10 May, with these stops on the 11th. */
+async function openWithTrip(
+  page: Page,
+  request: APIRequestContext,
+  names = ['colosseum'],
+  settings = {},
+) {
+  const account = await signUpByApi(request);
+  const stops = names.map(name => ({ id: randomUUID(), attractionId: `rome-${name}` }));
+  const days = [{ stops: [] }, { stops }, { stops: [] }];
+  const stays = [{ id: randomUUID(), cityId: 'rome', days }];
+  const plan = { title: 'Spring in Rome', startDate: may(10), stays, setAside: [], ...settings };
+  const data = { id: randomUUID(), ...toContent(plan) };
+  await expect(await request.post('/itineraries', { data, headers: account.headers })).toBeOK();
+  await openSignedIn(page, account);
+  return { account, trip: data };
+}
+
+async function startBuying(page: Page, itineraryId: string, offer = 'Entry ticket') {
+  await page.goto(`/app/attractions/rome-colosseum?itineraryId=${itineraryId}`);
+  await page.getByRole('radio', { name: offer }).tap();
+  await button(page, 'Buy tickets').tap();
+}
+
+async function payInFull(page: Page) {
+  await button(page, 'Continue to payment').tap();
+  await button(page, /^Pay /).tap();
+  await expect(shown(page, 'You’re booked')).toBeVisible();
+}
+
+async function bookingsOf(request: APIRequestContext, { headers }: TestAccount) {
+  return (await (await request.get('/bookings', { headers })).json()).items as Booking[];
+}
+
+test('acceptance 7: two tickets are paid and then confirmed on the Dashboard', async ({
+  page,
+  request,
+}) => {
+  const { account, trip } = await openWithTrip(page, request, ['colosseum'], { travellers: 1 });
+  await startBuying(page, trip.id);
+  await button(page, 'Increase Tickets').tap();
+  await expect(page.getByTestId('order-summary')).toContainText(
+    `2 × Entry ticket · ${dayName(11)}`,
+  );
+
+  await page.getByRole('textbox', { name: 'E-mail' }).fill('nobody');
+  await button(page, 'Continue to payment').tap();
+  await expect(shown(page, /Enter an e-mail address/)).toBeVisible();
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(account.email);
+  await payInFull(page);
+  await button(page, 'Go to Dashboard').tap();
+
+  await expect(bookingCards(page)).toHaveText([/Colosseum.*€36\.00.*Paid .* → Confirmed /]);
+
+  await cutNetwork(page);
+  await page.goto(`/app/itineraries/${trip.id}`);
+  await expect(bookingCards(page)).toHaveText([/Colosseum.*Confirmed/]);
+});
+
+test('acceptance 8: a cancelled payment fails the booking and charges nothing', async ({
+  page,
+  request,
+}) => {
+  const { account, trip } = await openWithTrip(page, request);
+  await startBuying(page, trip.id);
+  await button(page, 'Continue to payment').tap();
+  await button(page, 'Cancel payment').tap();
+
+  await expect(shown(page, 'The payment was cancelled. Nothing was charged.')).toBeVisible();
+  expect(await bookingsOf(request, account)).toMatchObject([
+    { status: 'failed', paymentRef: null },
+  ]);
+  await page.goto('/app/dashboard');
+  await expect(bookingCards(page)).toHaveText([/Failed.*Nothing was charged/]);
+});
+
+test('a decline, a time-out and a lost reply end in one charge', async ({ page, request }) => {
+  const { account, trip } = await openWithTrip(page, request);
+  await startBuying(page, trip.id);
+  const payWith = async (card: string) => {
+    await page.getByRole('checkbox', { name: card }).tap();
+    await button(page, 'Pay €36.00').tap();
+  };
+
+  await button(page, 'Continue to payment').tap();
+  await payWith('Declines');
+  await expect(shown(page, 'The card was declined. Nothing was charged.')).toBeVisible();
+
+  await button(page, 'Continue to payment').tap();
+  await payWith('Times out');
+  await expect(shown(page, /The payment timed out/)).toBeVisible();
+
+  await page.route('**/pay', async route => {
+    await route.fetch();
+    await route.abort();
+  });
+  await payWith('Approves');
+  await expect(shown(page, 'You’re booked')).toBeVisible();
+  const statuses = (await bookingsOf(request, account)).map(({ status }) => status);
+  expect(statuses).toEqual(['confirmed', 'failed']);
+});
+
+test('acceptance 9: the hotel nearest five clustered stops ranks first, and can be booked', async ({
+  page,
+  request,
+}) => {
+  const aroundNavona = [
+    'pantheon',
+    'piazza-navona',
+    'campo-de-fiori',
+    'san-luigi-dei-francesi',
+    'largo-di-torre-argentina',
+  ];
+  const budget = { budgetPerPerson: 60, currency: 'EUR' };
+  const { trip } = await openWithTrip(page, request, aroundNavona, budget);
+  await page.goto(`/app/itineraries/${trip.id}`);
+  await button(page, /Find a hotel in Rome/).tap();
+  await button(page, 'Lift the budget filter').tap();
+
+  const first = page.getByTestId('hotel').first();
+  await expect(first).toContainText('Sample Hotel Centro Storico');
+  await first.tap();
+  await button(page, 'Go to checkout').tap();
+  await expect(page.getByTestId('order-summary')).toContainText(/1 × Double room.*3 nights/);
+  await payInFull(page);
+
+  await page.goto(`/app/itineraries/${trip.id}`);
+  await expect(bookingCards(page)).toHaveText([/Sample Hotel Centro Storico.*Confirmed/]);
+});
+
+test('case 17: a EUR 18 ticket reads NOK 207, and Checkout names the currency charged', async ({
+  page,
+  request,
+}) => {
+  const rates = { base: 'EUR', date: '2027-03-01', rates: { EUR: 1, NOK: 11.5 } };
+  await page.route('**/rates', route => route.fulfill({ json: rates }));
+  const { account, trip } = await openWithTrip(page, request, ['colosseum'], { travellers: 1 });
+  await request.patch('/me', { data: { currency: 'NOK' }, headers: account.headers });
+
+  await page.goto(`/app/itineraries/${trip.id}`);
+  await expect(button(page, /Colosseum/).first()).toContainText('NOK 207');
+  await expect(shown(page, /NOK 207/).nth(1)).toBeVisible();
+  await startBuying(page, trip.id);
+  await expect(page.getByTestId('order-summary')).toContainText(/NOK 207.*Charged in EUR: €18\.00/);
+
+  await cutNetwork(page);
+  await expect(shown(page, "You're offline").last()).toBeVisible();
+  await expect(button(page, 'Continue to payment')).toBeDisabled();
+});
+
+test('a guest with no trip is led through signing in and saving one', async ({ page }) => {
+  await page.goto('/app/attractions/rome-capuchin-crypt');
+  await button(page, 'Buy tickets').tap();
+  await signUpOnScreen(page);
+
+  await expect(shown(page, 'Which trip are these tickets for?')).toBeVisible();
+  await button(page, 'Save and continue').tap();
+  await payInFull(page);
+  await button(page, 'Go to Dashboard').tap();
+  await expect(shown(page, 'A day in Rome')).toBeVisible();
+  await expect(bookingCards(page)).toHaveCount(1);
+});
