@@ -175,7 +175,7 @@ test('a guest with no trip is led through signing in and saving one', async ({ p
   await signUpOnScreen(page);
 
   await expect(shown(page, 'Which trip are these tickets for?')).toBeVisible();
-  await button(page, 'Save and continue').tap();
+  await button(page, 'Save as a new trip').tap();
   await payInFull(page);
   await button(page, 'Go to Dashboard').tap();
   await expect(shown(page, 'A day in Rome')).toBeVisible();

@@ -2,10 +2,11 @@ import type { Catalog } from '../catalog';
 import type { Booking } from '../contract';
 import { applyEdit, type Plan } from '../itinerary';
 import { hasDates } from './bookableDates';
-import { findMismatches, type BookingFix } from './mismatches';
+import { explainHotelClash, explainTicketClash, type BookingFix } from './explainClash';
+import { matchesPlan, nightGapsOf } from './matching';
 import { isLive } from './status';
 
-export type { BookingFix } from './mismatches';
+export type { BookingFix } from './explainClash';
 
 export interface BookingClash {
   booking: Booking;
@@ -20,27 +21,27 @@ export function findBookingClashes(
   bookings: readonly Booking[],
   catalog: Catalog,
 ): BookingClash[] {
-  const live = bookings.filter(isLive);
-  if (live.length === 0 || !hasDates(plan)) {
+  if (!hasDates(plan)) {
     return [];
   }
-  const mismatches = findMismatches(plan, live, catalog);
-  const clashing = new Set(mismatches.map(({ booking }) => booking));
+  const live = bookings.filter(isLive);
+  const matching = live.filter(booking => matchesPlan(booking, plan, live));
 
   function mends({ edit }: BookingFix, booking: Booking): boolean {
     const result = applyEdit(plan, edit, catalog);
+    const mended = result.ok ? result.plan : plan;
     return (
-      result.ok &&
-      hasDates(result.plan) &&
-      findMismatches(result.plan, live, catalog).every(
-        left => left.booking !== booking && clashing.has(left.booking),
-      )
+      hasDates(mended) && [booking, ...matching].every(each => matchesPlan(each, mended, live))
     );
   }
 
-  return mismatches.map(({ booking, message, candidates }) => ({
-    booking,
-    message,
-    fix: candidates.find(candidate => mends(candidate, booking)),
-  }));
+  return live
+    .filter(booking => !matching.includes(booking))
+    .map(booking => {
+      const { message, candidates } =
+        booking.type === 'ticket'
+          ? explainTicketClash(booking, plan)
+          : explainHotelClash(booking, nightGapsOf(booking, plan, live), plan, catalog);
+      return { booking, message, fix: candidates.find(candidate => mends(candidate, booking)) };
+    });
 }

@@ -1,7 +1,4 @@
-import { addDays } from '../calendar';
-import type { Booking, HotelBooking, Point, TicketBooking } from '../contract';
-import type { Stay } from '../itinerary';
-import { stayDates, type DatedPlan } from './bookableDates';
+import type { Booking, Point, TicketBooking } from '../contract';
 import { isLive } from './status';
 
 /** The live tickets for an attraction, whatever their dates. */
@@ -12,29 +9,6 @@ export function bookingsForStop(
   return bookings
     .filter(booking => booking.type === 'ticket')
     .filter(ticket => ticket.attractionId === attractionId && isLive(ticket));
-}
-
-function hotelBookingsIn(bookings: readonly Booking[], cityId: string): HotelBooking[] {
-  return bookings
-    .filter(booking => booking.type === 'hotel')
-    .filter(hotel => hotel.cityId === cityId && isLive(hotel));
-}
-
-export function coversNight({ checkIn, checkOut }: HotelBooking, date: string): boolean {
-  return checkIn <= date && date < checkOut;
-}
-
-/** The dates of a stay's nights for which no hotel is booked. */
-export function nightsWithoutHotel(
-  plan: DatedPlan,
-  stay: Stay,
-  bookings: readonly Booking[],
-): string[] {
-  const hotels = hotelBookingsIn(bookings, stay.cityId);
-  const { checkIn } = stayDates(plan, stay);
-  return stay.days
-    .map((_, night) => addDays(checkIn, night))
-    .filter(date => !hotels.some(hotel => coversNight(hotel, date)));
 }
 
 export interface BookedHotel extends Point {

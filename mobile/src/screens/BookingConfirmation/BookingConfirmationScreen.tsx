@@ -2,6 +2,7 @@ import { explainStatus, type Booking, type BookingStatus } from '@trip-planner/r
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMyBookings } from '../../api/bookings';
+import { useMyItineraries } from '../../api/itineraries';
 import { BookingCard, describeChange } from '../../components/booking/BookingCard';
 import { SampleNotice } from '../../components/booking/SampleNotice';
 import { Button, EmptyState, LoadState, Screen, Section, Text } from '../../components/ui';
@@ -50,16 +51,26 @@ export function BookingConfirmationScreen({
   const online = useIsOnline();
   const query = useMyBookings();
   const booking = query.data?.find(({ id }) => id === route.params.bookingId);
+  const trip = useMyItineraries().data?.find(({ id }) => id === booking?.itineraryId);
   const missing = !user || (query.data && !query.isFetching);
 
   const footer = (
-    <Button
-      label="Go to Dashboard"
-      onPress={() => navigation.popTo('Tabs', { screen: 'Dashboard' })}
-    />
+    <>
+      <Button
+        label="Go to Dashboard"
+        onPress={() => navigation.popTo('Tabs', { screen: 'Dashboard' })}
+      />
+      {trip && (
+        <Button
+          variant="plain"
+          label="View trip"
+          onPress={() => navigation.popTo('ItineraryDetail', { itineraryId: trip.id })}
+        />
+      )}
+    </>
   );
   return (
-    <Screen title="Booking" onBack={navigation.goBack} footer={footer}>
+    <Screen title="Booking" subtitle={trip?.title} onBack={navigation.goBack} footer={footer}>
       {booking && <BookingFacts booking={booking} />}
       {!booking && !missing && <LoadState query={query} online={online} />}
       {!booking && missing && (

@@ -101,7 +101,11 @@ export function TripChooser({
         earliest={today}
         onChange={setStartDate}
       />
-      <Button label="Save and continue" onPress={saveNewTrip} />
+      <Button
+        variant={trips.length > 0 ? 'secondary' : 'primary'}
+        label="Save as a new trip"
+        onPress={saveNewTrip}
+      />
     </>
   );
 }

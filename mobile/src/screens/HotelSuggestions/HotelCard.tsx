@@ -8,7 +8,7 @@ import {
   type ShownMoney,
 } from '@trip-planner/rules';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Badge, Card, Text } from '../../components/ui';
 import { space } from '../../theme';
 
@@ -35,25 +35,15 @@ export function HotelCard({
       <Text variant="caption">
         {countOf(hotel.stars, 'star')} · {capitalise(hotel.style)} · {hotel.district}
       </Text>
-      <View style={styles.figures}>
-        <Badge label={`${formatDistance(hotel.distanceMeters)} from ${from}`} />
-        <Text variant="caption">
-          <Text variant="strong">{formatPriceIn(cheapest, hotel.currency, money)}</Text>
-          {travellers > 1 ? ' each a night' : ' a night'}
-        </Text>
-      </View>
+      <Text variant="caption">
+        <Text variant="strong">{formatPriceIn(cheapest, hotel.currency, money)}</Text>
+        {travellers > 1 ? ' per person, per night' : ' per night'}
+      </Text>
+      <Badge label={`${formatDistance(hotel.distanceMeters)} from ${from}`} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: space.xs },
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.sm,
-    marginTop: space.xs,
-  },
 });

@@ -1,0 +1,49 @@
+import { addDays, daysBetween } from '../calendar';
+import type { Booking, HotelBooking } from '../contract';
+import { daysOf } from '../itinerary';
+import type { DatedPlan } from './bookableDates';
+
+function coversNight({ checkIn, checkOut }: HotelBooking, date: string): boolean {
+  return checkIn <= date && date < checkOut;
+}
+
+export interface NightGaps {
+  /** Booked nights that the plan spends elsewhere, or that fall outside it. */
+  unused: number;
+  /** Nights of the same stay for which no hotel is booked. */
+  unbooked: number;
+}
+
+export function nightGapsOf(
+  booking: HotelBooking,
+  plan: DatedPlan,
+  bookings: readonly Booking[],
+): NightGaps {
+  const nights = daysOf(plan)
+    .filter(({ stay }) => stay.cityId === booking.cityId)
+    .map(({ stay, dayIndex }) => ({ stay, date: addDays(plan.startDate, dayIndex) }));
+  const used = nights.filter(({ date }) => coversNight(booking, date));
+  const isBooked = (date: string): boolean =>
+    bookings.some(
+      other =>
+        other.type === 'hotel' && other.cityId === booking.cityId && coversNight(other, date),
+    );
+  return {
+    unused: daysBetween(booking.checkIn, booking.checkOut) - used.length,
+    unbooked: nights.filter(({ stay, date }) => stay === used[0]?.stay && !isBooked(date)).length,
+  };
+}
+
+/** Whether the plan uses a booking as it was made. `bookings` are the trip's live ones. */
+export function matchesPlan(
+  booking: Booking,
+  plan: DatedPlan,
+  bookings: readonly Booking[],
+): boolean {
+  if (booking.type === 'hotel') {
+    const { unused, unbooked } = nightGapsOf(booking, plan, bookings);
+    return unused + unbooked === 0;
+  }
+  const stops = daysOf(plan)[daysBetween(plan.startDate, booking.date)]?.day.stops ?? [];
+  return stops.some(stop => stop.attractionId === booking.attractionId);
+}
