@@ -14,9 +14,9 @@ const followsJourney = (day: Sketch): boolean => day.base.journeyMinutes > 0;
 /** Starts an empty day with a sight to build it around, away from those of the other days. */
 export function anchorDay(board: Board, day: Sketch): boolean {
   const planned = board.days.flatMap(other => other.visits);
-  return board.addBest(-Infinity, ({ attraction, appeal, mustSee }, other) => {
+  return board.start(day, ({ attraction, appeal, mustSee }) => {
     const fromCentre = legMinutes(board.city, attraction);
-    if (other !== day || (followsJourney(day) && fromCentre > EXCURSION_MINUTES)) {
+    if (followsJourney(day) && fromCentre > EXCURSION_MINUTES) {
       return -Infinity;
     }
     if (followsJourney(day)) {

@@ -10,6 +10,18 @@ export type Hope = (wish: Wish, day: Sketch) => number;
 /** How good it turned out, now that the day has been timed with it. */
 export type Verdict = (wish: Wish, before: Sketch, after: Sketch) => number;
 
+interface Prospect {
+  wish: Wish;
+  hope: number;
+}
+
+interface Addition {
+  wish: Wish;
+  at: number;
+  fuller: Sketch;
+  rating: number;
+}
+
 /** One city's days while they are being filled, and the wishes that are still waiting for one. */
 export class Board {
   days: Sketch[];
@@ -31,35 +43,53 @@ export class Board {
     return this.wishes.find(wish => wish.attraction === visit.attraction);
   }
 
-  /** Adds the best wish that fits a day and is rated above `least`, and says whether there was one. */
-  addBest(least: number, hopeOf: Hope, verdictOf?: Verdict): boolean {
-    const options: { wish: Wish; at: number; hope: number }[] = [];
-    this.days.forEach((day, at) => {
-      const tried = this.trials.get(day);
-      for (const wish of this.waiting) {
-        const hope = tried?.get(wish) === null ? -Infinity : hopeOf(wish, day);
-        if (hope > least) {
-          options.push({ wish, at, hope });
-        }
+  /** Starts an empty day with the most hopeful wish that fits it, and says whether there was one. */
+  start(day: Sketch, hopeOf: Hope): boolean {
+    const at = this.days.indexOf(day);
+    for (const { wish } of this.prospectsOf(day, hopeOf)) {
+      const started = withAttraction(day, wish.attraction, this.catalog);
+      if (started) {
+        this.days[at] = started;
+        return this.waiting.delete(wish);
       }
-    });
-    let best: { wish: Wish; at: number; fuller: Sketch; rating: number } | undefined;
-    for (const { wish, at, hope } of options.sort((a, b) => b.hope - a.hope)) {
-      if (best && hope <= best.rating) {
-        break;
-      }
+    }
+    return false;
+  }
+
+  /** Adds the best wish to its best day, again and again, while one is rated above `least`. */
+  grow(least: number, hopeOf: Hope, verdictOf: Verdict): void {
+    const prospects = this.days.map(day => this.prospectsOf(day, hopeOf));
+    const bestFor = (at: number): Addition | undefined => {
       const day = this.days[at]!;
-      const fuller = this.tryOn(day, wish);
-      const rating = fuller ? (verdictOf?.(wish, day, fuller) ?? hope) : least;
-      if (fuller && rating > (best?.rating ?? least)) {
-        best = { wish, at, fuller, rating };
+      let best: Addition | undefined;
+      for (const { wish, hope } of prospects[at]!) {
+        const toBeat = best?.rating ?? least;
+        if (hope <= toBeat) {
+          break;
+        }
+        const fuller = this.waiting.has(wish) ? this.tryOn(day, wish) : null;
+        const rating = fuller ? verdictOf(wish, day, fuller) : -Infinity;
+        best = fuller && rating > toBeat ? { wish, at, fuller, rating } : best;
       }
+      return best;
+    };
+
+    let offers = this.days.flatMap((_, at) => bestFor(at) ?? []);
+    while (offers.length > 0) {
+      const { wish, at, fuller } = offers.reduce((a, b) => (b.rating > a.rating ? b : a));
+      this.days[at] = fuller;
+      this.waiting.delete(wish);
+      prospects[at] = this.prospectsOf(fuller, hopeOf);
+      // Only the days that wanted this wish need to choose again.
+      offers = offers.flatMap(offer => (offer.wish === wish ? (bestFor(offer.at) ?? []) : offer));
     }
-    if (best) {
-      this.days[best.at] = best.fuller;
-      this.waiting.delete(best.wish);
-    }
-    return best !== undefined;
+  }
+
+  private prospectsOf(day: Sketch, hopeOf: Hope): Prospect[] {
+    return [...this.waiting]
+      .map(wish => ({ wish, hope: hopeOf(wish, day) }))
+      .filter(({ hope }) => hope > -Infinity)
+      .sort((a, b) => b.hope - a.hope);
   }
 
   private tryOn(day: Sketch, wish: Wish): Sketch | null {

@@ -4,7 +4,7 @@ import type { Board, Hope, Verdict } from './board';
 import { legMinutes, travelWith } from './legs';
 import { OWN_LUNCH_COST } from './meals';
 import { inBestOrder, withoutVisit } from './placing';
-import { isEmpty, thinness, type Sketch } from './sketch';
+import { hasRoomFor, isEmpty, thinness, type Sketch } from './sketch';
 import { tighten } from './tighten';
 import { sameness } from './variety';
 
@@ -24,7 +24,11 @@ const verdict: Verdict = (wish, before, after) => gain(wish, before, after.cost 
 function addWhileWorthIt(board: Board, mustSeesOnly: boolean): void {
   const hope: Hope = (wish, day) => {
     const { attraction, mustSee } = wish;
-    if (isEmpty(day) || (mustSeesOnly && !mustSee)) {
+    if (
+      isEmpty(day) ||
+      !hasRoomFor(day.visits.length + 1, day.daytime + attraction.visitMinutes) ||
+      (mustSeesOnly && !mustSee)
+    ) {
       return -Infinity;
     }
     const detour = day.visits.some(visit => visit.point)
@@ -32,9 +36,7 @@ function addWhileWorthIt(board: Board, mustSeesOnly: boolean): void {
       : legMinutes(board.city, attraction) / 2;
     return gain(wish, day, detour - (attraction.category === 'food' ? OWN_LUNCH_COST : 0));
   };
-  while (board.addBest(mustSeesOnly ? -Infinity : LEAST_GAIN, hope, verdict)) {
-    // Each turn takes one wish off the list.
-  }
+  board.grow(mustSeesOnly ? -Infinity : LEAST_GAIN, hope, verdict);
 }
 
 /** Takes back what a day's later shape has left far out of the way. */

@@ -10,6 +10,9 @@ import { isAdded, type Sketch } from './sketch';
 /** The theme of a day that a first plan leaves empty. Filling the day clears it. */
 export const FREE_DAY_THEME = 'Free day: your best matches are on other days';
 
+/** However much a city has, only this many of its best matches are tried. */
+const SHORTLIST = { least: 40, perDay: 4 };
+
 export interface FillOptions {
   newId: () => string;
   /** Without it, a budget counts only where it is in the city's currency. */
@@ -55,7 +58,9 @@ export function fillDays(
     const days = daysInCity(asked, cityId);
     const unplanned = catalog.attractionsIn(cityId).filter(({ id }) => !taken.has(id));
     const trip = { ...plan, startDate: days[0]?.date ?? null, days: allDays.length };
-    const wishes = wishesFor(trip, city, unplanned, rates);
+    const wishes = wishesFor(trip, city, unplanned, rates).filter(
+      (wish, rank) => wish.mustSee || rank < SHORTLIST.least + days.length * SHORTLIST.perDay,
+    );
     const hasOtherDays = daysInCity(allDays, cityId).some(
       day => day.visits.length === 0 && !days.includes(day),
     );
