@@ -5,7 +5,7 @@ import { OperatorError } from '../../common/operator-error';
 import type { SourceShape, StreetFile } from './street-file';
 
 const MAX_MEGABYTES = 100;
-const NOT_DEGREES = 'must be longitude and latitude in degrees (WGS 84, EPSG:4326)';
+const NOT_DEGREES = 'must be a number, of longitude or latitude in degrees (WGS 84, EPSG:4326)';
 
 const position = z.tuple(
   [

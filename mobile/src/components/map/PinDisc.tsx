@@ -15,7 +15,7 @@ interface PinDiscProps {
 export function PinDisc({ pin }: PinDiscProps): ReactElement {
   const width = discSize(pin);
   const icon = pin.kind === 'hotel' ? 'bed-outline' : pin.category && CATEGORY_ICONS[pin.category];
-  const dark = pin.kind === 'cluster' || (pin.kind === 'otherDay' && !pin.selected);
+  const dark = pin.kind === 'cluster' || pin.kind === 'otherDay';
   return (
     <View style={styles.target}>
       <View
@@ -33,7 +33,7 @@ export function PinDisc({ pin }: PinDiscProps): ReactElement {
           {pin.text ? (
             <Text
               variant={isProminent(pin) ? 'strong' : 'label'}
-              color={dark && pin.kind !== 'cluster' ? 'body' : 'ink'}
+              color={pin.kind === 'otherDay' ? 'body' : 'ink'}
               allowFontScaling={false}
               style={styles.text}>
               {pin.text}

@@ -1,20 +1,38 @@
 import { LocationManager, type GeolocationPosition } from '@maplibre/maplibre-react-native';
 import type { Point } from '@trip-planner/rules';
+import { PermissionsAndroid, Platform } from 'react-native';
 import { POSITION_WAIT_MS } from './engineContract';
+
+/** The library counts Android's "approximate location" as a refusal, but it can centre a map. */
+async function isAllowed(): Promise<boolean> {
+  return (
+    (await LocationManager.requestPermissions()) ||
+    (Platform.OS === 'android' &&
+      PermissionsAndroid.check(PermissionsAndroid.PERMISSIONS.ACCESS_COARSE_LOCATION))
+  );
+}
 
 /** Asks for permission, then for one fix. Null if it is denied or none comes in time. */
 export async function findPosition(): Promise<Point | null> {
-  if (!(await LocationManager.requestPermissions())) {
+  if (!(await isAllowed())) {
     return null;
   }
   // `getCurrentPosition` gives only the last known fix, which a first launch does not have.
   return new Promise(resolve => {
-    const finish = (position?: GeolocationPosition): void => {
+    let listening = false;
+    const finish = (point: Point | null): void => {
       clearTimeout(timer);
-      LocationManager.removeListener(finish);
-      resolve(position ? { lat: position.coords.latitude, lon: position.coords.longitude } : null);
+      LocationManager.removeListener(onFix);
+      resolve(point);
     };
-    const timer = setTimeout(() => finish(), POSITION_WAIT_MS);
-    LocationManager.addListener(finish);
+    const onFix = ({ coords }: GeolocationPosition): void => {
+      if (listening) {
+        finish({ lat: coords.latitude, lon: coords.longitude });
+      }
+    };
+    const timer = setTimeout(() => finish(null), POSITION_WAIT_MS);
+    // A new listener is handed the previous fix at once, however old it is.
+    LocationManager.addListener(onFix);
+    listening = true;
   });
 }

@@ -90,11 +90,26 @@ it('leaves a view that the traveller chose through edits, until the day changes'
   expect(screen.queryByLabelText('Show the whole day')).toBeNull();
 });
 
-it('asks for the location only on a tap, and stops listening after one fix', async () => {
+it('follows the day in view though a stop of another day is still selected', async () => {
+  const { show } = await openMap(planOf([colosseum!], [pantheon!]));
+  const { camera } = engine();
+  await show({ selectedId: colosseum!.id });
+  expect(engine().camera).toBe(camera);
+  expect(engine().pins[0]).toMatchObject({ id: colosseum!.id, selected: true });
+
+  await show({ dayIndex: 1 });
+  expect(engine().camera.center.lat).toBeGreaterThan(camera.center.lat);
+  expect(engine().pins.filter(pin => pin.selected)).toEqual([]);
+});
+
+it('asks for the location only on a tap, and stops listening after one fresh fix', async () => {
   const coords = { latitude: 48.85, longitude: 2.35 };
   Object.assign(LocationManager, {
     requestPermissions: jest.fn(async () => true),
-    addListener: listener => listener({ coords }),
+    addListener: listener => {
+      listener({ coords: { latitude: 0, longitude: 0 } });
+      Promise.resolve({ coords }).then(listener);
+    },
     removeListener: jest.fn(),
   });
   await openMap(planOf([colosseum!]));

@@ -59,13 +59,8 @@ export function stayPins(days: readonly TimedDay[], catalog: Catalog): Pin[] {
 }
 
 /** A selected attraction that is planned has no pin of its own, so its stop stands for it. */
-export function selectedPinId(
-  selectedId: string | null,
-  days: readonly TimedDay[],
-  shown: TimedDay,
-): string | null {
-  const visits = [shown, ...days].flatMap(day => day.visits);
-  return visits.find(({ stop }) => stop.attractionId === selectedId)?.stop.id ?? selectedId;
+export function selectedPinId(selectedId: string, day: TimedDay): string {
+  return day.day.stops.find(stop => stop.attractionId === selectedId)?.id ?? selectedId;
 }
 
 /** What to show of a city on an empty day: its best-known central sights. */

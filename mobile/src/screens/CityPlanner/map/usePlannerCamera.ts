@@ -4,6 +4,7 @@ import {
   fitPoints,
   freeSize,
   reveal,
+  samePoint,
   type Camera,
   type Frame,
 } from '../../../components/map/camera';
@@ -20,6 +21,7 @@ export interface Subject {
 
 interface CameraState {
   subjectId: string;
+  selected: Point | undefined;
   cue: string;
   /** Where the map was last sent. */
   target: Camera;
@@ -47,17 +49,21 @@ function cueOf({ id, points, selected }: Subject, frame: Frame): string {
 
 function fitted(subject: Subject, frame: Frame, cue: string): CameraState {
   const camera = fitPoints(subject.points, frame, subject.closestZoom);
-  return { subjectId: subject.id, cue, target: camera, view: camera, chosen: false };
+  const { id: subjectId, selected } = subject;
+  return { subjectId, selected, cue, target: camera, view: camera, chosen: false };
 }
 
 function follow(state: CameraState, subject: Subject, frame: Frame, cue: string): CameraState {
-  const chosen = state.chosen && state.subjectId === subject.id;
-  if (subject.selected) {
-    const view = reveal(subject.selected, state.view, frame);
-    const target = view === state.view ? state.target : view;
-    return { subjectId: subject.id, cue, target, view, chosen };
+  const { selected } = subject;
+  if (state.subjectId !== subject.id) {
+    return fitted(subject, frame, cue);
   }
-  return chosen ? { ...state, cue } : fitted(subject, frame, cue);
+  // Zooming under a finger that has just tapped a pin would lose the traveller's place.
+  const justSelected = selected && !(state.selected && samePoint(selected, state.selected));
+  const next =
+    state.chosen || justSelected ? { ...state, cue, selected } : fitted(subject, frame, cue);
+  const view = selected ? reveal(selected, next.view, frame) : next.view;
+  return view === next.view ? next : { ...next, view, target: view };
 }
 
 /** Keeps the subject in the part of the map that the sheet leaves free. */

@@ -49,8 +49,9 @@ export function usePlannerScene(
     days.filter(other => day && other !== day && other.cityId === day.cityId),
   );
 
-  const pinId = day && selectedId && selectedPinId(selectedId, days, day);
-  const selected = pinId ? [...route, ...around].find(pin => pin.id === pinId) : undefined;
+  const pinId = day && selectedId && selectedPinId(selectedId, day);
+  // A selection left behind on another day must not hold the rings and the camera there.
+  const selected = [...route, ...around].find(pin => pin.id === pinId && pin.kind !== 'otherDay');
   const leadingPins = useMemo(
     () =>
       selected
