@@ -2,6 +2,7 @@ import {
   hashKey,
   QueryClient,
   type Query,
+  type QueryFilters,
   type QueryKey,
   type QueryPersister,
 } from '@tanstack/react-query';
@@ -34,6 +35,7 @@ interface Kept {
 }
 
 const SHARED = 'shared';
+const ACCOUNT_QUERIES: QueryFilters = { predicate: query => !query.meta?.shared };
 const FRESH_MS = 30_000;
 
 /**
@@ -79,19 +81,30 @@ export class QueryStore {
     if (owner !== this.owner) {
       this.owner = owner;
       this.client.getMutationCache().clear();
-      this.client.resetQueries({ predicate: query => !query.meta?.shared });
+      this.client
+        .getQueryCache()
+        .findAll(ACCOUNT_QUERIES)
+        .forEach(query => query.reset());
+      // Screens first render for the new account, which switches off the calls that it may not make.
+      setTimeout(() => this.refetchAccountQueries(), 0);
       this.wipeOtherAccounts();
     }
   }
 
-  /** What is at hand without the network: in memory, or else on disk. */
-  async peek<Data>(kept: Kept): Promise<Data | undefined> {
-    return this.client.getQueryData<Data>(kept.queryKey) ?? (await this.read<Data>(kept));
+  refetchAccountQueries(): void {
+    this.client.invalidateQueries(ACCOUNT_QUERIES, { cancelRefetch: false });
   }
 
-  async has(kept: Kept): Promise<boolean> {
-    const keys = await this.storage.getAllKeys().catch((): string[] => []);
-    return keys.includes(this.keyOf(kept));
+  /** What is at hand without the network: in memory, or else on disk. */
+  async peek<Data>(kept: Kept): Promise<Data | undefined> {
+    return this.client.getQueryData<Data>(kept.queryKey) ?? (await this.readFromDisk<Data>(kept));
+  }
+
+  /** The server holds the original, so a copy that cannot be read is only a miss. */
+  async readFromDisk<Data>(kept: Kept): Promise<Data | undefined> {
+    const key = this.keyOf(kept);
+    const texts = await this.storage.getMany([key]).catch(() => undefined);
+    return kept.meta?.schema?.safeParse(parseStored(texts?.[key])).data as Data | undefined;
   }
 
   /** Puts data in place as if it had been fetched. Null removes it. False if the disk failed. */
@@ -117,7 +130,7 @@ export class QueryStore {
       owner === this.owner && dataUpdateCount === query.state.dataUpdateCount;
     const isKept = Boolean(query.meta?.schema);
     if (isKept && query.state.data === undefined) {
-      const stored = await this.read(query);
+      const stored = await this.readFromDisk(query);
       if (stored !== undefined && isCurrent()) {
         query.setState({ data: stored, status: 'success', error: null });
       }
@@ -137,13 +150,6 @@ export class QueryStore {
 
   private keyOf({ queryKey, meta }: Kept): string {
     return `cache/${meta?.shared ? SHARED : this.owner}/${hashKey(queryKey)}`;
-  }
-
-  // The server holds the original, so a cache that cannot be read or written is only a miss.
-  private async read<Data>(kept: Kept): Promise<Data | undefined> {
-    const key = this.keyOf(kept);
-    const texts = await this.storage.getMany([key]).catch(() => undefined);
-    return kept.meta?.schema?.safeParse(parseStored(texts?.[key])).data as Data | undefined;
   }
 
   private async write(kept: Kept, data: unknown): Promise<boolean> {

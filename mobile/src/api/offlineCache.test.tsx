@@ -7,7 +7,7 @@ import { useDraft } from '../context';
 import { ServicesProvider } from '../context/ServicesProvider';
 import { useAttraction, useTripCatalog } from './catalog';
 import { useItinerary, useMyItineraries } from './itineraries';
-import { keepTripsOffline } from './offlineTrips';
+import { OfflineTrips } from './OfflineTrips';
 import { summarise } from './summarise';
 
 const TRAVELLER = sampleTraveller('first');
@@ -25,6 +25,8 @@ async function phoneWithTrip() {
   const app = await phone.launch();
   await app.signUp(TRAVELLER);
   const setAside = [{ id: phone.newId(), cityId: 'ostia', attractionId: BEACH.id }];
+  // Lets the refetch that follows a sign-in pass.
+  await new Promise(resolve => setTimeout(resolve, 0));
   const id = await phone.saveNewTrip(app, { ...samplePlan(), setAside });
   return { phone, app, id, server: phone.server };
 }
@@ -44,7 +46,7 @@ it('keeps a trip from another phone with all its places, set-aside ones too', as
   const phone = new TestPhone(server);
   const app = await phone.launch();
   await app.signIn(TRAVELLER);
-  await keepTripsOffline(app, [summarise(server.itineraries.rows.get(id))], () => true);
+  await new OfflineTrips(app).keep([summarise(server.itineraries.rows.get(id))], () => true);
   server.isReachable = false;
 
   const { result } = use(
@@ -78,11 +80,12 @@ it('fails at once offline, in place of staying pending', async () => {
 
 it('takes a trip off the screen and the disk when its owner signs out', async () => {
   const { phone, app, id } = await phoneWithTrip();
-  const { result } = use(() => ({ ...useItinerary(id) }), app);
+  const { result } = use(() => ({ ...useItinerary(id), list: { ...useMyItineraries() } }), app);
   expect(result.current.data.id).toBe(id);
   await act(() => app.signOut());
   await waitFor(() => expect(result.current.error).toMatchObject({ status: 404 }));
   expect(result.current.data).toBeUndefined();
+  expect(result.current.list).toMatchObject({ data: undefined, error: null });
   expect(JSON.stringify([...phone.storage.entries])).not.toContain(id);
 });
 

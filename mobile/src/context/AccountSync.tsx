@@ -1,15 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
 import { userSchema } from '@trip-planner/rules';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useMyBookings } from '../api/bookings';
 import { readReply, useApiClient, useUser } from '../api/client';
 import { useMyItineraries } from '../api/itineraries';
-import { keepTripsOffline } from '../api/offlineTrips';
+import { OfflineTrips } from '../api/OfflineTrips';
 import { useIsOnline } from './connection';
 
 /** Draws nothing. Keeps the profile current, and the account's trips and bookings at hand offline. */
 export function AccountSync(): null {
   const api = useApiClient();
+  const accountId = useUser()?.id ?? null;
+  const offlineTrips = useMemo(() => (accountId ? new OfflineTrips(api) : null), [api, accountId]);
   const isOnline = useIsOnline();
   const { data: trips } = useMyItineraries();
   useMyBookings();
@@ -21,16 +23,16 @@ export function AccountSync(): null {
       await api.session.setUser(user);
       return user;
     },
-    enabled: useUser() !== null,
+    enabled: accountId !== null,
   });
 
   useEffect(() => {
     let isCurrent = isOnline;
-    keepTripsOffline(api, trips ?? [], () => isCurrent);
+    offlineTrips?.keep(trips ?? [], () => isCurrent);
     return () => {
       isCurrent = false;
     };
-  }, [api, trips, isOnline]);
+  }, [offlineTrips, trips, isOnline]);
 
   return null;
 }

@@ -47,8 +47,8 @@ export async function startServices(device: Device): Promise<Services> {
     queries.setAccount(session.accountId);
     traveller.setAccount(session.accountId);
     drafts.setAccount(session.accountId);
-    if (wasExpired && !session.expired) {
-      queries.client.invalidateQueries({ predicate: query => !query.meta?.shared });
+    if (wasExpired && !session.expired && session.user) {
+      queries.refetchAccountQueries();
     }
     wasExpired = session.expired;
   }

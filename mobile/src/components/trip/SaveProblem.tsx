@@ -94,7 +94,7 @@ export function SaveProblem(props: SaveProblemProps): ReactElement {
       );
     case 'discarded':
       return (
-        <Notice message="This is the version from your other device. Your own edit is kept too.">
+        <Notice message="The edit that Reload replaced is still on this phone.">
           <Button
             compact
             variant="secondary"

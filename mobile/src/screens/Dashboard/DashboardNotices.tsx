@@ -1,7 +1,7 @@
 import { countOf } from '@trip-planner/rules';
 import type { ReactElement } from 'react';
 import { SessionEndedNotice } from '../../components/trip/SessionEndedNotice';
-import { Button, Notice } from '../../components/ui';
+import { Notice } from '../../components/ui';
 import { useAccount, useDraftStore, useIsOnline } from '../../context';
 
 interface DashboardNoticesProps {
@@ -16,11 +16,6 @@ export function DashboardNotices({ onSignIn }: DashboardNoticesProps): ReactElem
   const damaged = unreadable.length - newer;
   return (
     <>
-      {!user && (
-        <Notice icon="person-outline" message="Saved trips and bookings belong to your account.">
-          <Button compact variant="secondary" label="Sign in" onPress={onSignIn} />
-        </Notice>
-      )}
       {expired && <SessionEndedNotice onSignIn={onSignIn} />}
       {user && !online && (
         <Notice

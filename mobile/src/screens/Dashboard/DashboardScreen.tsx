@@ -4,11 +4,13 @@ import { useMyBookings } from '../../api/bookings';
 import { useCities } from '../../api/catalog';
 import { useMyItineraries } from '../../api/itineraries';
 import {
+  ActionRow,
   Button,
   EmptyState,
   IconButton,
   LoadState,
   Screen,
+  Section,
   showToast,
   Text,
   useTabBarClearance,
@@ -35,6 +37,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
   const isLoaded = !user || saved.data !== undefined;
 
   const planTrip = (): void => navigation.navigate('Preferences');
+  const openSignIn = (): void => navigation.navigate('SignIn');
   const openTrip = useCallback(
     (itineraryId: string) => navigation.navigate('ItineraryDetail', { itineraryId }),
     [navigation],
@@ -56,7 +59,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
 
   const header = (
     <View style={styles.stack}>
-      <DashboardNotices onSignIn={() => navigation.navigate('SignIn')} />
+      <DashboardNotices onSignIn={openSignIn} />
       {unsaved.length > 0 && (
         <UnsavedDrafts
           rows={unsaved}
@@ -82,6 +85,16 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
           message="Say what you love and get a first plan, or make a ready-made trip your own."
           action={{ label: 'Plan a trip', onPress: planTrip }}
         />
+      )}
+      {!user && (
+        <Section label="Your account">
+          <ActionRow
+            icon="log-in-outline"
+            label="Sign in"
+            detail="To save trips and find them again."
+            onPress={openSignIn}
+          />
+        </Section>
       )}
       {saved.hasNextPage && (
         <Button

@@ -1,5 +1,6 @@
 import { signInSchema, signUpSchema, type SignInRequest } from '@trip-planner/rules';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 import { failureMessage } from '../../api/client';
 import { Button, Field, Notice, PasswordField, Screen, Text } from '../../components/ui';
 import { useAccount, useDrafts } from '../../context';
@@ -19,6 +20,8 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
   const { user, expired, signIn, signUp } = useAccount();
   const waitingTitle = useDrafts().find(draft => draft.pendingPlan)?.pendingPlan?.title;
   const [isNew, setIsNew] = useState(false);
+  const emailInput = useRef<TextInput>(null);
+  const passwordInput = useRef<TextInput>(null);
 
   const form = useSchemaForm(
     isNew ? signUpSchema : signInSchema,
@@ -41,18 +44,24 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
           hint="Shown on the trips that you make public."
           autoComplete="name"
           autoCapitalize="words"
+          enterKeyHint="next"
+          onSubmitEditing={() => emailInput.current?.focus()}
           {...form.field('displayName')}
         />
       )}
       <Field
+        ref={emailInput}
         label="Email"
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
+        enterKeyHint="next"
+        onSubmitEditing={() => passwordInput.current?.focus()}
         {...form.field('email')}
       />
       <PasswordField
+        ref={passwordInput}
         label="Password"
         isNew={isNew}
         hint={isNew ? 'At least 8 characters.' : undefined}

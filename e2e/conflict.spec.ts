@@ -1,0 +1,57 @@
+import { expect, signUpByApi, test } from './harness';
+import { button, openAs, removeStop, saveTripByApi, shown, stopsOnServer } from './harness/saving';
+
+/** Removes the Pantheon in the planner, and saves only after `elsewhere` has run. */
+async function saveTooLate(page, request, elsewhere) {
+  const account = await signUpByApi(request);
+  const trip = await saveTripByApi(request, account);
+  await openAs(page, account, `/app/itineraries/${trip.id}/edit`);
+  await removeStop(page, 'Pantheon');
+  await elsewhere(`/itineraries/${trip.id}`, trip, account);
+  await button(page, 'Save').tap();
+  const listTrips = async () =>
+    (await (await request.get('/itineraries', { headers: account.headers })).json()).items;
+  return { listTrips, stops: (id = trip.id) => stopsOnServer(request, account, id) };
+}
+
+test('a conflict says what differs, and the edit that Reload replaces comes back', async ({
+  page,
+  request,
+}) => {
+  const { stops } = await saveTooLate(page, request, (path, trip, { headers }) => {
+    const [rome] = trip.cities;
+    const kept = rome.stops.filter(stop => stop.attractionId !== 'rome-trevi-fountain');
+    return request.put(path, { headers, data: { ...trip, cities: [{ ...rome, stops: kept }] } });
+  });
+  await expect(shown(page, /Only here: Trevi Fountain\s+Only there: Pantheon/)).toBeVisible();
+  await button(page, 'Reload').tap();
+  await expect(page.getByText('Pantheon', { exact: true })).toBeVisible();
+  expect(await stops()).toContain('rome-pantheon');
+
+  await button(page, 'Bring back my edit').tap();
+  await button(page, 'Save').tap();
+  await expect.poll(() => stops()).toContain('rome-trevi-fountain');
+  expect(await stops()).not.toContain('rome-pantheon');
+});
+
+test('Save as copy keeps both versions', async ({ page, request }) => {
+  const { listTrips, stops } = await saveTooLate(page, request, (path, trip, { headers }) =>
+    request.put(path, { headers, data: { ...trip, title: 'Renamed elsewhere' } }),
+  );
+  await button(page, 'Save as copy').tap();
+  await expect(shown(page, 'Roman holiday (copy)').first()).toBeVisible();
+  await expect.poll(listTrips).toMatchObject([
+    { title: 'Roman holiday (copy)', stopCount: 6 },
+    { title: 'Renamed elsewhere', stopCount: 7 },
+  ]);
+  expect(await stops()).toContain('rome-pantheon');
+});
+
+test('a trip that was deleted elsewhere can be saved as a copy', async ({ page, request }) => {
+  const { listTrips } = await saveTooLate(page, request, (path, _trip, { headers }) =>
+    request.delete(path, { headers }),
+  );
+  await expect(shown(page, 'This trip was deleted on another device')).toBeVisible();
+  await button(page, 'Save as copy').tap();
+  await expect.poll(listTrips).toMatchObject([{ title: 'Roman holiday', stopCount: 6 }]);
+});
