@@ -109,7 +109,7 @@ export function findBestSlot(days: readonly TimedDay[], stop: Stop, catalog: Cat
 /** "after Pantheon, +4 min" */
 export function describeSlotWithinDay(slot: Slot, catalog: Catalog): string {
   const place = slot.after ? `after ${stopName(slot.after, catalog)}` : 'first stop';
-  return slot.addedTravelMinutes > 0 ? `${place}, +${slot.addedTravelMinutes} min` : place;
+  return slot.addedTravelMinutes > 0 ? `${place}, +${slot.addedTravelMinutes}\u00A0min` : place;
 }
 
 /** "Day 2, after Pantheon, +4 min" */

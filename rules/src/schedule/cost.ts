@@ -17,19 +17,22 @@ export function ticketCost(
     : convertToMinor(attraction.price, attraction.currency, currency, rates);
 }
 
-/** Whether a stop earlier in the day has already paid for this one. */
-export function isCoveredByEarlierTicket(day: TimedDay, position: number): boolean {
-  const ticket = day.visits[position]?.attraction?.sharedTicket;
+/** Of a day's stops that share a ticket, the dearest pays (the first of equals) and covers the rest. */
+export function isCoveredBySharedTicket(day: TimedDay, position: number): boolean {
+  const { sharedTicket, price } = day.visits[position]?.attraction ?? {};
   return (
-    ticket !== undefined &&
-    day.visits.slice(0, position).some(visit => visit.attraction?.sharedTicket === ticket)
+    sharedTicket !== undefined &&
+    day.visits.some(({ attraction }, at) => {
+      const dearerBy = (attraction?.price ?? 0) - (price ?? 0);
+      return attraction?.sharedTicket === sharedTicket && (dearerBy > 0 || (dearerBy === 0 && at < position));
+    })
   );
 }
 
 /** One person's tickets for the day, in minor units: the sum of the prices on its rows. */
 export function dayCost(day: TimedDay, currency: string, rates: RateTable): number {
   return day.visits.reduce((sum, { attraction }, position) => {
-    const pays = attraction && !isCoveredByEarlierTicket(day, position);
+    const pays = attraction && !isCoveredBySharedTicket(day, position);
     return sum + (pays ? (ticketCost(attraction, currency, rates) ?? 0) : 0);
   }, 0);
 }

@@ -2,7 +2,7 @@ import {
   dayCost,
   describePrice,
   formatMoney,
-  isCoveredByEarlierTicket,
+  isCoveredBySharedTicket,
   LIMITS,
   type TimedDay,
 } from '@trip-planner/rules';
@@ -23,7 +23,7 @@ export function describeStopPrice(
   { currency, rates }: Money,
 ): string | undefined {
   const attraction = day.visits[position]?.attraction;
-  return isCoveredByEarlierTicket(day, position)
+  return isCoveredBySharedTicket(day, position)
     ? 'Same ticket'
     : attraction && describePrice(attraction, currency, rates);
 }

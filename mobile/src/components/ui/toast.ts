@@ -34,7 +34,8 @@ export function toastFor(outlet: string): Toast | null {
 
 export function openOutlet(outlet: string, onChange: () => void): () => void {
   listeners.add(onChange);
-  update({ outlets: [...state.outlets, outlet] });
+  // What was said before a sheet opened is not about that sheet.
+  update({ outlets: [...state.outlets, outlet], toast: null });
   return () => {
     listeners.delete(onChange);
     update({ outlets: state.outlets.filter(each => each !== outlet) });

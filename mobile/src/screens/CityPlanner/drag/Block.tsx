@@ -37,6 +37,5 @@ export function Block({ zone, stopId, children }: BlockProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Not quite invisible: iOS stops sending touches to a view with no opacity at all.
-  lifted: { opacity: 0.02 },
+  lifted: { opacity: 0 },
 });
