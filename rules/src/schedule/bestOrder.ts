@@ -104,7 +104,7 @@ export function bestVisitOrder(
           visit.point ? next : from,
           outcome.start + visit.minutes,
           minutesLeft - visit.minutes,
-          faults + faultsOf(visit, outcome, closesTheDay),
+          faults + faultsOf(visit, now + leg, outcome, closesTheDay),
           travel + leg,
         );
         path.pop();

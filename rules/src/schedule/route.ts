@@ -36,7 +36,7 @@ export function followRoute(visits: readonly Visit[], start: number, origin?: Po
     here = visit.point ?? here;
     route.end = outcome.start + visit.minutes;
     route.travelMinutes += leg?.minutes ?? 0;
-    route.faults += faultsOf(visit, outcome, at >= eveningFrom);
+    route.faults += faultsOf(visit, arrival, outcome, at >= eveningFrom);
     route.warningCount += outcome.problem ? 1 : 0;
     route.steps.push({
       visit,

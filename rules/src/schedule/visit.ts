@@ -7,6 +7,7 @@ import { doorsOn } from './openingHours';
 const hour = (hours: number): number => hours * 60;
 const NIGHT_ENDS = hour(4);
 const LUNCH_BEGINS = hour(12);
+const WASTES_THE_MORNING = hour(9.5);
 const LUNCH_BEGINS_BY = hour(14.5);
 const EVENING_BEGINS = hour(17);
 const EVENING_VISITS_BEGIN = hour(18.5);
@@ -103,15 +104,15 @@ export function arrive(visit: Visit, arrival: number, closesTheDay: boolean): Ar
 }
 
 /** Each kind of fault outweighs any number of the next. A day has at most 8 of each. */
-export const FAULT = { missedFixedTime: 1000, eveningByDay: 100, warning: 10, lateLunch: 1 };
+export const FAULT = { missedFixedTime: 1000, eveningByDay: 100, warning: 10, oddLunch: 1 };
 
-export function faultsOf(visit: Visit, { start, problem }: Arrival, closesTheDay: boolean): number {
+export function faultsOf(visit: Visit, arrival: number, { start, problem }: Arrival, closesTheDay: boolean): number {
   const byDay = visit.evening && !closesTheDay && start < EVENING_BEGINS;
   return (
     (problem === null ? 0 : FAULT.warning) +
     (problem === 'missesFixedTime' ? FAULT.missedFixedTime : 0) +
     (byDay ? FAULT.eveningByDay : 0) +
-    (visit.lunch && start > LUNCH_BEGINS_BY ? FAULT.lateLunch : 0)
+    (visit.lunch && (arrival < WASTES_THE_MORNING || start > LUNCH_BEGINS_BY) ? FAULT.oddLunch : 0)
   );
 }
 
@@ -126,7 +127,7 @@ export function deadlineOf({ doors, minutes, fixedTime, lunch }: Visit): Deadlin
     return { deadline: fixedTime, faults: FAULT.warning + FAULT.missedFixedTime };
   }
   if (lunch) {
-    return { deadline: LUNCH_BEGINS_BY, faults: FAULT.lateLunch };
+    return { deadline: LUNCH_BEGINS_BY, faults: FAULT.oddLunch };
   }
   const starts = doors
     ?.filter(([open, close]) => close - open >= minutes)

@@ -1,0 +1,144 @@
+import { centreOf, dragTo, expect, Finger, signUpOnScreen, swipe, test } from './harness';
+import { chooseForStop, handleOf, openPlanner, planFrom, raiseSheet, stopsOn, toast } from './harness/planner';
+import { button, shown } from './harness/saving';
+
+const [A, B, C, D, E] = ['Pantheon', 'Trevi Fountain', 'Spanish Steps', 'Piazza Navona', 'Piazza del Popolo'];
+const EIGHT = 'pantheon trevi-fountain spanish-steps piazza-navona piazza-del-popolo janiculum villa-borghese largo-di-torre-argentina';
+const LAST = 'Largo di Torre Argentina';
+
+test('case 5: a swipe or the menu removes, and each gesture is one named undo step', async ({ page }) => {
+  await openPlanner(page, planFrom({ rome: ['pantheon trevi-fountain spanish-steps piazza-navona'] }));
+  await chooseForStop(page, B, 'Note, length and time');
+  await page.getByRole('textbox', { name: 'Note' }).fill('Bring a coin');
+  await button(page, 'Close').tap();
+  await swipe(stopsOn(page, 1).nth(1), { x: -40 });
+  await expect(stopsOn(page, 1)).toHaveText([A, B, C, D]);
+  await swipe(stopsOn(page, 1).nth(1), { x: -170 });
+  await chooseForStop(page, D, 'Remove');
+  await expect(stopsOn(page, 1)).toHaveText([A, C]);
+
+  await button(page, `Undo: Removed ${D}`).tap();
+  await button(page, 'Undo').tap();
+  await expect(toast(page)).toHaveText(`Undo remove ${B}`);
+  await expect(stopsOn(page, 1)).toHaveText([A, B, C, D]);
+  await expect(shown(page, 'Bring a coin')).toBeVisible();
+  await button(page, 'Redo').tap();
+  await expect(stopsOn(page, 1)).toHaveText([A, C, D]);
+});
+
+test('case 6: a stop is dragged between two stops of another day, saved and reopened', async ({ page }) => {
+  await openPlanner(page, planFrom({ rome: ['pantheon trevi-fountain spanish-steps', 'piazza-navona piazza-del-popolo'] }));
+  await raiseSheet(page);
+  await dragTo(handleOf(page, B), handleOf(page, D), 25);
+  await expect(stopsOn(page, 2)).toHaveText([D, B, E]);
+  await button(page, 'Save').tap();
+  await signUpOnScreen(page);
+  await expect(shown(page, /^Saved$/)).toBeVisible();
+  await page.reload();
+  await expect(stopsOn(page, 1)).toHaveText([A, C]);
+  await expect(stopsOn(page, 2)).toHaveText([D, B, E]);
+});
+
+test('case 7: the last of eight stops reaches the top in one gesture, or by the Move menu', async ({ page }) => {
+  await openPlanner(page, planFrom({ rome: [EIGHT] }));
+  await handleOf(page, LAST).tap({ trial: true });
+  await expect(handleOf(page, A)).not.toBeInViewport();
+  const from = await centreOf(handleOf(page, LAST));
+  const finger = await Finger.press(page, from);
+  await finger.moveTo({ x: from.x, y: (await page.getByTestId('planner-list').boundingBox()).y + 10 });
+  await expect(page.getByTestId('carried-stop')).toContainText('Day 1, 09:00');
+  await finger.lift();
+  await expect(stopsOn(page, 1).first()).toHaveText(LAST);
+
+  await button(page, 'Undo').tap();
+  await expect(button(page, 'Undo')).toBeDisabled();
+  await chooseForStop(page, LAST, 'Move');
+  await button(page, 'To the top').tap();
+  await expect(stopsOn(page, 1).first()).toHaveText(LAST);
+});
+
+test('a full day refuses a drop and says why; an empty day and Set aside take one', async ({ page }) => {
+  await openPlanner(page, planFrom({ rome: ['colosseum', EIGHT, ''] }));
+  await raiseSheet(page);
+  await dragTo(handleOf(page, 'Colosseum'), handleOf(page, A));
+  await expect(toast(page)).toContainText('Day 2 is full: a day holds at most 8 stops.');
+  await expect(stopsOn(page, 1)).toHaveText(['Colosseum']);
+  await button(page, /^Use day 3/).tap();
+  await expect(stopsOn(page, 3)).toHaveText(['Colosseum']);
+
+  await dragTo(handleOf(page, A), shown(page, /^A free day/));
+  await expect(stopsOn(page, 1)).toHaveText([A]);
+  await page.getByRole('checkbox', { name: /^Show Day 3/ }).tap();
+  await expect(shown(page, /^Drag a stop here to keep/)).toBeInViewport({ ratio: 1 });
+  await dragTo(handleOf(page, 'Colosseum'), shown(page, /^Drag a stop here to keep/));
+  await expect(stopsOn(page, 'aside')).toHaveText(['Colosseum']);
+});
+
+test('case 8: Add forgives the search, says where a place fits, and keeps the order', async ({ page }) => {
+  await openPlanner(page, planFrom({ rome: ['spanish-steps trevi-fountain pantheon', 'colosseum'] }));
+  await button(page, 'Add').tap();
+  const panel = page.getByTestId('add-panel');
+  const search = page.getByLabel('Search attractions');
+  await search.fill('colosseo');
+  await expect(panel.getByTestId('place-row')).toHaveText([/Colosseum.*Planned on day 2/]);
+  await button(page, 'Add Colosseum again').tap();
+  await expect(toast(page)).toContainText('Colosseum is already on day 2');
+
+  await search.fill('PIAZZA NAVNOA');
+  await expect(panel.getByTestId('place-row')).toHaveText([/Day 1, after Pantheon, \+\d+\smin/]);
+  await button(page, `Add ${D}`).tap();
+  await button(page, 'Clear search').tap();
+  await page.getByRole('checkbox', { name: 'Free' }).tap();
+  await expect(panel.getByText(/€/)).toHaveCount(0);
+
+  await page.getByRole('checkbox', { name: 'Day 2, Tue', exact: true }).tap();
+  await button(page, /A stop of your own/).tap();
+  await button(page, 'Lunch').tap();
+  await button(page, 'Add stop').tap();
+  await button(page, 'Done').tap();
+  await expect(stopsOn(page, 1)).toHaveText([C, B, A, D]);
+  await expect(stopsOn(page, 2)).toHaveText(['Colosseum', 'Lunch']);
+});
+
+test('case 11: with every day full, an attraction is offered a place in Set aside', async ({ page }) => {
+  await openPlanner(page, planFrom({ rome: [EIGHT] }));
+  await button(page, 'Add').tap();
+  await button(page, 'Add Colosseum').tap();
+  await button(page, /^Set aside: Day 1 is full/).tap();
+  await button(page, 'Done').tap();
+  await expect(stopsOn(page, 'aside')).toHaveText(['Colosseum']);
+  await expect(shown(page, /8\/8 stops/)).toBeVisible();
+});
+
+test('case 10: a last stop fixed at 20:00 stays last, also through Best order', async ({ page }) => {
+  await openPlanner(page, planFrom({ rome: ['pantheon piazza-del-popolo piazza-navona trevi-fountain'] }));
+  await chooseForStop(page, B, 'Note, length and time');
+  await page.getByRole('switch', { name: 'Fixed time' }).tap();
+  const dialog = page.getByRole('dialog');
+  await expect(dialog).toContainText('12:00');
+  for (let hour = 12; hour < 20; hour++) {
+    await button(page, 'Fixed time 1 hour later').tap();
+  }
+  await button(page, 'Done').tap();
+  await button(page, 'Best order for day 1').tap();
+  await expect(toast(page)).toContainText(/Best order saves \d+ min of travel/);
+  await expect(page.getByTestId('planner-list').getByTestId('place-row').last()).toContainText(/Trevi Fountain.*20:00 · fixed/);
+  await button(page, 'Best order for day 1').tap();
+  await expect(toast(page)).toHaveText('Day 1 is already in its best order');
+});
+
+test('Replace offers something like it, and What I changed brings the old stop back', async ({ page }) => {
+  await openPlanner(page, planFrom({ rome: ['pantheon trevi-fountain spanish-steps'] }));
+  await chooseForStop(page, B, 'Replace');
+  const offered = page.getByRole('dialog').getByTestId('place-name').first();
+  const replacement = await offered.textContent();
+  await offered.tap();
+  await expect(stopsOn(page, 1)).toHaveText([A, replacement, C]);
+
+  await button(page, 'Trip options').tap();
+  await button(page, 'What I changed').tap();
+  await expect(page.getByRole('dialog').getByTestId('place-name')).toHaveText([replacement, B]);
+  await button(page, `Bring back ${B}`).tap();
+  await button(page, 'Close').tap();
+  await expect(stopsOn(page, 1)).toHaveText([A, B, replacement, C]);
+});
