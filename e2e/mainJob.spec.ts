@@ -2,7 +2,11 @@ import { dragTo, expect, signUpOnScreen, swipe, test } from './harness';
 import { handleOf, stopsOn, toast } from './harness/planner';
 import { button, openTab, ROME_IN_3_DAYS, shown } from './harness/saving';
 
-test('the main job: a ready-made trip is changed, saved and found again after a restart', async ({ page, request, backend }) => {
+test('the main job: a ready-made trip is changed, saved and found again after a restart', async ({
+  page,
+  request,
+  backend,
+}) => {
   const readOriginal = async () => (await request.get(`/itineraries/${ROME_IN_3_DAYS}`)).json();
   const original = await readOriginal();
   await page.goto('/app/');
@@ -36,7 +40,10 @@ test('the main job: a ready-made trip is changed, saved and found again after a 
   expect(await readOriginal()).toEqual(original);
 });
 
-test('acceptance 3: the third attraction, dragged to the top, is first after reopening', async ({ page, openOtherPhone }) => {
+test('acceptance 3: the third attraction, dragged to the top, is first after reopening', async ({
+  page,
+  openOtherPhone,
+}) => {
   await page.goto(`/app/itineraries/${ROME_IN_3_DAYS}`);
   await button(page, 'Edit').tap();
   await dragTo(handleOf(page, 'Roman Forum'), handleOf(page, 'Colosseum'));

@@ -1,13 +1,33 @@
 import { centreOf, dragTo, expect, Finger, signUpOnScreen, swipe, test } from './harness';
-import { chooseForStop, handleOf, openPlanner, planFrom, raiseSheet, stopsOn, toast } from './harness/planner';
+import {
+  chooseForStop,
+  handleOf,
+  openPlanner,
+  planFrom,
+  raiseSheet,
+  stopsOn,
+  toast,
+} from './harness/planner';
 import { button, shown } from './harness/saving';
 
-const [A, B, C, D, E] = ['Pantheon', 'Trevi Fountain', 'Spanish Steps', 'Piazza Navona', 'Piazza del Popolo'];
-const EIGHT = 'pantheon trevi-fountain spanish-steps piazza-navona piazza-del-popolo janiculum villa-borghese largo-di-torre-argentina';
+const [A, B, C, D, E] = [
+  'Pantheon',
+  'Trevi Fountain',
+  'Spanish Steps',
+  'Piazza Navona',
+  'Piazza del Popolo',
+];
+const EIGHT =
+  'pantheon trevi-fountain spanish-steps piazza-navona piazza-del-popolo janiculum villa-borghese largo-di-torre-argentina';
 const LAST = 'Largo di Torre Argentina';
 
-test('case 5: a swipe or the menu removes, and each gesture is one named undo step', async ({ page }) => {
-  await openPlanner(page, planFrom({ rome: ['pantheon trevi-fountain spanish-steps piazza-navona'] }));
+test('case 5: a swipe or the menu removes, and each gesture is one named undo step', async ({
+  page,
+}) => {
+  await openPlanner(
+    page,
+    planFrom({ rome: ['pantheon trevi-fountain spanish-steps piazza-navona'] }),
+  );
   await chooseForStop(page, B, 'Note, length and time');
   await page.getByRole('textbox', { name: 'Note' }).fill('Bring a coin');
   await button(page, 'Close').tap();
@@ -26,8 +46,15 @@ test('case 5: a swipe or the menu removes, and each gesture is one named undo st
   await expect(stopsOn(page, 1)).toHaveText([A, C, D]);
 });
 
-test('case 6: a stop is dragged between two stops of another day, saved and reopened', async ({ page }) => {
-  await openPlanner(page, planFrom({ rome: ['pantheon trevi-fountain spanish-steps', 'piazza-navona piazza-del-popolo'] }));
+test('case 6: a stop is dragged between two stops of another day, saved and reopened', async ({
+  page,
+}) => {
+  await openPlanner(
+    page,
+    planFrom({
+      rome: ['pantheon trevi-fountain spanish-steps', 'piazza-navona piazza-del-popolo'],
+    }),
+  );
   await raiseSheet(page);
   await dragTo(handleOf(page, B), handleOf(page, D), 25);
   await expect(stopsOn(page, 2)).toHaveText([D, B, E]);
@@ -39,13 +66,18 @@ test('case 6: a stop is dragged between two stops of another day, saved and reop
   await expect(stopsOn(page, 2)).toHaveText([D, B, E]);
 });
 
-test('case 7: the last of eight stops reaches the top in one gesture, or by the Move menu', async ({ page }) => {
+test('case 7: the last of eight stops reaches the top in one gesture, or by the Move menu', async ({
+  page,
+}) => {
   await openPlanner(page, planFrom({ rome: [EIGHT] }));
   await handleOf(page, LAST).tap({ trial: true });
   await expect(handleOf(page, A)).not.toBeInViewport();
   const from = await centreOf(handleOf(page, LAST));
   const finger = await Finger.press(page, from);
-  await finger.moveTo({ x: from.x, y: (await page.getByTestId('planner-list').boundingBox()).y + 10 });
+  await finger.moveTo({
+    x: from.x,
+    y: (await page.getByTestId('planner-list').boundingBox()).y + 10,
+  });
   await expect(page.getByTestId('carried-stop')).toContainText('Day 1, 09:00');
   await finger.lift();
   await expect(stopsOn(page, 1).first()).toHaveText(LAST);
@@ -57,7 +89,9 @@ test('case 7: the last of eight stops reaches the top in one gesture, or by the 
   await expect(stopsOn(page, 1).first()).toHaveText(LAST);
 });
 
-test('a full day refuses a drop and says why; an empty day and Set aside take one', async ({ page }) => {
+test('a full day refuses a drop and says why; an empty day and Set aside take one', async ({
+  page,
+}) => {
   await openPlanner(page, planFrom({ rome: ['colosseum', EIGHT, ''] }));
   await raiseSheet(page);
   await dragTo(handleOf(page, 'Colosseum'), handleOf(page, A));
@@ -74,8 +108,13 @@ test('a full day refuses a drop and says why; an empty day and Set aside take on
   await expect(stopsOn(page, 'aside')).toHaveText(['Colosseum']);
 });
 
-test('case 8: Add forgives the search, says where a place fits, and keeps the order', async ({ page }) => {
-  await openPlanner(page, planFrom({ rome: ['spanish-steps trevi-fountain pantheon', 'colosseum'] }));
+test('case 8: Add forgives the search, says where a place fits, and keeps the order', async ({
+  page,
+}) => {
+  await openPlanner(
+    page,
+    planFrom({ rome: ['spanish-steps trevi-fountain pantheon', 'colosseum'] }),
+  );
   await button(page, 'Add').tap();
   const panel = page.getByTestId('add-panel');
   const search = page.getByLabel('Search attractions');
@@ -100,7 +139,9 @@ test('case 8: Add forgives the search, says where a place fits, and keeps the or
   await expect(stopsOn(page, 2)).toHaveText(['Colosseum', 'Lunch']);
 });
 
-test('case 11: with every day full, an attraction is offered a place in Set aside', async ({ page }) => {
+test('case 11: with every day full, an attraction is offered a place in Set aside', async ({
+  page,
+}) => {
   await openPlanner(page, planFrom({ rome: [EIGHT] }));
   await button(page, 'Add').tap();
   await button(page, 'Add Colosseum').tap();
@@ -110,8 +151,13 @@ test('case 11: with every day full, an attraction is offered a place in Set asid
   await expect(shown(page, /8\/8 stops/)).toBeVisible();
 });
 
-test('case 10: a last stop fixed at 20:00 stays last, also through Best order', async ({ page }) => {
-  await openPlanner(page, planFrom({ rome: ['pantheon piazza-del-popolo piazza-navona trevi-fountain'] }));
+test('case 10: a last stop fixed at 20:00 stays last, also through Best order', async ({
+  page,
+}) => {
+  await openPlanner(
+    page,
+    planFrom({ rome: ['pantheon piazza-del-popolo piazza-navona trevi-fountain'] }),
+  );
   await chooseForStop(page, B, 'Note, length and time');
   await page.getByRole('switch', { name: 'Fixed time' }).tap();
   const dialog = page.getByRole('dialog');
@@ -122,12 +168,16 @@ test('case 10: a last stop fixed at 20:00 stays last, also through Best order', 
   await button(page, 'Done').tap();
   await button(page, 'Best order for day 1').tap();
   await expect(toast(page)).toContainText(/Best order saves \d+ min of travel/);
-  await expect(page.getByTestId('planner-list').getByTestId('place-row').last()).toContainText(/Trevi Fountain.*20:00 · fixed/);
+  await expect(page.getByTestId('planner-list').getByTestId('place-row').last()).toContainText(
+    /Trevi Fountain.*20:00 · fixed/,
+  );
   await button(page, 'Best order for day 1').tap();
   await expect(toast(page)).toHaveText('Day 1 is already in its best order');
 });
 
-test('Replace offers something like it, and What I changed brings the old stop back', async ({ page }) => {
+test('Replace offers something like it, and What I changed brings the old stop back', async ({
+  page,
+}) => {
   await openPlanner(page, planFrom({ rome: ['pantheon trevi-fountain spanish-steps'] }));
   await chooseForStop(page, B, 'Replace');
   const offered = page.getByRole('dialog').getByTestId('place-name').first();

@@ -4,10 +4,16 @@ import { MONDAY, openPlanner, planFrom, stopsOn, toast } from './harness/planner
 import { button, openTab, shown } from './harness/saving';
 
 const openCities = (page, city) => button(page, new RegExp(`^${city} \\d+ nights?`)).tap();
-const showDay = (page, day) => page.getByRole('checkbox', { name: new RegExp(`^Show Day ${day},`) }).tap();
+const showDay = (page, day) =>
+  page.getByRole('checkbox', { name: new RegExp(`^Show Day ${day},`) }).tap();
 
-test('acceptance 4: a removed city’s nights move to the other, and the days stay the same', async ({ page }) => {
-  await openPlanner(page, planFrom({ rome: ['pantheon', ''], florence: ['ponte-vecchio', '', ''] }));
+test('acceptance 4: a removed city’s nights move to the other, and the days stay the same', async ({
+  page,
+}) => {
+  await openPlanner(
+    page,
+    planFrom({ rome: ['pantheon', ''], florence: ['ponte-vecchio', '', ''] }),
+  );
   await openCities(page, 'Rome');
   await button(page, 'Remove Florence').tap();
   await expect(toast(page)).toContainText('Removed Florence. 1 stop moved to Set aside');
@@ -17,7 +23,9 @@ test('acceptance 4: a removed city’s nights move to the other, and the days st
   await expect(toast(page)).toContainText('the last one cannot be removed');
 });
 
-test('case 1: moving the dates keeps every stop, and a cut sets stops aside until undone', async ({ page }) => {
+test('case 1: moving the dates keeps every stop, and a cut sets stops aside until undone', async ({
+  page,
+}) => {
   const day = 'pantheon trevi-fountain spanish-steps';
   await openPlanner(page, planFrom({ rome: [day, day, day, day, day] }));
   const stops = page.getByTestId('planner-list').getByTestId('place-name');
@@ -41,8 +49,13 @@ test('case 1: moving the dates keeps every stop, and a cut sets stops aside unti
   await expect(stopsOn(page, 5)).toHaveCount(3);
 });
 
-test('case 2: a trip shortened to 5 days has 5 in Detail and on the Dashboard', async ({ page }) => {
-  await openPlanner(page, planFrom({ rome: ['pantheon', '', '', ''], florence: ['', '', 'ponte-vecchio'] }));
+test('case 2: a trip shortened to 5 days has 5 in Detail and on the Dashboard', async ({
+  page,
+}) => {
+  await openPlanner(
+    page,
+    planFrom({ rome: ['pantheon', '', '', ''], florence: ['', '', 'ponte-vecchio'] }),
+  );
   await page.getByTestId('trip-heading').tap();
   await button(page, 'Decrease Days').tap();
   await button(page, 'Decrease Days').tap();
@@ -59,8 +72,17 @@ test('case 2: a trip shortened to 5 days has 5 in Detail and on the Dashboard', 
   await expect(button(page, /A trip to edit/)).toContainText('5 days');
 });
 
-test('case 4: a Venice night goes to Rome in one step, and an added city is filled in one tap', async ({ page }) => {
-  await openPlanner(page, planFrom({ rome: ['pantheon', '', ''], florence: ['ponte-vecchio', '', ''], venice: ['', '', '', ''] }));
+test('case 4: a Venice night goes to Rome in one step, and an added city is filled in one tap', async ({
+  page,
+}) => {
+  await openPlanner(
+    page,
+    planFrom({
+      rome: ['pantheon', '', ''],
+      florence: ['ponte-vecchio', '', ''],
+      venice: ['', '', '', ''],
+    }),
+  );
   await openCities(page, 'Rome');
   await button(page, 'Increase nights in Rome').tap();
   await button(page, 'From Venice').tap();
@@ -79,15 +101,22 @@ test('case 4: a Venice night goes to Rome in one step, and an added city is fill
   await expect(button(page, /Fix all/)).toBeHidden();
 });
 
-test('a closed door is warned of, with a one-tap fix and a Fix all that is one undo step', async ({ page }) => {
-  await openPlanner(page, planFrom({ rome: ['borghese-gallery pantheon', 'trevi-fountain colosseum', 'capuchin-crypt'] }));
+test('a closed door is warned of, with a one-tap fix and a Fix all that is one undo step', async ({
+  page,
+}) => {
+  await openPlanner(
+    page,
+    planFrom({ rome: ['borghese-gallery pantheon', 'trevi-fountain colosseum', 'capuchin-crypt'] }),
+  );
   await expect(shown(page, 'Closed on Mondays')).toBeVisible();
   await button(page, /^Move to Tuesday, to fix Borghese Gallery/).tap();
   await expect(stopsOn(page, 1)).toHaveText(['Pantheon']);
   await button(page, 'Undo').tap();
 
   await button(page, /Fix all · 2 warnings/).tap();
-  await expect(page.getByRole('dialog')).toContainText(/Closed on Mondays.*Move to Tuesday.*opens at 10:00.*Start at 10:00/);
+  await expect(page.getByRole('dialog')).toContainText(
+    /Closed on Mondays.*Move to Tuesday.*opens at 10:00.*Start at 10:00/,
+  );
   await button(page, 'Make 2 changes').tap();
   await expect(button(page, /Fix all/)).toBeHidden();
   await button(page, 'Undo').tap();
@@ -96,7 +125,9 @@ test('a closed door is warned of, with a one-tap fix and a Fix all that is one u
   await button(page, 'Options for day 1').tap();
   await button(page, 'Start 1 hour later').tap();
   await button(page, /^Swap with Day 2/).tap();
-  await expect(page.getByTestId('planner-list').getByTestId('day-2')).toContainText(/Borghese Gallery.*10:00/);
+  await expect(page.getByTestId('planner-list').getByTestId('day-2')).toContainText(
+    /Borghese Gallery.*10:00/,
+  );
   await expect(shown(page, 'Closed on Mondays')).toBeHidden();
 });
 
@@ -106,7 +137,13 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
     test('case 12: four days across a clock change keep their dates', async ({ page }) => {
       const startDate = `${new Date().getFullYear() + 1}-10-29`;
       await openPlanner(page, planFrom({ rome: ['', '', '', ''] }, startDate));
-      await expect(page.getByTestId('planner-list').getByRole('heading')).toHaveText([/ 29 Oct/, / 30 Oct/, / 31 Oct/, / 1 Nov/, 'Set aside']);
+      await expect(page.getByTestId('planner-list').getByRole('heading')).toHaveText([
+        / 29 Oct/,
+        / 30 Oct/,
+        / 31 Oct/,
+        / 1 Nov/,
+        'Set aside',
+      ]);
     });
   });
 }

@@ -16,7 +16,10 @@ export function planFrom(outline: TripOutline, startDate = MONDAY): Plan {
     id: randomUUID(),
     cityId,
     days: days.map(day => ({
-      stops: (day.match(/\S+/g) ?? []).map(name => ({ id: randomUUID(), attractionId: `${cityId}-${name}` })),
+      stops: (day.match(/\S+/g) ?? []).map(name => ({
+        id: randomUUID(),
+        attractionId: `${cityId}-${name}`,
+      })),
     })),
   }));
   return { title: 'A trip to edit', startDate, stays, setAside: [] };
@@ -32,8 +35,13 @@ export async function shareTrip(page: Page, plan: Plan): Promise<SharedTrip> {
   const owner = await signUpByApi(page.request);
   const { headers } = owner;
   const id = randomUUID();
-  await expect(await page.request.post('/itineraries', { headers, data: { id, ...toContent(plan) } })).toBeOK();
-  const reply = await page.request.put(`/itineraries/${id}/visibility`, { headers, data: { visibility: 'public' } });
+  await expect(
+    await page.request.post('/itineraries', { headers, data: { id, ...toContent(plan) } }),
+  ).toBeOK();
+  const reply = await page.request.put(`/itineraries/${id}/visibility`, {
+    headers,
+    data: { visibility: 'public' },
+  });
   return { id, owner, shareToken: (await reply.json()).shareToken };
 }
 
@@ -58,12 +66,18 @@ export function toast(page: Page): Locator {
   return page.getByTestId('toast');
 }
 
-export async function chooseForStop(page: Page, name: string, option: string | RegExp): Promise<void> {
+export async function chooseForStop(
+  page: Page,
+  name: string,
+  option: string | RegExp,
+): Promise<void> {
   await button(page, `Options for ${name}`).tap();
   await page.getByRole('dialog').getByRole('button', { name: option }).tap();
 }
 
 export async function raiseSheet(page: Page): Promise<void> {
   await button(page, 'Resize the sheet').tap();
-  await expect.poll(async () => (await page.getByTestId('trip-heading').boundingBox())?.y).toBeLessThan(86);
+  await expect
+    .poll(async () => (await page.getByTestId('trip-heading').boundingBox())?.y)
+    .toBeLessThan(86);
 }

@@ -30,7 +30,11 @@ function city(name: string, lat: number, lon: number): City {
   };
 }
 
-export const CITIES = [city('Rome', 41.9, 12.48), city('Florence', 43.77, 11.26), city('Venice', 45.44, 12.33)];
+export const CITIES = [
+  city('Rome', 41.9, 12.48),
+  city('Florence', 43.77, 11.26),
+  city('Venice', 45.44, 12.33),
+];
 
 /** The same hours every week. `ranges` is like "09:00-13:00,15:00-19:00", and Monday is day 0. */
 export function weekly(ranges: string, closedDays: number[] = []): OpeningTable {
@@ -63,9 +67,14 @@ export function place(name: string, changes: Partial<Attraction> = {}): Attracti
 /** Each city has A to P along a line, about five minutes' walk apart. `extras` replace or join them. */
 export function catalogWith(...extras: Attraction[]): Catalog {
   const lettered = CITIES.flatMap(({ id, lat, lon }) =>
-    [...'ABCDEFGHIJKLMNOP'].map((name, at) => place(name, { cityId: id, lat: lat + at * 0.003, lon })),
+    [...'ABCDEFGHIJKLMNOP'].map((name, at) =>
+      place(name, { cityId: id, lat: lat + at * 0.003, lon }),
+    ),
   );
-  return createCatalog(CITIES, [...lettered.filter(({ id }) => !extras.some(extra => extra.id === id)), ...extras]);
+  return createCatalog(CITIES, [
+    ...lettered.filter(({ id }) => !extras.some(extra => extra.id === id)),
+    ...extras,
+  ]);
 }
 
 export const CATALOG = catalogWith();
@@ -82,7 +91,9 @@ export function planOf(daysByCity: Record<string, string[]>): Plan {
   const stays = Object.entries(daysByCity).map(([cityId, days]) => ({
     id: nextId(),
     cityId,
-    days: days.map(day => ({ stops: day.split(' ').flatMap(name => (name ? stopAt(name, cityId) : [])) })),
+    days: days.map(day => ({
+      stops: day.split(' ').flatMap(name => (name ? stopAt(name, cityId) : [])),
+    })),
   }));
   return { title: 'Trip', startDate: MONDAY, stays, setAside: [] };
 }

@@ -1,7 +1,15 @@
 import { createSearch } from '.';
 
 const search = createSearch(
-  [['Colosseum', 'Colosseo'], ["Musée d'Orsay"], ['Louvre', 'Musée du Louvre'], ["St Peter's Basilica"], ['Senso-ji', '浅草寺'], ['Topkapı Palace'], ['Pantheon']],
+  [
+    ['Colosseum', 'Colosseo'],
+    ["Musée d'Orsay"],
+    ['Louvre', 'Musée du Louvre'],
+    ["St Peter's Basilica"],
+    ['Senso-ji', '浅草寺'],
+    ['Topkapı Palace'],
+    ['Pantheon'],
+  ],
   names => names,
 );
 

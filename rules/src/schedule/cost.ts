@@ -24,7 +24,10 @@ export function isCoveredBySharedTicket(day: TimedDay, position: number): boolea
     sharedTicket !== undefined &&
     day.visits.some(({ attraction }, at) => {
       const dearerBy = (attraction?.price ?? 0) - (price ?? 0);
-      return attraction?.sharedTicket === sharedTicket && (dearerBy > 0 || (dearerBy === 0 && at < position));
+      return (
+        attraction?.sharedTicket === sharedTicket &&
+        (dearerBy > 0 || (dearerBy === 0 && at < position))
+      );
     })
   );
 }

@@ -1,28 +1,63 @@
-import { CATALOG, catalogWith, CITIES, edited, idOf, namesByDay, place, planOf, stopAt, weekly } from '../../testing/places';
+import {
+  CATALOG,
+  catalogWith,
+  CITIES,
+  edited,
+  idOf,
+  namesByDay,
+  place,
+  planOf,
+  stopAt,
+  weekly,
+} from '../../testing/places';
 import { formatClock } from '../calendar';
-import { bestCityPosition, countWarnings, createScheduler, describeSlot, findAllFixes, findFix, findReplacements, placeStop } from '.';
+import {
+  bestCityPosition,
+  countWarnings,
+  createScheduler,
+  describeSlot,
+  findAllFixes,
+  findFix,
+  findReplacements,
+  placeStop,
+} from '.';
 
-const open = (name, ranges, closedDays?) => place(name, { ...CATALOG.attraction(`rome-${name.toLowerCase()}`), openingTable: weekly(ranges, closedDays) });
+const open = (name, ranges, closedDays?) =>
+  place(name, {
+    ...CATALOG.attraction(`rome-${name.toLowerCase()}`),
+    openingTable: weekly(ranges, closedDays),
+  });
 
 describe('the best slot', () => {
   function add(plan, name, ...extras) {
     const scheduler = createScheduler(catalogWith(...extras));
     const { edit, slot } = placeStop(plan, stopAt(name), 'rome', scheduler);
-    return [describeSlot(slot, scheduler.catalog).replace(/\s/g, ' '), ...namesByDay(edited(plan, edit, scheduler.catalog), scheduler.catalog)];
+    return [
+      describeSlot(slot, scheduler.catalog).replace(/\s/g, ' '),
+      ...namesByDay(edited(plan, edit, scheduler.catalog), scheduler.catalog),
+    ];
   }
 
   it('case 8: adds beside its neighbours and keeps the others in order', () => {
-    expect(add(planOf({ rome: ['A B C', 'M N'] }), 'D')).toEqual(['Day 1, after C, +5 min', 'A B C D', 'M N']);
+    expect(add(planOf({ rome: ['A B C', 'M N'] }), 'D')).toEqual([
+      'Day 1, after C, +5 min',
+      'A B C D',
+      'M N',
+    ]);
   });
 
   it('avoids a closed day, and a slot that would make another stop late', () => {
-    expect(add(planOf({ rome: ['A B C', 'G H'] }), 'D', open('D', '09:00-18:00', [0]))[2]).toBe('D G H');
+    expect(add(planOf({ rome: ['A B C', 'G H'] }), 'D', open('D', '09:00-18:00', [0]))[2]).toBe(
+      'D G H',
+    );
     expect(add(planOf({ rome: ['A C'] }), 'B', open('C', '10:00-11:30'))[1]).toBe('A C B');
   });
 
   it('puts lunch at midday and an evening place last', () => {
     expect(add(planOf({ rome: ['A B C D E'] }), 'Lunch')[1]).toBe('A B C Lunch D E');
-    expect(add(planOf({ rome: ['A B C'] }), 'Bars', place('Bars', { evening: true }))[1]).toBe('A B C Bars');
+    expect(add(planOf({ rome: ['A B C'] }), 'Bars', place('Bars', { evening: true }))[1]).toBe(
+      'A B C Bars',
+    );
   });
 });
 
@@ -30,7 +65,11 @@ it.each([
   ['Start at 10:00', ['A B'], [open('A', '10:00-18:00')]],
   ['Move to 09:00', ['B C D A'], [open('A', '09:00-10:30')]],
   ['Move to Tuesday', ['A B', 'C'], [open('A', '09:00-18:00', [0])]],
-  ['Swap with Tuesday', ['A B', 'C D'], [open('A', '09:00-18:00', [0]), open('B', '09:00-18:00', [0])]],
+  [
+    'Swap with Tuesday',
+    ['A B', 'C D'],
+    [open('A', '09:00-18:00', [0]), open('B', '09:00-18:00', [0])],
+  ],
   ['Go at 16:00', ['B A'], [open('A', '16:00-18:00'), open('B', '09:00-10:00')]],
   ['Set aside', ['A B'], [open('A', '09:00-18:00', [0])]],
 ])('fixes a warning with "%s"', (label, days, places) => {
@@ -42,7 +81,13 @@ it.each([
 });
 
 it('fixes all that it can in one edit, and names the rest', () => {
-  const scheduler = createScheduler(catalogWith(open('A', '09:00-18:00', [0]), open('E', '09:00-10:30'), open('F', '09:00-18:00', [0, 1])));
+  const scheduler = createScheduler(
+    catalogWith(
+      open('A', '09:00-18:00', [0]),
+      open('E', '09:00-10:30'),
+      open('F', '09:00-18:00', [0, 1]),
+    ),
+  );
   const plan = planOf({ rome: ['A B F', 'C D E'] });
   const { edit, fixes, unfixed } = findAllFixes(plan, scheduler, formatClock);
   const fixed = edited(plan, edit, scheduler.catalog);
@@ -51,9 +96,17 @@ it('fixes all that it can in one edit, and names the rest', () => {
 });
 
 it('offers as replacements the like and near places that are open then and not planned', () => {
-  const scheduler = createScheduler(catalogWith(open('C', '09:00-18:00', [0]), place('D', { category: 'food', lat: 41.909 }), place('E', { openingTable: null })));
+  const scheduler = createScheduler(
+    catalogWith(
+      open('C', '09:00-18:00', [0]),
+      place('D', { category: 'food', lat: 41.909 }),
+      place('E', { openingTable: null }),
+    ),
+  );
   const plan = planOf({ rome: ['A', 'B'] });
-  const names = findReplacements(plan, idOf(plan, 'A'), scheduler).map(({ attraction }) => attraction.name);
+  const names = findReplacements(plan, idOf(plan, 'A'), scheduler).map(
+    ({ attraction }) => attraction.name,
+  );
   expect(names.slice(0, 3)).toEqual(['F', 'G', 'H']);
 });
 

@@ -106,7 +106,12 @@ export function arrive(visit: Visit, arrival: number, closesTheDay: boolean): Ar
 /** Each kind of fault outweighs any number of the next. A day has at most 8 of each. */
 export const FAULT = { missedFixedTime: 1000, eveningByDay: 100, warning: 10, oddLunch: 1 };
 
-export function faultsOf(visit: Visit, arrival: number, { start, problem }: Arrival, closesTheDay: boolean): number {
+export function faultsOf(
+  visit: Visit,
+  arrival: number,
+  { start, problem }: Arrival,
+  closesTheDay: boolean,
+): number {
   const byDay = visit.evening && !closesTheDay && start < EVENING_BEGINS;
   return (
     (problem === null ? 0 : FAULT.warning) +

@@ -14,17 +14,31 @@ jest.mock('../../components/trip/DayHeading', () => ({
 
 const Stack = createNativeStackNavigator();
 const day = number => within(screen.getByTestId(`day-${number}`));
-const namesOn = number => day(number).queryAllByTestId('place-name').map(name => name.props.children);
+const namesOn = number =>
+  day(number)
+    .queryAllByTestId('place-name')
+    .map(name => name.props.children);
 
 async function openPlanner() {
   const app = await new TestPhone().launch();
   const newId = countingIds(500);
-  const days = Array.from({ length: 4 }, () => ({ stops: ROME_ATTRACTIONS.map(({ id }) => ({ id: newId(), attractionId: id })) }));
-  const plan = { title: 'Four days', startDate: '2027-05-03', stays: [{ id: newId(), cityId: ROME.id, days }], setAside: [] };
+  const days = Array.from({ length: 4 }, () => ({
+    stops: ROME_ATTRACTIONS.map(({ id }) => ({ id: newId(), attractionId: id })),
+  }));
+  const plan = {
+    title: 'Four days',
+    startDate: '2027-05-03',
+    stays: [{ id: newId(), cityId: ROME.id, days }],
+    setAside: [],
+  };
   app.drafts.create({ id: 'draft', plan });
   renderWithApp(
     <Stack.Navigator>
-      <Stack.Screen name="CityPlanner" component={CityPlannerScreen} initialParams={{ itineraryId: 'draft' }} />
+      <Stack.Screen
+        name="CityPlanner"
+        component={CityPlannerScreen}
+        initialParams={{ itineraryId: 'draft' }}
+      />
     </Stack.Navigator>,
     app,
   );
@@ -46,7 +60,9 @@ it('redraws only the days that an edit touched', async () => {
   };
   expect(await redrawnBy(() => doByScreenReader(2, 'Pantheon', 'remove'))).toEqual([2]);
   expect(await redrawnBy(() => doByScreenReader(3, 'Pantheon', 'dayAfter'))).toEqual([3, 4]);
-  expect(await redrawnBy(async () => fireEvent.press(screen.getByLabelText('Undo')))).toEqual([3, 4]);
+  expect(await redrawnBy(async () => fireEvent.press(screen.getByLabelText('Undo')))).toEqual([
+    3, 4,
+  ]);
 }, 60_000);
 
 it('gives a screen reader all that dragging does', async () => {
