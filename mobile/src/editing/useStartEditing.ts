@@ -72,7 +72,7 @@ export function useStartEditing(): StartEditing {
       if (firstEdit) {
         planActions(store, itineraryId, view.scheduler.catalog, view.bookings).apply(firstEdit);
       }
-      navigation.push('CityPlanner', { itineraryId });
+      navigation.push('CityPlanner', { itineraryId, ...(!view.own && { sourceId: view.id }) });
     },
   };
 }

@@ -34,7 +34,8 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ItineraryDetail: { itineraryId: string };
   SharedItinerary: { token: string };
-  CityPlanner: { itineraryId: string };
+  /** `sourceId` is the trip that it copies, for when an unedited copy is gone after a restart. */
+  CityPlanner: { itineraryId: string; sourceId?: string };
   /** From a trip, `stopId` names the visit, beside `draftId` (the planner), `itineraryId` or `token`. */
   AttractionDetail: {
     attractionId: string;

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { countingIds, settle } from '../../../testing/memoryDevice';
 import { renderWithApp } from '../../../testing/renderWithApp';
 import { ROME, ROME_ATTRACTIONS } from '../../../testing/samples';
@@ -11,6 +12,9 @@ jest.mock('./PlannerMap', () => ({ PlannerMap: () => null }));
 jest.mock('../../components/trip/DayHeading', () => ({
   DayHeading: jest.fn(jest.requireActual('../../components/trip/DayHeading').DayHeading),
 }));
+
+// Jest's views have no layout.
+View.prototype.getBoundingClientRect = () => ({ top: 0, left: 0, height: 0 });
 
 const Stack = createNativeStackNavigator();
 const day = number => within(screen.getByTestId(`day-${number}`));

@@ -11,7 +11,7 @@ export function CityPlannerScreen({
   route,
   navigation,
 }: StackScreenProps<'CityPlanner'>): ReactElement {
-  const { itineraryId } = route.params;
+  const { itineraryId, sourceId } = route.params;
   const store = useDraftStore();
   const online = useIsOnline();
   const { editor, catalogQuery } = usePlanEditor(itineraryId);
@@ -30,7 +30,9 @@ export function CityPlannerScreen({
   // Opened from a link: one's own trip is edited in place, and any other as a copy.
   useEffect(() => {
     if (!hasDraft && view && navigation.isFocused()) {
-      navigation.setParams({ itineraryId: draftFor(view) });
+      navigation.setParams({ itineraryId: draftFor(view), sourceId: view.own ? undefined : view.id });
+    } else if (unavailable && sourceId) {
+      navigation.setParams({ itineraryId: sourceId, sourceId: undefined });
     }
   });
 

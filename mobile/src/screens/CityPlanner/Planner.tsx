@@ -25,7 +25,7 @@ interface PlannerProps {
 export function Planner({ editor, onBack }: PlannerProps): ReactElement {
   const { tools, dayInView, setDayInView, wanted, sheet, panel, closePanel, selectedId, select } =
     usePlannerState(editor);
-  const layout = usePlannerLayout();
+  const layout = usePlannerLayout(panel?.type === 'preview');
   const saveAndShow = useSaveAndShow();
   const [wholeTrip, setWholeTrip] = useState(false);
   const { id, history } = editor.draft;

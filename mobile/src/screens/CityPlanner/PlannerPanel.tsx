@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { cityName } from '@trip-planner/rules';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { Text } from '../../components/ui';
 import type { PlanEditor } from '../../editing/usePlanEditor';
@@ -11,8 +11,6 @@ import { usePlannerTools } from './plannerContext';
 import { RestingSheet } from './RestingSheet';
 import type { PlannerLayout } from './usePlannerLayout';
 import type { Panel } from './usePlannerState';
-
-const PREVIEW_HEIGHT = 230;
 
 interface PlannerPanelProps {
   panel: Panel;
@@ -31,8 +29,7 @@ export function PlannerPanel({
   onClose,
 }: PlannerPanelProps): ReactElement {
   const { catalog } = usePlannerTools();
-  const { fullHeight, toolbarHeight } = layout;
-  const previewHeight = useMemo(() => [PREVIEW_HEIGHT + toolbarHeight], [toolbarHeight]);
+  const { fullHeight, previewHeight, toolbarHeight } = layout;
   const onIndexChange = useCallback((index: number) => index === -1 && onClose(), [onClose]);
 
   useFocusEffect(

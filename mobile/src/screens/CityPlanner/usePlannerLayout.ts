@@ -6,6 +6,7 @@ import { TOP_BAR_HEIGHT } from './TopBar';
 
 const SIDE_BY_SIDE_FROM = 760;
 const SIDE_WIDTH = 420;
+const PREVIEW_HEIGHT = 200;
 const LOWEST_SHARE = 0.36;
 const MIDDLE_SHARE = 0.68;
 
@@ -14,6 +15,7 @@ export interface PlannerLayout {
   columnWidth: number | undefined;
   heights: number[];
   fullHeight: number[];
+  previewHeight: number[];
   restIndex: number;
   setRestIndex: (index: number) => void;
   toolbarHeight: number;
@@ -22,7 +24,7 @@ export interface PlannerLayout {
   mapInsets: { top: number; bottom: number; left: number };
 }
 
-export function usePlannerLayout(): PlannerLayout {
+export function usePlannerLayout(previewing: boolean): PlannerLayout {
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const [chosenIndex, setRestIndex] = useState(1);
@@ -37,17 +39,21 @@ export function usePlannerLayout(): PlannerLayout {
     [wide, height, full, fullHeight],
   );
   const restIndex = Math.min(chosenIndex, heights.length - 1);
+  const toolbarHeight = TOOLBAR_HEIGHT + bottom;
+  const preview = PREVIEW_HEIGHT + toolbarHeight;
+  const previewHeight = useMemo(() => [preview], [preview]);
   // At full height no map shows, so its camera stays as it was at two thirds.
-  const overMap = wide ? 0 : (heights[Math.min(restIndex, 1)] ?? 0);
+  const resting = heights[Math.min(restIndex, 1)] ?? 0;
+  const overMap = wide ? 0 : previewing ? preview : resting;
   const mapInsets = useMemo(
     () => ({ top: top + TOP_BAR_HEIGHT, bottom: overMap, left: wide ? SIDE_WIDTH : 0 }),
     [top, overMap, wide],
   );
-  const toolbarHeight = TOOLBAR_HEIGHT + bottom;
   return {
     columnWidth: wide ? SIDE_WIDTH : undefined,
     heights,
     fullHeight,
+    previewHeight,
     restIndex,
     setRestIndex,
     toolbarHeight,

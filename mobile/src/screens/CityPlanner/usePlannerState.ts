@@ -20,7 +20,7 @@ export interface PlannerState {
   sheet: OpenSheet | null;
   panel: Panel | null;
   closePanel: () => void;
-  /** The last pin that was tapped. Its row stays marked after the preview has closed. */
+  /** The last pin that was tapped. A stop's row stays marked after the preview has closed. */
   selectedId: string | null;
   select: (id: string | null) => void;
 }
@@ -85,7 +85,11 @@ export function usePlannerState(editor: PlanEditor): PlannerState {
         reveal({ zone, stopId: id });
       }
     };
-    return { tools, select, closePanel: () => setPanel(null) };
+    const closePanel = (): void => {
+      setPanel(null);
+      setSelectedId(id => (id && findStop(latest().plan, id) ? id : null));
+    };
+    return { tools, select, closePanel };
   }, [actions, scheduler, money, bookings, list, drag, navigation, store, draftId]);
 
   const dayInView = Math.min(chosenDay, editor.days.length - 1);
