@@ -56,6 +56,8 @@ test('case 6: a stop is dragged between two stops of another day, saved and reop
     }),
   );
   await raiseSheet(page);
+  // Away from the list's lower edge, where a held stop would scroll it.
+  await page.getByTestId('planner-list').evaluate(list => (list.scrollTop = 100));
   await dragTo(handleOf(page, B), handleOf(page, D), 25);
   await expect(stopsOn(page, 2)).toHaveText([D, B, E]);
   await button(page, 'Save').tap();

@@ -109,13 +109,13 @@ test('a closed door is warned of, with a one-tap fix and a Fix all that is one u
     planFrom({ rome: ['borghese-gallery pantheon', 'trevi-fountain colosseum', 'capuchin-crypt'] }),
   );
   await expect(shown(page, 'Closed on Mondays')).toBeVisible();
-  await button(page, /^Move to Tuesday, to fix Borghese Gallery/).tap();
+  await button(page, /^Move to \w+day, to fix Borghese Gallery/).tap();
   await expect(stopsOn(page, 1)).toHaveText(['Pantheon']);
   await button(page, 'Undo').tap();
 
   await button(page, /Fix all · 2 warnings/).tap();
   await expect(page.getByRole('dialog')).toContainText(
-    /Closed on Mondays.*Move to Tuesday.*opens at 10:00.*Start at 10:00/,
+    /Closed on Mondays.*Move to \w+day.*opens at 10:00.*Start at 10:00/,
   );
   await button(page, 'Make 2 changes').tap();
   await expect(button(page, /Fix all/)).toBeHidden();

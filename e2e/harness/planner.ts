@@ -72,7 +72,7 @@ export async function chooseForStop(
   option: string | RegExp,
 ): Promise<void> {
   await button(page, `Options for ${name}`).tap();
-  await page.getByRole('dialog').getByRole('button', { name: option }).tap();
+  await page.getByRole('dialog').getByRole('button', { name: option, exact: true }).tap();
 }
 
 export async function raiseSheet(page: Page): Promise<void> {

@@ -1,5 +1,6 @@
 import {
-  useCallback,
+  useLayoutEffect,
+  useRef,
   useMemo,
   useSyncExternalStore,
   type ReactElement,
@@ -20,7 +21,8 @@ interface BlockProps extends BlockId {
 export function Block({ zone, stopId, children }: BlockProps): ReactElement {
   const { list, drag } = usePlannerTools();
   const id = useMemo(() => ({ zone, stopId }), [zone, stopId]);
-  const register = useCallback((view: View) => list.register(id, view), [list, id]);
+  const view = useRef<View>(null);
+  useLayoutEffect(() => (view.current ? list.register(id, view.current) : undefined), [list, id]);
   const shift = useSyncExternalStore(drag.subscribe, () => drag.shiftOf(id));
   const lifted = useSyncExternalStore(
     drag.subscribe,
@@ -28,7 +30,7 @@ export function Block({ zone, stopId, children }: BlockProps): ReactElement {
   );
   const glides = !useReducedMotion() && shift !== null;
   return (
-    <View ref={register} collapsable={false} style={lifted && styles.lifted}>
+    <View ref={view} collapsable={false} style={lifted && styles.lifted}>
       <Animated.View style={[{ transform: [{ translateY: shift ?? 0 }] }, glides && MAKE_WAY]}>
         {children}
       </Animated.View>
