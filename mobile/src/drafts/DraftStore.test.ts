@@ -131,6 +131,25 @@ describe('sending', () => {
     expect(app.drafts.removedIds()).toEqual([id]);
   });
 
+  it('holds on to a save until the cached trip has the new version too', async () => {
+    const { phone, app, id, onServer, saveTitle } = await phoneWithTrip();
+    const setMany = phone.storage.setMany.bind(phone.storage);
+    const failingCache = jest
+      .spyOn(phone.storage, 'setMany')
+      .mockImplementation(entries =>
+        Object.keys(entries)[0].startsWith('cache/')
+          ? Promise.reject(new Error())
+          : setMany(entries),
+      );
+    await saveTitle('Edited');
+    expect(app.drafts.get(id).status).toBe('waiting');
+
+    failingCache.mockRestore();
+    const { drafts } = await phone.launch();
+    expect(drafts.get(id).status).toBe('saved');
+    expect(onServer().version).toBe(2);
+  });
+
   it('leaves an edit that was made while the save was on its way', async () => {
     const { app, id, onServer } = await phoneWithTrip();
     editDraft(app, id, { title: 'Saved' });
