@@ -94,6 +94,26 @@ describe('first plans for seeded travellers', () => {
     expect(travel / dealt).toBeLessThanOrEqual(0.5);
   });
 
+  it('can be thinned, turned round and filled again with no new warning', () => {
+    const warned = some =>
+      scheduler.time(some).flatMap(day => day.steps.filter(s => s.problem).map(s => s.visit.stop));
+    const thinned = day => ({ stops: day.stops.filter((_, at) => at % 2 === 0).reverse() });
+    let refilled = 0;
+    for (const trip of trips.slice(0, 40)) {
+      const stays = trip.plan.stays.map(stay => ({ ...stay, days: stay.days.map(thinned) }));
+      const before = { ...trip.plan, stays };
+      const edit = fillDays(before, [0, 1, 2, 3], scheduler, { newId, rates });
+      const after = edit ? applyEdit(before, edit, catalog).plan : before;
+      refilled += edit ? 1 : 0;
+      expect(warned(before)).toEqual(expect.arrayContaining(warned(after)));
+      scheduler.time(before).forEach(({ day, dayIndex }) => {
+        const { stops } = scheduler.time(after)[dayIndex].day;
+        expect(stops.filter(stop => day.stops.includes(stop))).toEqual(day.stops);
+      });
+    }
+    expect(refilled).toBeGreaterThan(35);
+  });
+
   it('are the same when asked for again', () => {
     const again = travellers.slice(0, 10).map(each => tripFor(each, destinationsOf()).plan);
     expect(again).toEqual(trips.slice(0, 10).map(trip => trip.plan));

@@ -53,10 +53,10 @@ export function describeSeason({
     : { words, isPoor };
 }
 
-/** "10 days suggested", or "5 days suggested, so expect free days in your 14" */
+/** "10 days suggested", or "5 days suggested, fewer than your 14" */
 export function describeSuggestedDays(suggested: number, daysAsked: number): string {
   const words = `${countOf(suggested, 'day')} suggested`;
-  return suggested < daysAsked ? `${words}, so expect free days in your ${daysAsked}` : words;
+  return suggested < daysAsked ? `${words}, fewer than your ${daysAsked}` : words;
 }
 
 /** "10 days, €1,500 each, comfort" */

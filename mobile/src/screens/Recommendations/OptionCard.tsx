@@ -61,7 +61,7 @@ export function OptionCard({ option, preference, busy, onPress }: OptionCardProp
       />
       <Reason
         icon="wallet-outline"
-        words={describeBudgetGap(option, preference.budgetPerPerson)}
+        words={`${describeBudgetGap(option, preference.budgetPerPerson)}, before flights`}
         isDrawback={Math.round(option.estCost - preference.budgetPerPerson) > 0}
       />
       <Reason icon="partly-sunny-outline" words={season.words} isDrawback={season.isPoor} />

@@ -1,3 +1,4 @@
+import type { Attraction, City } from '../../contract';
 import type { Board } from './board';
 import { legMinutes, minutesFrom } from './legs';
 import { isEmpty, type Sketch } from './sketch';
@@ -9,14 +10,20 @@ const EXCURSION_MINUTES = 40;
 const APPEAL = { minuteApart: 0.15, minuteOutOfTown: -0.06, mustSee: 3, minuteOfVisit: 0.008 };
 const APPEAL_PER_MINUTE_ON_ARRIVAL = -0.3;
 
-const followsJourney = (day: Sketch): boolean => day.base.journeyMinutes > 0;
+export function followsJourney(day: Sketch): boolean {
+  return day.base.journeyMinutes > 0;
+}
+
+export function isExcursion(city: City, attraction: Attraction): boolean {
+  return legMinutes(city, attraction) > EXCURSION_MINUTES;
+}
 
 /** Starts an empty day with a sight to build it around, away from those of the other days. */
 export function anchorDay(board: Board, day: Sketch): boolean {
   const planned = board.days.flatMap(other => other.visits);
   return board.start(day, ({ attraction, appeal, mustSee }) => {
     const fromCentre = legMinutes(board.city, attraction);
-    if (followsJourney(day) && fromCentre > EXCURSION_MINUTES) {
+    if (followsJourney(day) && isExcursion(board.city, attraction)) {
       return -Infinity;
     }
     if (followsJourney(day)) {

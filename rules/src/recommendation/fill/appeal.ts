@@ -13,7 +13,7 @@ const MUST_SEE_POPULARITY = 5;
 const APPEAL_BY_POPULARITY = [0, 1, 2, 3.5, 5, 8];
 const INTEREST_APPEAL = 3.5;
 /** Below this, a free day is better. */
-export const WORTHWHILE = 2.5;
+const WORTHWHILE = 2.5;
 /** A zoo or a bar street suits those who asked for one. */
 const ACQUIRED_TASTES: Partial<Record<Category, number>> = {
   family: 2,
@@ -36,10 +36,6 @@ export interface Wish {
   attraction: Attraction;
   appeal: number;
   mustSee: boolean;
-}
-
-export function isMustSee(attraction: Attraction): boolean {
-  return attraction.popularity >= MUST_SEE_POPULARITY;
 }
 
 /** May to October in the north, October to April in the south, always in the tropics. */
@@ -83,7 +79,7 @@ export function wishesFor(
     .flatMap((attraction): Wish[] => {
       const { category, popularity } = attraction;
       const cold = category === 'beaches' && !beachSeason;
-      const mustSee = isMustSee(attraction);
+      const mustSee = popularity >= MUST_SEE_POPULARITY;
       const dearness = (attraction.price ?? 0) / money;
       const appeal =
         (APPEAL_BY_POPULARITY[popularity] ?? 0) +

@@ -3,6 +3,7 @@ import type { Wish } from './appeal';
 import type { Board, Hope, Verdict } from './board';
 import { legMinutes, travelWith } from './legs';
 import { OWN_LUNCH_COST } from './meals';
+import { putBestDaysFirst, unhurried } from './pacing';
 import { inBestOrder, withoutVisit } from './placing';
 import { hasRoomFor, isEmpty, thinness, type Sketch } from './sketch';
 import { tighten } from './tighten';
@@ -79,5 +80,6 @@ export function fillCity(board: Board, hasOtherDays: boolean): Sketch[] {
   rearrange(true);
   dropStrays(board);
   addWhileWorthIt(board, false);
-  return board.days.map(inBestOrder);
+  putBestDaysFirst(board);
+  return board.days.map(inBestOrder).map(unhurried);
 }

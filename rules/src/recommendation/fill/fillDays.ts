@@ -8,7 +8,7 @@ import { fillCity } from './fillCity';
 import { isAdded, type Sketch } from './sketch';
 
 /** The theme of a day that a first plan leaves empty. Filling the day clears it. */
-export const FREE_DAY_THEME = 'Free day: your best matches are on other days';
+export const FREE_DAY_THEME = 'Free day: no good matches left';
 
 /** However much a city has, only this many of its best matches are tried. */
 const SHORTLIST = { least: 40, perDay: 4 };

@@ -3,7 +3,7 @@ import type { Attraction } from '../../contract';
 import { bestVisitOrder, findBestSlot, type TimedDay, type Visit } from '../../schedule';
 import { followRoute } from '../../schedule/route';
 import { toVisit } from '../../schedule/visit';
-import { hasRoomFor, insertedAt, sketchDay, sketchExactly, type Sketch } from './sketch';
+import { hasRoomFor, insertedAt, isOurs, sketchDay, sketchExactly, type Sketch } from './sketch';
 import { sameness } from './variety';
 
 /** The best order may cost this much in mealtimes, so that the planner has nothing to suggest. */
@@ -55,7 +55,7 @@ export function withoutVisit({ base, visits }: Sketch, visit: Visit): Sketch | n
 /** A day that was empty, in its best order. The traveller's own stops are never reordered. */
 export function inBestOrder(sketch: Sketch): Sketch {
   const { base, route, start } = sketch;
-  if (base.visits.length > 0) {
+  if (!isOurs(sketch)) {
     return sketch;
   }
   const visits = route.steps.map(step => step.visit);

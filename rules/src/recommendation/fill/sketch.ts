@@ -46,6 +46,11 @@ export function untouched(base: TimedDay): Sketch {
   return { base, visits, start, route: base, minutes, daytime: daytimeOf(visits), cost };
 }
 
+/** The day held nothing of the traveller's own, so all of it may be rearranged. */
+export function isOurs({ base }: Sketch): boolean {
+  return base.visits.length === 0;
+}
+
 export function isEmpty(sketch: Sketch): boolean {
   return sketch.visits.length === 0;
 }
@@ -103,8 +108,11 @@ export function hasRoomFor(stops: number, minutes: number): boolean {
 }
 
 /** These visits in this very order, or null if that makes a bad day. */
-export function sketchExactly(base: TimedDay, order: readonly Visit[]): Sketch | null {
-  const start = startFor(base, order[0]);
+export function sketchExactly(
+  base: TimedDay,
+  order: readonly Visit[],
+  start: number = startFor(base, order[0]),
+): Sketch | null {
   return judge(base, start, followRoute(order, start, base.origin));
 }
 

@@ -6,10 +6,13 @@ export type OptionOrder = (typeof OPTION_ORDERS)[number];
 
 /**
  * The score counts one beach the same as twenty. This counts them all, for each country of the
- * option, and is low when any one interest is poorly served.
+ * option, and is low when any one interest is poorly served. Beaches out of season do not count.
  */
-function richness({ matches, countryCodes }: Recommendation): number {
-  return mean(matches.map(({ count }) => Math.log(count / countryCodes.length + 0.1)));
+function richness({ matches, countryCodes, coldBeaches }: Recommendation): number {
+  const usable = matches.map(({ interest, count }) =>
+    interest === 'beaches' && coldBeaches ? 0 : count,
+  );
+  return mean(usable.map(count => Math.log(count / countryCodes.length + 0.1)));
 }
 
 const RANK: Record<OptionOrder, (option: Recommendation) => number> = {
