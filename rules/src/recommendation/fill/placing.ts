@@ -1,9 +1,10 @@
 import type { Catalog } from '../../catalog';
 import type { Attraction } from '../../contract';
+import { inserted } from '../../itinerary/results';
 import { bestVisitOrder, findBestSlot, type TimedDay, type Visit } from '../../schedule';
 import { followRoute } from '../../schedule/route';
 import { toVisit } from '../../schedule/visit';
-import { hasRoomFor, insertedAt, isOurs, sketchDay, sketchExactly, type Sketch } from './sketch';
+import { hasRoomFor, isOurs, sketchDay, sketchExactly, type Sketch } from './sketch';
 import { sameness } from './variety';
 
 /** The best order may cost this much in mealtimes, so that the planner has nothing to suggest. */
@@ -35,7 +36,7 @@ export function withAttraction(
     return null;
   }
   const at = (position: number): Sketch | null =>
-    sketchDay(base, insertedAt(visits, visit, position));
+    sketchDay(base, inserted(visits, visit, position));
   // The best slot knows nothing of mealtimes, so a place to eat tries every position.
   const slot =
     attraction.category === 'food' ? null : findBestSlot([asTimedDay(sketch)], stop, catalog);

@@ -1,4 +1,5 @@
 import type { Stop } from '../../contract';
+import { inserted } from '../../itinerary/results';
 import type { Route, RouteStep, TimedDay, Visit } from '../../schedule';
 import { followRoute } from '../../schedule/route';
 import { lacksLunch, LUNCH, lunchPositions, missesMealtime, OWN_LUNCH_COST } from './meals';
@@ -133,10 +134,6 @@ function judge(base: TimedDay, start: number, route: Route): Sketch | null {
   };
 }
 
-export function insertedAt(visits: readonly Visit[], visit: Visit, position: number): Visit[] {
-  return [...visits.slice(0, position), visit, ...visits.slice(position)];
-}
-
 /** These visits in this order, with a lunch where one is needed, or null if that makes a bad day. */
 export function sketchDay(base: TimedDay, visits: readonly Visit[]): Sketch | null {
   const start = startFor(base, visits[0]);
@@ -145,7 +142,7 @@ export function sketchDay(base: TimedDay, visits: readonly Visit[]): Sketch | nu
     return judge(base, start, route);
   }
   for (const position of lunchPositions(route, start)) {
-    const sketch = sketchExactly(base, insertedAt(visits, LUNCH, position));
+    const sketch = sketchExactly(base, inserted(visits, LUNCH, position));
     if (sketch) {
       return sketch;
     }

@@ -8,6 +8,7 @@ import {
 } from '../../contract';
 import { sampleHotels } from '../../hotel';
 import { findGroups, type Group } from './groups';
+import { mean, median } from './statistics';
 
 /** What ranking needs to know of a country. Prices are in its own currency. */
 export interface Destination {
@@ -25,15 +26,6 @@ export interface Destinations {
   catalog: Catalog;
   byCode: ReadonlyMap<string, Destination>;
   groups: readonly Group[];
-}
-
-export function mean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / Math.max(1, values.length);
-}
-
-export function median(values: readonly number[]): number {
-  const sorted = [...values].sort((a, b) => a - b);
-  return mean(sorted.slice(Math.floor((sorted.length - 1) / 2), Math.floor(sorted.length / 2) + 1));
 }
 
 function toDestination(country: Country, cities: readonly City[], catalog: Catalog): Destination {

@@ -1,6 +1,7 @@
 import { MOST_COUNTRIES, type City } from '../../contract';
 import { distanceMeters } from '../../geo';
 import { journeysOf, travelOrder } from '../planning/travelOrder';
+import { sum } from './statistics';
 
 const SHORT_HOP_METERS = 900_000;
 /** A country's very nearest neighbour may be a three-hour flight away, as in South America. */
@@ -40,7 +41,7 @@ function findNeighbours(countries: CitiesByCountry): Map<string, string[]> {
 
 function toGroup(codes: readonly string[], countries: CitiesByCountry): Group {
   const mainCities = travelOrder(codes.flatMap(code => countries.get(code)?.[0] ?? []));
-  const travel = journeysOf(mainCities).reduce((sum, minutes) => sum + minutes, 0);
+  const travel = sum(journeysOf(mainCities));
   return {
     countryCodes: mainCities.map(city => city.countryCode),
     leastDays: Math.max(

@@ -1,9 +1,10 @@
 import { createCatalog } from '../../catalog';
 import { adviseOnOptions, describeBudgetGap, describeMatches, describeSeason } from '../wording';
-import { createDestinations, median } from './destinations';
+import { createDestinations } from './destinations';
 import { budgetFitOf, estimateCost, matchScore, suggestDays } from './formulas';
 import { recommend } from './recommend';
 import { sortOptions } from './sortOptions';
+import { median } from './statistics';
 
 // Every city has one hotel of each style, at exactly its room price.
 jest.mock('../../hotel', () => ({

@@ -2,8 +2,9 @@ import type { City, PreferenceRequest, RateTable, Recommendation } from '../../c
 import { toMajor } from '../../money';
 import { isBeachSeason } from '../fill/appeal';
 import { listOf } from '../wording';
-import { mean, type Destination, type Destinations } from './destinations';
+import type { Destination, Destinations } from './destinations';
 import { budgetFitOf, estimateCost, matchScore, monthsOf, suggestDays } from './formulas';
+import { mean, sum } from './statistics';
 
 const LEAST_SCORE = 20;
 const MOST_GROUPS = 8;
@@ -27,8 +28,6 @@ interface Candidate {
   counts: number[];
   score: number;
 }
-
-const sum = (values: readonly number[]): number => values.reduce((a, b) => a + b, 0);
 
 function appraise(
   destinations: Destinations,

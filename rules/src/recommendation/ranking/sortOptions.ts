@@ -1,5 +1,5 @@
 import type { Recommendation } from '../../contract';
-import { mean } from './destinations';
+import { mean } from './statistics';
 
 export const OPTION_ORDERS = ['score', 'interests', 'cost'] as const;
 export type OptionOrder = (typeof OPTION_ORDERS)[number];
