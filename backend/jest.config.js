@@ -1,8 +1,4 @@
-const jsc = {
-  target: 'es2022',
-  parser: { syntax: 'typescript', decorators: true },
-  transform: { legacyDecorator: true, decoratorMetadata: true },
-};
+const jsc = require('./test/support/swc-options');
 
 module.exports = {
   displayName: 'backend',

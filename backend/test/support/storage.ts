@@ -22,14 +22,14 @@ async function createPostgresDatabase() {
 }
 
 /** An empty data folder, and an empty database of the kind that this Jest project runs on. */
-export async function createStorage(): Promise<TestStorage> {
+export async function createStorage(onPostgres = ON_POSTGRES): Promise<TestStorage> {
   const folder = await mkdtemp(join(tmpdir(), 'trip-planner-test-'));
   return {
     env: {
       PORT: '0',
       HOST: '127.0.0.1',
       DATA_DIR: folder,
-      DATABASE_URL: ON_POSTGRES ? await createPostgresDatabase() : '',
+      DATABASE_URL: onPostgres ? await createPostgresDatabase() : '',
       PUBLIC_URL: '',
       TRUST_PROXY: '',
       RATE_LIMIT: 'off',

@@ -1,3 +1,4 @@
+import type { Type } from '@nestjs/common';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { Test, type TestingModuleBuilder } from '@nestjs/testing';
 import { AccountService } from '../../src/account/account.service';
@@ -30,15 +31,18 @@ export interface TestAppOptions {
   /** For a restart or a second server. Storage that is passed in outlives `close`. */
   storage?: TestStorage;
   clock?: TestClock;
+  imports?: Type[];
   override?: (builder: TestingModuleBuilder) => TestingModuleBuilder;
 }
 
 /** The whole backend on a free port: on SQLite, or on PostgreSQL under jest.postgres.config.js. */
 export async function startTestApp(options: TestAppOptions = {}) {
-  const { env, clock = new TestClock(), override = builder => builder } = options;
+  const { env, imports = [], clock = new TestClock(), override = builder => builder } = options;
   const storage = options.storage ?? (await createStorage());
   const settings = new Settings({ ...storage.env, ...env });
-  const builder = Test.createTestingModule({ imports: [AppModule.with(settings, clock)] });
+  const builder = Test.createTestingModule({
+    imports: [AppModule.with(settings, clock), ...imports],
+  });
   const app = (await override(builder).compile()).createNestApplication<NestExpressApplication>({
     bodyParser: false,
     forceCloseConnections: true,
