@@ -1,3 +1,4 @@
+import { ConsoleLogger } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { once } from 'node:events';
@@ -35,7 +36,7 @@ export async function serve(settings: Settings): Promise<void> {
     logger: false,
   });
   try {
-    app.useLogger(['error', 'warn']);
+    app.useLogger(new ConsoleLogger({ logLevels: ['error', 'warn'], colors: false }));
     configureHttp(app);
     await app.init();
     const address = await listen(app, settings);

@@ -8,17 +8,19 @@ import { accountAt, PASSWORD, signUpAt } from './support/callers';
 import { killProcesses, runCommand, startServerProcess } from './support/processes';
 import { uploadSamplePhoto } from './support/sample-photo';
 import { createStorage, type TestStorage } from './support/storage';
-import { startTestApp, type Account } from './support/test-app';
+import { startTestApp, type Account, type TestApp } from './support/test-app';
 import { createTrip, publishTrip } from './support/trips';
 
 let storage: TestStorage;
+const apps: TestApp[] = [];
 beforeEach(async () => (storage = await createStorage()));
 afterEach(async () => {
   await killProcesses();
+  await Promise.all(apps.splice(0).map(app => app.close()));
   await storage.remove();
 });
 
-/** Saves a trip over and over, until the server goes or `stop` is called. */
+/** Saves a trip over and over, until the server goes or `stopped` is set. */
 async function keepSaving(owner: Account) {
   const trip = await createTrip(owner, { title: 'Version 1' });
   const progress = { id: trip.id, acknowledged: 1, stopped: false };
@@ -87,6 +89,7 @@ it('logs a fault without any password or token, and stops cleanly on SIGTERM', a
 
 it('backs up while saves go on, and restores accounts, trips and photos', async () => {
   const live = await startTestApp({ storage });
+  apps.push(live);
   const editor = await live.signUpEditor();
   const photo = await uploadSamplePhoto(editor);
   const { body: photoBytes } = await live.guest.get(photo.url).expect(200);
@@ -96,16 +99,15 @@ it('backs up while saves go on, and restores accounts, trips and photos', async 
   const backup = await runCommand(storage, ['backup', file]);
   saver.stopped = true;
   await saver.done;
-  await live.close();
   expect(backup).toEqual({ code: 0, output: `Backed up to ${file}\n` });
   expect(statSync(file).mode & 0o077).toBe(0);
 
   const elsewhere = await createStorage();
   expect(await runCommand(elsewhere, ['restore', file])).toMatchObject({ code: 0 });
   const restored = await startTestApp({ storage: elsewhere, clock: live.clock });
+  apps.push(restored);
   const trip = await accountAt(restored.url, editor).get(`/itineraries/${saver.id}`);
   const restoredPhoto = await restored.guest.get(photo.url);
-  await restored.close();
   expect(trip.body.version).toBeGreaterThanOrEqual(before);
   expect(trip.body.title).toBe(`Version ${trip.body.version}`);
   expect(restoredPhoto.body).toEqual(photoBytes);

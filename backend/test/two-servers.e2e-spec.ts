@@ -107,7 +107,12 @@ it('charges a payment once, and agrees that a booking has expired', async () => 
   ).toHaveLength(1);
 
   const createdAt = new Date(Date.now() - 16 * millisecondsInMinute).toISOString();
-  await db.updateTable('bookings').set({ createdAt }).where('id', '=', forgotten.id).execute();
+  const document = JSON.stringify({ ...forgotten, createdAt });
+  await db
+    .updateTable('bookings')
+    .set({ createdAt, document })
+    .where('id', '=', forgotten.id)
+    .execute();
   expect((await onBoth(`/bookings/${forgotten.id}`)).body).toMatchObject({
     status: 'failed',
     endedBecause: 'expired',

@@ -12,8 +12,12 @@ export function guestAt(url: string): Caller {
   return request.agent(url);
 }
 
-export function accountAt(url: string, session: Session): Account {
-  return Object.assign(guestAt(url).auth(session.sessionToken, { type: 'bearer' }), session);
+export function accountAt(url: string, { sessionToken, refreshToken, user }: Session): Account {
+  return Object.assign(guestAt(url).auth(sessionToken, { type: 'bearer' }), {
+    sessionToken,
+    refreshToken,
+    user,
+  });
 }
 
 export async function signUpAt(url: string, displayName = 'Test Traveller'): Promise<Account> {

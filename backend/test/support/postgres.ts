@@ -1,9 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { chownSync, existsSync, mkdtempSync, readdirSync, realpathSync, rmSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
-import { delimiter, join } from 'node:path';
+import { delimiter, dirname, join } from 'node:path';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
@@ -19,7 +19,7 @@ export function postgresPrograms() {
       'These tests need PostgreSQL: apt install postgresql, or brew install postgresql.',
     );
   }
-  return folder;
+  return dirname(realpathSync(join(folder, 'initdb')));
 }
 
 // PostgreSQL refuses to run as root.
