@@ -22,6 +22,19 @@ const MARGIN_DAYS = 2;
 const SUN_TIMES = /sunrise|sunset|dawn|dusk/i;
 const ALWAYS_CLOSED = /^\s*(off|closed)\s*$/i;
 
+/** The library reads these, but often wrongly: "Mo-Fr 10:00-21:00 Sa 09:00-12:00" as one rule. */
+const GUESSWORK = new Set([
+  'use_multi',
+  'vague',
+  'switched',
+  'omit_ko',
+  'ambiguous_word',
+'ambiguous_single_digit_hour',
+  'interpreted_as_year',
+]);
+/** "L-V" is Monday to Friday in Spain, and the weekend to the library. */
+const ONE_LETTER_DAYS = /(?<!\p{L})\p{L}\s*[-–]\s*\p{L}(?!\p{L})/u;
+
 function withoutPublicHolidays(hours: string): string {
   return hours
     .replace(/\bPH\s*,\s*|\s*,\s*PH\b(?=\s*[,\d]|\s+off)/g, '')
@@ -36,7 +49,11 @@ function readIntervals(hours: string, countryCode: string, span: DateSpan): Inte
   const minutesTo = (moment: Date): number => Math.round((moment.getTime() - first) / MINUTE_MS);
   const location = { address: { country_code: countryCode.toLowerCase(), state: '' } } as Location;
   try {
-    return new Library(hours, location)
+    const reading = new Library(hours, location);
+    if (reading.getStructuredWarnings().some(({ type }) => GUESSWORK.has(type))) {
+      return null;
+    }
+    return reading
       .getOpenIntervals(
         dayStart(-MARGIN_DAYS),
         dayStart(daysBetween(span.from, span.until) + 1 + MARGIN_DAYS),
@@ -71,7 +88,7 @@ function addInterval(days: DayHours[], { start, end, unknown }: Interval): void 
  * Public holidays are left out in a country whose holidays the library does not know.
  */
 export function dailyHours(hours: string, countryCode: string, span: DateSpan): DayHours[] | null {
-  if (SUN_TIMES.test(hours)) {
+  if ([SUN_TIMES, ONE_LETTER_DAYS].some(pattern => pattern.test(hours))) {
     return null;
   }
   const intervals =

@@ -5,8 +5,9 @@ import type OpeningHours from 'opening_hours';
 
 /** A `Date` whose local time is UTC, so that no day has a clock change. */
 export class WallClockDate extends Date {
-  constructor(...parts: [number] | [number, number, ...number[]]) {
-    super(parts.length === 1 ? parts[0] : Date.UTC(...(parts as [number, number])));
+  constructor(...parts: number[]) {
+    const [time = Date.now()] = parts;
+    super(parts.length > 1 ? Date.UTC(...(parts as [number, number])) : time);
   }
 
   override getTimezoneOffset(): number {

@@ -76,7 +76,19 @@ it.each([
   '18:00+',
   '2019 10:00-18:00',
   'Mo 25:99',
+  'daily',
+  'Mo-Fr 10:00-21:00 Sa 09:00-12:00',
+  'L - V: 09:00 - 17:00',
+  'Mo-Fr 9:00-5:00',
 ])('takes %p as unknown', hours => expect(compile(hours)).toBeNull());
+
+it.each(['Mo-Fr 9:00-17:00', 'Mon - Fri 9am-5pm', 'mo-fr 09.00–17.00'])(
+  'reads the sloppy %p',
+  hours => expect(compile(hours)).toEqual(compile('Mo-Fr 09:00-17:00')),
+);
+
+it('reads a place that is closed', () =>
+  expect(hoursOn(compile('closed'), '2027-05-07')).toEqual([]));
 
 it('keeps one unknown day apart from the known ones', () => {
   const table = compile('Mo-Fr 09:00-17:00; Sa 10:00-12:00 "call first"');
