@@ -29,7 +29,7 @@ const GUESSWORK = new Set([
   'switched',
   'omit_ko',
   'ambiguous_word',
-'ambiguous_single_digit_hour',
+  'ambiguous_single_digit_hour',
   'interpreted_as_year',
 ]);
 /** "L-V" is Monday to Friday in Spain, and the weekend to the library. */
