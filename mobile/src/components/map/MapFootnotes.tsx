@@ -10,24 +10,31 @@ interface MapFootnotesProps {
   camera: Camera;
   /** The street pack's credit, where there is a pack. */
   attribution?: string;
+  /** On a thumbnail there is room only for the scale in a city, and the credit beyond one. */
+  brief?: boolean;
 }
 
 /** The scale bar and the credit for what is in view, along the foot of its parent. */
-export function MapFootnotes({ camera, attribution }: MapFootnotesProps): ReactElement {
+export function MapFootnotes({ camera, attribution, brief }: MapFootnotesProps): ReactElement {
   const scale = scaleOf(camera);
   const inCity = camera.zoom >= COAST_GONE;
-  const credit = inCity ? (attribution ?? 'Streets not shown') : 'Made with Natural Earth';
+  const cityCredit = attribution ?? (brief ? undefined : 'Streets not shown');
+  const credit = inCity ? cityCredit : 'Natural Earth';
   return (
     <View style={styles.row}>
-      <View accessible role="img" aria-label={`Scale bar, ${scale.label}`}>
-        <Text variant="caption" maxFontSizeMultiplier={1.3} style={styles.note}>
-          {scale.label}
+      {(inCity || !brief) && (
+        <View accessible role="img" aria-label={`Scale bar, ${scale.label}`}>
+          <Text variant="caption" maxFontSizeMultiplier={1.3} style={styles.note}>
+            {scale.label}
+          </Text>
+          <View style={[styles.bar, { width: scale.width }]} />
+        </View>
+      )}
+      {credit ? (
+        <Text variant="caption" maxFontSizeMultiplier={1.3} style={[styles.note, styles.credit]}>
+          {credit}
         </Text>
-        <View style={[styles.bar, { width: scale.width }]} />
-      </View>
-      <Text variant="caption" maxFontSizeMultiplier={1.3} style={[styles.note, styles.credit]}>
-        {credit}
-      </Text>
+      ) : null}
     </View>
   );
 }
@@ -40,13 +47,13 @@ const styles = StyleSheet.create({
     bottom: space.sm,
     flexDirection: 'row',
     alignItems: 'flex-end',
-    justifyContent: 'space-between',
     gap: space.md,
     pointerEvents: 'none',
   },
   note: { fontSize: typeScale.label.fontSize },
   credit: {
     flexShrink: 1,
+    marginLeft: 'auto',
     textAlign: 'right',
     backgroundColor: mapColors.veil,
     paddingHorizontal: space.xs,

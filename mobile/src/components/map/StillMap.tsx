@@ -11,7 +11,8 @@ import type { Overlays } from './style/overlayLayers';
 
 /** Room for the scale bar and the credit. */
 const INSETS = { top: 0, bottom: 20, left: 0 };
-const MARGIN = { x: 48, y: 24 };
+const MARGIN = { x: 40, y: 22 };
+const THUMBNAIL_WIDTH = 260;
 
 export interface Scene {
   /** What a screen reader says for the whole picture. */
@@ -43,7 +44,11 @@ function SceneView({ scene, frame, onFail }: SceneViewProps): ReactElement {
       <View style={styles.untouchable} aria-hidden>
         <MapEngine {...view} animated={false} onFail={onFail} />
       </View>
-      <MapFootnotes camera={view.camera} attribution={scene.attribution} />
+      <MapFootnotes
+        camera={view.camera}
+        attribution={scene.attribution}
+        brief={frame.width < THUMBNAIL_WIDTH}
+      />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { samePoint } from './camera';
 import { cityPin, DISTRICT_ZOOM, TRIP_ZOOM } from './placePins';
-import { cityBackdrop, routeShapes, walkingRings } from './shapes';
+import { glowAround, routeShapes, walkingRings } from './shapes';
 import { StillMap, type Scene } from './StillMap';
 import { useSameList } from './useSameList';
 
@@ -21,7 +21,7 @@ function cityScene(city: City, stops: readonly Point[]): Scene {
   return {
     label: `Map of the trip’s stops in ${city.name}`,
     pins: stops.map((point, at) => ({ id: String(at), kind: 'dot', point, label: '' })),
-    overlays: { ...cityBackdrop(city, stops, null), ...walkingRings(city) },
+    overlays: { glow: glowAround(stops), rings: walkingRings(city).rings },
     shown: stops,
     closestZoom: DISTRICT_ZOOM,
   };

@@ -40,7 +40,7 @@ it('gives every one of several stops on one spot room to be tapped', () => {
 });
 
 it('writes a name on a side that the route and the screen’s edge leave clear', () => {
-  const route = [pin('west', 'stop', -0.002), pin('middle', 'stop'), pin('east', 'stop', 0.007)];
+  const route = [pin('west', 'stop', -0.002), pin('middle', 'stop'), pin('east', 'stop', 0.0075)];
   const frame = { ...size, top: 0, bottom: 0, left: 0 };
   const { features } = pinNames(route, route, { center, zoom: 14 }, frame);
   expect(features.map(({ properties }) => properties?.anchor)).toEqual(['right', 'top', 'top']);

@@ -7,27 +7,30 @@ import { collect, mark } from './shapes';
 export const ANCHORS = ['left', 'right', 'top', 'bottom'] as const;
 export type Anchor = (typeof ANCHORS)[number];
 
-/** About how far a name reaches from its pin, along the way that each anchor sends it. */
-const REACH: Record<Anchor, Pixel> = {
-  left: { x: 120, y: 0 },
-  right: { x: -120, y: 0 },
-  top: { x: 0, y: 45 },
-  bottom: { x: 0, y: -45 },
+/** The way that each anchor sends a name from its pin. */
+const DIRECTIONS: Record<Anchor, Pixel> = {
+  left: { x: 1, y: 0 },
+  right: { x: -1, y: 0 },
+  top: { x: 0, y: 1 },
+  bottom: { x: 0, y: -1 },
 };
+/** A rough measure of a name, in pixels. Longer ones wrap. */
+const NAME = { gap: 20, letterWidth: 7, maxWidth: 100, height: 25 };
 const OFF_SCREEN_COST = 3;
 /** A leg further than about 50° from a name's direction passes clear of it. */
 const CLEAR_COSINE = 0.65;
 
 /** The side that stays in the free part and lies furthest from the legs that meet the pin. */
-function bestAnchor(at: Pixel, neighbours: readonly Pixel[], frame: Frame): Anchor {
+function bestAnchor(name: string, at: Pixel, neighbours: readonly Pixel[], frame: Frame): Anchor {
+  const width = Math.min(NAME.maxWidth, name.length * NAME.letterWidth);
   const cost = (anchor: Anchor): number => {
-    const reach = REACH[anchor];
-    const [x, y] = [at.x + reach.x, at.y + reach.y];
+    const way = DIRECTIONS[anchor];
+    const [x, y] = [at.x + way.x * (NAME.gap + width), at.y + way.y * (NAME.gap + NAME.height)];
     const outside =
       x < frame.left || x > frame.width || y < frame.top || y > frame.height - frame.bottom;
     return neighbours.reduce(
       (sum, to) => {
-        const turn = Math.atan2(to.y - at.y, to.x - at.x) - Math.atan2(reach.y, reach.x);
+        const turn = Math.atan2(to.y - at.y, to.x - at.x) - Math.atan2(way.y, way.x);
         return sum + Math.max(0, Math.cos(turn) - CLEAR_COSINE);
       },
       outside ? OFF_SCREEN_COST : 0,
@@ -52,7 +55,7 @@ export function pinNames(
       }
       const position = route.findIndex(({ id }) => id === pin.id);
       const neighbours = route.filter((_, at) => position >= 0 && Math.abs(at - position) === 1);
-      const anchor = bestAnchor(onScreen(pin), neighbours.map(onScreen), frame);
+      const anchor = bestAnchor(pin.name, onScreen(pin), neighbours.map(onScreen), frame);
       return mark(pin.point, { size, rank, anchor, name: pin.name, strong: isProminent(pin) });
     }),
   );

@@ -79,6 +79,10 @@ function unpackStreets(pack: StreetPack): Overlays {
   };
 }
 
+export function glowAround(sights: readonly Point[]): FeatureCollection {
+  return collect(sights.map(sight => mark(sight)));
+}
+
 /** A city's districts, with its streets if there is a pack, or else a glow where its sights are. */
 export function cityBackdrop(
   city: City,
@@ -87,7 +91,7 @@ export function cityBackdrop(
 ): Overlays {
   const districts = collect(city.districts.map(place => mark(place, { name: place.name })));
   if (!streets) {
-    return { districts, glow: collect(sights.map(sight => mark(sight))) };
+    return { districts, glow: glowAround(sights) };
   }
   const overlays = unpacked.get(streets) ?? unpackStreets(streets);
   unpacked.set(streets, overlays);

@@ -35,6 +35,12 @@ export function listenForGestures(map: GlMap, gestures: () => MapGestures | unde
   for (const ending of ['mouseup', 'touchend', 'touchcancel', 'dragstart', 'remove'] as const) {
     map.on(ending, release);
   }
+  map.on('touchend', ({ originalEvent }) => {
+    // The lifted finger would otherwise click on whatever its long press has opened.
+    if (held && originalEvent.cancelable) {
+      originalEvent.preventDefault();
+    }
+  });
   map.on('click', event => {
     if (!held && onGround(event)) {
       gestures()?.onPressEmpty();

@@ -2,7 +2,7 @@ import type { Point } from '@trip-planner/rules';
 import { memo, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStreets } from '../../../api/map';
-import { centreOn, type Frame } from '../../../components/map/camera';
+import { centreOn, toScreen, type Frame } from '../../../components/map/camera';
 import type { MapGestures } from '../../../components/map/engineContract';
 import { MapEngine } from '../../../components/map/MapEngine';
 import { samePin, spreadPins, type Pin } from '../../../components/map/pin';
@@ -80,7 +80,11 @@ export const LiveMap = memo(function LiveMap({
     };
   }, [events, moveTo, noteMoved]);
 
-  const others = clusters.visible(camera.view, frame).filter(pin => pin.id !== leadingPins[0]?.id);
+  const others = clusters
+    .visible(camera.view, frame)
+    .filter(pin => pin.id !== leadingPins[0]?.id)
+    // Under the header a pin could be taken for one of its buttons.
+    .filter(pin => toScreen(pin.point, camera.view, frame).y > frame.top);
   const spread = spreadPins([...leadingPins, ...others], camera.view.zoom);
   const pins = useSameList(you.pin ? [...spread, you.pin] : spread, samePin);
   const names = useMemo(
