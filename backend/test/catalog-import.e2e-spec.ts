@@ -102,6 +102,13 @@ describe('a CSV', () => {
     expect((await attraction('paris-eiffel-tower')).openingTable).not.toBeNull();
   });
 
+  it.each(['24-Jul', '24/07/2027', '24. Jul', '7/24/27', '2027-07-24'])(
+    'reads %p as the 24/7 that a spreadsheet took for a date',
+    async hours => {
+      expect(await totals(`id,hours\nbarcelona-gracia,${hours}`)).toMatch(/0 changed, 1 unchanged/);
+    },
+  );
+
   it('withdraws a place, which stays readable but is no longer offered', async () => {
     await imports().import('id,withdrawn\nrome-bioparco,yes');
     const { body } = await server.guest.get('/cities/rome/attractions');

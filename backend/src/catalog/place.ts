@@ -19,7 +19,10 @@ export function applyPatches(
 ): Place[] {
   const places = new Map(bundled.map(place => [place.id, place]));
   for (const [id, patch] of patches) {
-    places.set(id, applyPatch(places.get(id), patch));
+    // Without a city it patches a place that the bundled data has dropped.
+    if (places.has(id) || patch.cityId) {
+      places.set(id, applyPatch(places.get(id), patch));
+    }
   }
   return [...places.values()];
 }

@@ -35,6 +35,7 @@ function cleanCell(cell: string): string {
   const text = cell
     .normalize('NFC')
     .replace(/\u200b/g, '')
+    .replace(/\u00a0/g, ' ')
     .trim();
   return text.startsWith("'") && FORMULA.test(text) ? text.slice(1) : text;
 }

@@ -12,6 +12,11 @@ const LIST_SEPARATOR = ' | ';
 const CLEARS_A_VALUE = /^unknown$/i;
 const CURRENCY_MARK = /^(\p{Sc}|\p{L}{2,3}(?=\s*\d))\s*|\s*(\p{Sc}|(?<=[\d\s])\p{L}{1,3})$/gu;
 
+/** A spreadsheet takes "24/7" for 24 July, and saves it as a date. */
+const JULY_24 =
+  /^(24[-/. ]+(jul\p{L}*|0?7)|(\d{4}[-/])?(jul\p{L}*|0?7)[-/. ]+24)([-/., ]+(\d{2}|\d{4})?)?$/iu;
+
+const asHours = (text: string): string => (JULY_24.test(text) ? '24/7' : text);
 const asText: CellReader = text => text;
 const asWord: CellReader = text => foldText(text);
 const asList: CellReader = text => text.split(/\s+\|\s+/);
@@ -25,7 +30,7 @@ const asYesOrNo: CellReader = (text, column) =>
 /** In the order of the exported columns. */
 const FIELDS = {
   name: asText,
-  hours: asText,
+  hours: asHours,
   paid: asYesOrNo,
   price: asPrice,
   visitMinutes: asNumber,
@@ -84,7 +89,7 @@ function rowFromExtract({ where, cells }: Row): ImportRow {
       name: cells.name,
       'name:en': cells.nameEn,
       'addr:full': cells.address,
-      opening_hours: cells.hours,
+      opening_hours: cells.hours && asHours(cells.hours),
       wikidata: cells.wikidata,
       fee: cells.fee,
     },

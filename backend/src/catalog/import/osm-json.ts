@@ -8,7 +8,7 @@ const pointSchema = z.object({ lat: z.number(), lon: z.number() });
 const propertiesSchema = z.record(z.string(), z.unknown());
 
 const elementSchema = z.object({
-  type: z.string(),
+  type: z.string().regex(/^[a-z_]+$/, 'Use node, way or relation.'),
   id: z.number(),
   lat: z.number().optional(),
   lon: z.number().optional(),
