@@ -1,6 +1,5 @@
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { LIMITS } from '@trip-planner/rules';
-import compression from 'compression';
 import type { NextFunction, Request, Response } from 'express';
 import { ApiError } from './common/api-error';
 import { OperatorError } from './common/operator-error';
@@ -36,7 +35,7 @@ export function configureHttp(app: NestExpressApplication): void {
   app.set('etag', false);
   app.use(securityHeaders());
   serveWebApp(app, settings.webAppDir);
-  app.use(compression({ level: 1 }), beginApiCall);
+  app.use(beginApiCall);
   app.useBodyParser('json', { limit: LIMITS.requestBytes });
   serveOpenApi(app);
 }

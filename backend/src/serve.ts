@@ -8,6 +8,7 @@ import { Chores } from './common/chores';
 import { OperatorError } from './common/operator-error';
 import type { Settings } from './common/settings';
 import { configureHttp } from './configure-http';
+import { HttpAdapter } from './site/http-adapter';
 
 const STOP_GRACE_MS = 5000;
 
@@ -29,12 +30,16 @@ async function listen(app: NestExpressApplication, { host, port }: Settings): Pr
 
 /** Serves until SIGTERM or SIGINT, then lets calls in flight finish. */
 export async function serve(settings: Settings): Promise<void> {
-  const app = await NestFactory.create<NestExpressApplication>(AppModule.with(settings), {
-    bodyParser: false,
-    abortOnError: false,
-    // A failed start is reported by the command line, in one line.
-    logger: false,
-  });
+  const app = await NestFactory.create<NestExpressApplication>(
+    AppModule.with(settings),
+    new HttpAdapter(),
+    {
+      bodyParser: false,
+      abortOnError: false,
+      // A failed start is reported by the command line, in one line.
+      logger: false,
+    },
+  );
   try {
     app.useLogger(new ConsoleLogger({ logLevels: ['error', 'warn'], colors: false }));
     configureHttp(app);

@@ -7,6 +7,7 @@ import { ApiError } from '../common/api-error';
 import { Chores } from '../common/chores';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
+import { lookup } from '../database/lookup';
 import { SigningKey } from './signing-key';
 import { toUser } from './user.mapper';
 
@@ -21,6 +22,14 @@ export interface SessionClaims {
 function digest(refreshToken: string): string {
   return createHash('sha256').update(refreshToken).digest('base64url');
 }
+
+const userBySession = lookup((db, sessionId) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectAll('users')
+    .where('sessions.id', '=', sessionId),
+);
 
 @Injectable()
 export class SessionsService {
@@ -89,12 +98,7 @@ export class SessionsService {
   }
 
   private async userOfSession(sessionId: string): Promise<User | undefined> {
-    const row = await this.db
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .selectAll('users')
-      .where('sessions.id', '=', sessionId)
-      .executeTakeFirst();
+    const row = await userBySession(this.db, sessionId);
     return row && toUser(row);
   }
 

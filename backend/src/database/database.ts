@@ -1,5 +1,6 @@
 import type { OnApplicationShutdown } from '@nestjs/common';
-import { Kysely } from 'kysely';
+import { Kysely, SqliteAdapter } from 'kysely';
+import { GroupCommit } from './group-commit';
 
 /**
  * Every table. A feature adds its own beside its migration, as `auth/auth.tables.ts` does.
@@ -19,6 +20,14 @@ export type Queries = Kysely<Tables>;
  * service that queries by itself, or the two wait for each other for ever.
  */
 export class Database extends Kysely<Tables> implements OnApplicationShutdown {
+  private readonly group =
+    this.getExecutor().adapter instanceof SqliteAdapter ? new GroupCommit(this) : undefined;
+
+  /** A transaction for frequent writes. PostgreSQL groups commits by itself. */
+  inGroupCommit<Result>(work: (tx: Queries) => Promise<Result>): Promise<Result> {
+    return this.group?.run(work) ?? this.transaction().execute(work);
+  }
+
   onApplicationShutdown(): Promise<void> {
     return this.destroy();
   }

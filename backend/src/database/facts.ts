@@ -1,5 +1,6 @@
 import type { Migration } from 'kysely';
 import type { Queries } from './database';
+import { lookup } from './lookup';
 
 export const factsMigration: Migration = {
   async up(db) {
@@ -11,13 +12,12 @@ export const factsMigration: Migration = {
   },
 };
 
+const factByName = lookup((db, name) =>
+  db.selectFrom('facts').select('value').where('name', '=', name),
+);
+
 export async function readFact(db: Queries, name: string): Promise<string | undefined> {
-  const row = await db
-    .selectFrom('facts')
-    .select('value')
-    .where('name', '=', name)
-    .executeTakeFirst();
-  return row?.value;
+  return (await factByName(db, name))?.value;
 }
 
 export async function writeFact(db: Queries, name: string, value: string): Promise<void> {

@@ -127,7 +127,7 @@ export class SavingService {
       ...toStored(content, catalog),
     };
     const authorName = row.ownerId && author.user.displayName;
-    return this.db.transaction().execute(async tx => {
+    return this.db.inGroupCommit(async tx => {
       const receipt = {
         userId: author.user.id,
         itineraryId: id,

@@ -8,6 +8,7 @@ import { Clock } from '../../src/common/clock';
 import { Settings, type Environment } from '../../src/common/settings';
 import { configureHttp } from '../../src/configure-http';
 import { Database } from '../../src/database/database';
+import { HttpAdapter } from '../../src/site/http-adapter';
 import { accountAt, guestAt, signUpAt, type Account } from './callers';
 import { createStorage, type TestStorage } from './storage';
 
@@ -43,10 +44,12 @@ export async function startTestApp(options: TestAppOptions = {}) {
   const builder = Test.createTestingModule({
     imports: [AppModule.with(settings, clock), ...imports],
   });
-  const app = (await override(builder).compile()).createNestApplication<NestExpressApplication>({
-    bodyParser: false,
-    forceCloseConnections: true,
-  });
+  const app = (await override(builder).compile()).createNestApplication<NestExpressApplication>(
+    new HttpAdapter(),
+    {
+      bodyParser: false,
+    },
+  );
   configureHttp(app);
   await app.listen(0, '127.0.0.1');
   const url = await app.getUrl();
@@ -71,6 +74,7 @@ export async function startTestApp(options: TestAppOptions = {}) {
     },
     runChores: () => app.get(Chores).runAll(),
     async close() {
+      app.getHttpServer().closeAllConnections();
       await app.close();
       if (!options.storage) {
         await storage.remove();
