@@ -1,10 +1,11 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ItineraryKind } from '@trip-planner/rules';
 
 export type TabRoutes = {
   Home: undefined;
-  Explore: undefined;
+  Explore: { kind?: ItineraryKind } | undefined;
   Dashboard: undefined;
   Profile: undefined;
 };

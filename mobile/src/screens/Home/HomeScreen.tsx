@@ -1,6 +1,85 @@
+import type { ItinerarySummary } from '@trip-planner/rules';
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { useCities } from '../../api/catalog';
+import { useExplore } from '../../api/explore';
+import { usePosts } from '../../api/posts';
+import { PostCard } from '../../components/blog/PostCard';
+import { TripCard } from '../../components/trip/TripCard';
+import { ActionRow, Button, Screen, Text } from '../../components/ui';
+import type { TabScreenProps } from '../../navigation/routes';
+import { space } from '../../theme';
+import { DraftCards } from './DraftCards';
+import { Strip } from './Strip';
 
-export function HomeScreen(): ReactElement {
-  return <Screen title="Home">{null}</Screen>;
+export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
+  const { data: cities } = useCities();
+  const readyMade = useExplore({ kind: 'curated' }, { kept: true });
+  const community = useExplore({ kind: 'user' }, { kept: true });
+  const posts = usePosts();
+
+  const tripPoster = (trip: ItinerarySummary): ReactElement => (
+    <TripCard
+      layout="poster"
+      trip={trip}
+      cities={cities}
+      onPress={() => navigation.navigate('ItineraryDetail', { itineraryId: trip.id })}
+    />
+  );
+
+  return (
+    <Screen tone="dark">
+      <View style={styles.welcome}>
+        <Text variant="display" role="heading" maxFontSizeMultiplier={1.4}>
+          {'Make a trip\nyour own.'}
+        </Text>
+        <Text>Start from what you love, or from a ready-made plan. Then change any stop.</Text>
+      </View>
+      <Button
+        label="Plan a trip"
+        icon="sparkles-outline"
+        onPress={() => navigation.navigate('Preferences')}
+      />
+      <DraftCards />
+      <Strip
+        title="Trending trips"
+        query={readyMade}
+        renderCard={tripPoster}
+        empty={<Text>No ready-made trips are published yet.</Text>}
+        onSeeAll={() => navigation.navigate('Explore', { kind: 'curated' })}
+      />
+      <Strip
+        title="From the community"
+        query={community}
+        renderCard={tripPoster}
+        empty={
+          <ActionRow
+            icon="people-outline"
+            label="Be the first to share a trip"
+            detail="Make one of yours public and it appears here."
+            onPress={() => navigation.navigate('Dashboard')}
+          />
+        }
+        onSeeAll={() => navigation.navigate('Explore', { kind: 'user' })}
+      />
+      <Strip
+        title="Latest posts"
+        query={posts}
+        renderCard={post => (
+          <PostCard
+            post={post}
+            onPress={() => navigation.navigate('BlogPost', { postId: post.id })}
+            style={styles.post}
+          />
+        )}
+        empty={<Text>No articles are published yet.</Text>}
+        onSeeAll={() => navigation.navigate('BlogList')}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  welcome: { gap: space.md, paddingTop: space.lg },
+  post: { width: 276, flexGrow: 1 },
+});
