@@ -36,7 +36,8 @@ check: $(PACKAGES) ## Formatting, lint and types
 	npm run -s lint
 	npm run -s typecheck
 
-test-unit: test-tools build ## Jest: rules, the backend on both databases, and the app
+test-unit: test-tools build ## The data files, then Jest: rules, the backend on both databases, and the app
+	node backend/dist/cli/main.js catalog check
 	npx jest
 
 test-bundles: $(PACKAGES) ## Android and iOS release bundles, compiled by Hermes
