@@ -6,10 +6,23 @@ import { MemoryServer } from '../mobile/testing/MemoryServer';
 import { samplePlan } from '../mobile/testing/samples';
 import { expect, newTraveller, test } from './harness';
 
+function takingTurns(urls) {
+  const http = createHttp(urls[0]);
+  let turn = 0;
+  http.interceptors.request.use(config => ({ ...config, baseURL: urls[turn++ % urls.length] }));
+  return http;
+}
+
 // The app's own tests trust the in-memory server, so it must answer as the real one does.
 const SERVERS = {
-  'the in-memory server': () => createHttp('http://127.0.0.1', new MemoryServer().adapter),
-  'the real backend': (url: string) => createHttp(url),
+  'the in-memory server': async () => ({
+    http: createHttp('http://127.0.0.1', new MemoryServer().adapter),
+  }),
+  'the real backend': async backend => ({ http: createHttp(backend.url) }),
+  'two backends that take turns': async backend => {
+    const twin = await backend.launchTwin();
+    return { http: takingTurns([backend.url, twin.url]), close: () => twin.stop() };
+  },
 };
 
 async function signUp(http) {
@@ -40,8 +53,16 @@ async function signUp(http) {
 
 for (const [name, connect] of Object.entries(SERVERS)) {
   test.describe(`contract of ${name}`, () => {
-    test('reads back and lists what was saved', async ({ backend }) => {
-      const owner = await signUp(connect(backend.url));
+    test.describe.configure({ mode: 'default' });
+    let server;
+    test.beforeAll(async ({ backend }) => {
+      await backend.start();
+      server = await connect(backend);
+    });
+    test.afterAll(() => server?.close?.());
+
+    test('reads back and lists what was saved', async () => {
+      const owner = await signUp(server.http);
       expect(await owner.create()).toMatchObject({ status: 201, version: 1 });
       const itinerary = itinerarySchema.parse(await owner.read());
       expect(toPlan(itinerary)).toEqual(samplePlan());
@@ -52,8 +73,8 @@ for (const [name, connect] of Object.entries(SERVERS)) {
       });
     });
 
-    test('refuses a stale version and a taken id', async ({ backend }) => {
-      const owner = await signUp(connect(backend.url));
+    test('refuses a stale version and a taken id', async () => {
+      const owner = await signUp(server.http);
       await owner.create();
       expect(await owner.update('Won', 1)).toMatchObject({ status: 200, version: 2 });
       expect(await owner.update('Lost', 1)).toMatchObject({ status: 409, code: 'stale_version' });
@@ -61,8 +82,8 @@ for (const [name, connect] of Object.entries(SERVERS)) {
       expect(await owner.read()).toMatchObject({ title: 'Won', version: 2 });
     });
 
-    test('answers a repeated save as it first did, even after a delete', async ({ backend }) => {
-      const owner = await signUp(connect(backend.url));
+    test('answers a repeated save as it first did, even after a delete', async () => {
+      const owner = await signUp(server.http);
       const [createKey, updateKey] = [randomUUID(), randomUUID()];
       await owner.create(createKey);
       await owner.update('Second', 1, updateKey);
@@ -79,8 +100,8 @@ for (const [name, connect] of Object.entries(SERVERS)) {
       expect(await owner.update('Fourth', 3)).toMatchObject({ status: 404, code: 'not_found' });
     });
 
-    test('refuses a malformed or rule-breaking save', async ({ backend }) => {
-      const owner = await signUp(connect(backend.url));
+    test('refuses a malformed or rule-breaking save', async () => {
+      const owner = await signUp(server.http);
       await owner.create();
       expect(await owner.update('', 1)).toMatchObject({ status: 400, code: 'malformed' });
       const tooLong = { ...toContent(samplePlan()), days: 2, version: 1 };
@@ -92,9 +113,8 @@ for (const [name, connect] of Object.entries(SERVERS)) {
       expect(await owner.read()).toMatchObject({ version: 1 });
     });
 
-    test('hides a private trip from everyone else', async ({ backend }) => {
-      const http = connect(backend.url);
-      const [owner, stranger] = [await signUp(http), await signUp(http)];
+    test('hides a private trip from everyone else', async () => {
+      const [owner, stranger] = [await signUp(server.http), await signUp(server.http)];
       const path = `/itineraries/${owner.id}`;
       const saved = await owner.create();
       const replies = [
@@ -108,8 +128,8 @@ for (const [name, connect] of Object.entries(SERVERS)) {
       expect(replies.map(reply => reply.status)).toEqual([404, 404, 404, 404, 401, 401]);
     });
 
-    test('signs in, repeats a refresh, and signs out', async ({ backend }) => {
-      const { call, send, traveller, session } = await signUp(connect(backend.url));
+    test('signs in, repeats a refresh, and signs out', async () => {
+      const { call, send, traveller, session } = await signUp(server.http);
       const signIn = changes => call('post', '/auth/signin', { ...traveller, ...changes });
       expect(await signIn({ email: ` ${traveller.email.toUpperCase()}` })).toMatchObject({
         status: 200,
