@@ -48,17 +48,8 @@ test('a pin previews its stop, which can be opened and removed', async ({ page }
   await expect(button(page, 'Stop 1 on the map: Colosseum')).toBeVisible();
 });
 
-test('a pin adds its attraction, and a long press a stop of one’s own', async ({ page }) => {
+test('a long press adds a stop of one’s own, and a pin its attraction', async ({ page }) => {
   await openPlanner(page);
-  const label = await tapFreePin(page, /^On the map: /);
-  const name = label.replace('On the map: ', '');
-  await page
-    .getByTestId('pin-preview')
-    .getByRole('button', { name: `Add ${name}` })
-    .tap();
-  await expect(page.getByLabel(`Drag ${name}`)).toBeAttached();
-  await expect(page.getByRole('button', { name: label, exact: true })).toHaveCount(0);
-
   await page.getByLabel(/^Show Day 2/).tap();
   await button(page, 'Stop 1 on the map: Vatican Museums').tap({ trial: true });
   const finger = await Finger.press(page, { x: 24, y: 150 });
@@ -67,6 +58,15 @@ test('a pin adds its attraction, and a long press a stop of one’s own', async 
   await page.getByRole('textbox', { name: 'Name' }).fill('Picnic');
   await button(page, 'Add stop').tap();
   await expect(button(page, /^Stop \d on the map: Picnic/)).toBeVisible();
+
+  const label = await tapFreePin(page, /^On the map: /);
+  const name = label.replace('On the map: ', '');
+  await page
+    .getByTestId('pin-preview')
+    .getByRole('button', { name: `Add ${name}` })
+    .tap();
+  await expect(page.getByLabel(`Drag ${name}`)).toBeAttached();
+  await expect(page.getByRole('button', { name: label, exact: true })).toHaveCount(0);
 });
 
 test('the map follows the day, and a cluster opens on a tap', async ({ page }) => {

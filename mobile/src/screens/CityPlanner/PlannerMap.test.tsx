@@ -40,7 +40,11 @@ async function openMap(plan: Plan) {
   await act(async () =>
     fireEvent(screen.getByTestId('planner-map'), 'layout', { nativeEvent: { layout } }),
   );
-  return { events, show: (change: object) => act(async () => setShown(change)) };
+  async function show(change: object) {
+    await act(async () => setShown(change));
+    await act(() => new Promise(requestAnimationFrame));
+  }
+  return { events, show };
 }
 
 const engine = () => screen.UNSAFE_getByType(MapEngine).props;

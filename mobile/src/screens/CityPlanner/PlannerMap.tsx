@@ -1,7 +1,8 @@
-import { useDeferredValue, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { MapFrame, type MapInsets } from '../../components/map/MapFrame';
 import { LiveMap, type PlannerMapEvents } from './map/LiveMap';
+import { useAfterPaint } from './map/useAfterPaint';
 import type { PlannerView } from './map/usePlannerScene';
 
 interface PlannerMapProps extends PlannerView, PlannerMapEvents {
@@ -13,7 +14,7 @@ interface PlannerMapProps extends PlannerView, PlannerMapEvents {
 export function PlannerMap(props: PlannerMapProps): ReactElement {
   const { city, catalog, days, dayIndex, wholeTrip, selectedId, insets } = props;
   const { top, bottom, left } = insets;
-  const shown = useDeferredValue(
+  const shown = useAfterPaint(
     useMemo(
       () => ({
         view: { city, catalog, days, dayIndex, wholeTrip, selectedId },

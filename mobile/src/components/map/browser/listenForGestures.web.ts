@@ -3,10 +3,12 @@ import { fromLngLat } from '../camera';
 import type { MapGestures } from '../engineContract';
 
 const LONG_PRESS_MS = 500;
+const STILL_PIXELS = 8;
 
 /** maplibre-gl has no long press of its own, so a touch or a button held still makes one. */
 export function listenForGestures(map: GlMap, gestures: () => MapGestures | undefined): void {
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let pressedAt: MapTouchEvent['point'] | undefined;
   let held = false;
   let movedByHand = false;
 
@@ -23,6 +25,7 @@ export function listenForGestures(map: GlMap, gestures: () => MapGestures | unde
   const press = (event: MapMouseEvent | MapTouchEvent): void => {
     release();
     if (!('points' in event) || event.points.length === 1) {
+      pressedAt = event.point;
       timer = setTimeout(() => longPress(event), LONG_PRESS_MS);
     }
   };
@@ -35,6 +38,12 @@ export function listenForGestures(map: GlMap, gestures: () => MapGestures | unde
   for (const ending of ['mouseup', 'touchend', 'touchcancel', 'dragstart', 'remove'] as const) {
     map.on(ending, release);
   }
+  // `dragstart` waits for a frame, which on a slow phone may come after the timer.
+  map.on('touchmove', ({ point }) => {
+    if (pressedAt && point.dist(pressedAt) > STILL_PIXELS) {
+      release();
+    }
+  });
   map.on('touchend', ({ originalEvent }) => {
     // The lifted finger would otherwise click on whatever its long press has opened.
     if (held && originalEvent.cancelable) {
