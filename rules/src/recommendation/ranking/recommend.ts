@@ -20,6 +20,8 @@ interface Appraisal {
   seasonality: number;
   /** By chosen interest. */
   counts: number[];
+  /** One bit for each chosen interest that it has. */
+  met: number;
 }
 
 interface Candidate {
@@ -38,12 +40,14 @@ function appraise(
   const appraisals = new Map<string, Appraisal>();
   destinations.byCode.forEach((destination, code) => {
     const cost = estimateCost(destination, preference, rates);
+    const counts = preference.interests.map(each => destination.countByCategory.get(each) ?? 0);
     if (cost !== null) {
       appraisals.set(code, {
         destination,
         cost,
         seasonality: mean(months.map(month => destination.country.seasonality[month] ?? 0)),
-        counts: preference.interests.map(each => destination.countByCategory.get(each) ?? 0),
+        counts,
+        met: sum(counts.map((count, at) => (count > 0 ? 1 << at : 0))),
       });
     }
   });
@@ -52,9 +56,9 @@ function appraise(
 
 /** A country that lacks an interest, and adds none, would only ride on another one's score. */
 function hasPassenger(members: readonly Appraisal[]): boolean {
-  const covers = (one: Appraisal, other: Appraisal): boolean =>
-    other.counts.every((count, at) => count === 0 || one.counts[at]! > 0);
-  return members.some(one => members.some(other => covers(one, other) && !covers(other, one)));
+  return members.some(({ met }) =>
+    members.some(other => other.met !== met && (other.met & met) === other.met),
+  );
 }
 
 function toCandidate(members: Appraisal[], preference: PreferenceRequest): Candidate {
