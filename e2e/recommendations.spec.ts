@@ -30,10 +30,7 @@ async function everyOptionName(page: Page) {
 const isGroup = (name: string) => name.includes(' and ');
 
 test('acceptance 1: a guest gets single countries, sorted by score', async ({ page }) => {
-  await page.goto('/app/');
-  await button(page, 'Plan a trip').first().tap();
-  await answer(page, '10', '1500');
-  await begin(page);
+  await askFor(page, '10', '1500');
 
   const names = await everyOptionName(page);
   expect(names.filter(name => !isGroup(name)).length).toBeGreaterThan(0);
