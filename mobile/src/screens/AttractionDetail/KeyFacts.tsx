@@ -7,7 +7,7 @@ import { colors, radius, space } from '../../theme';
 import { describeSource } from './describeSource';
 
 const STEP_FREE = { full: 'Yes', partial: 'Partly', none: 'No' };
-const NARROWEST_FACT = 80;
+const NARROWEST_FACT = 88;
 
 interface FactProps {
   icon: IconName;
@@ -42,7 +42,7 @@ export function KeyFacts({ attraction }: KeyFactsProps): ReactElement {
     <View style={styles.facts}>
       <View style={styles.row}>
         <Fact
-          icon="hourglass-outline"
+          icon="timer-outline"
           value={formatDuration(attraction.visitMinutes)}
           label="Usual visit"
         />
@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   facts: { gap: space.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   fact: {
-    flexGrow: 1,
+    flex: 1,
     minWidth: NARROWEST_FACT,
     padding: space.md,
     borderRadius: radius.card,

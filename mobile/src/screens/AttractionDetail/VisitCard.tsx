@@ -15,7 +15,7 @@ import type { OpenedTrip } from './useOpenedTrip';
 
 function describeDoorsAt({ day, step }: StepOnDay): string {
   if (!day.date) {
-    return 'Opening hours are checked once the trip has dates';
+    return 'No dates yet, so hours are not checked';
   }
   const table = step.visit.attraction?.openingTable ?? null;
   return (

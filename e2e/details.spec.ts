@@ -1,0 +1,313 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, writeFile } from 'node:fs/promises';
+import AxeBuilder from '@axe-core/playwright';
+import sharp from 'sharp';
+import { toContent } from '@trip-planner/rules';
+import { cutNetwork, expect, openSignedIn, signUpByApi, swipe, test } from './harness';
+
+const READY_MADE_ROME = '/app/itineraries/b1832713-b310-439f-b221-b775d6d94e1f';
+const NINE_TO_SEVEN = [[540, 1140]];
+
+const details = page => page.getByTestId('attraction-detail').last();
+const status = page => details(page).getByTestId('place-status');
+const button = (scope, name) => scope.getByRole('button', { name, exact: true }).last();
+const row = (page, name) =>
+  page.getByTestId('place-name').getByText(name, { exact: true }).filter({ visible: true });
+
+function weekly(hoursOn) {
+  const weeks = [Array.from({ length: 7 }, (_, weekday) => hoursOn(weekday))];
+  return { weeks, seasons: [{ from: '2027-01-01', week: 0 }], exceptions: {}, until: '2028-12-31' };
+}
+
+/** Serves Rome with fixed hours, which the server would work out from today, and a changed Pantheon. */
+async function servePantheon(page, changes) {
+  await page.route('**/cities/rome/attractions', async route => {
+    const reply = await (await page.request.get(route.request().url())).json();
+    const items = reply.items.map(item => ({
+      ...item,
+      openingTable: weekly(() => NINE_TO_SEVEN),
+      ...(item.id === 'rome-pantheon' && changes),
+    }));
+    await route.fulfill({ json: { ...reply, items } });
+  });
+}
+
+/** Signs in with a saved trip that visits the Pantheon on Tuesday 4 May 2027. */
+async function signInWithTrip(page) {
+  const account = await signUpByApi(page.request);
+  const day = (...ids) => ({
+    stops: ids.map(attractionId => ({ id: randomUUID(), attractionId })),
+  });
+  const stays = [
+    {
+      id: randomUUID(),
+      cityId: 'rome',
+      days: [day('rome-pantheon', 'rome-trevi-fountain'), day('rome-colosseum')],
+    },
+  ];
+  const data = {
+    id: randomUUID(),
+    ...toContent({ title: 'Roman spring', startDate: '2027-05-04', stays, setAside: [] }),
+  };
+  await expect(
+    await page.request.post('/itineraries', { data, headers: account.headers }),
+  ).toBeOK();
+  await openSignedIn(page, account);
+  return data.id;
+}
+
+test('a link shows everything about a place, and leads on to its neighbours', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.goto('/app/attractions/rome-colosseum');
+  const screen = details(page);
+  await expect(screen.getByRole('img', { name: 'Illustration of Colosseum' })).toBeVisible();
+  for (const text of [
+    'Colosseo',
+    'History',
+    'Usual visit',
+    'Step-free',
+    "Don't miss",
+    'Good to know',
+    'Special dates',
+    '15% off',
+  ]) {
+    await expect(screen.getByText(text, { exact: true }).first()).toBeVisible();
+  }
+  await expect(screen.getByText('Rome time. Typical hours, unverified')).toBeVisible();
+  await expect(screen.getByRole('button', { name: /Official site/ })).toBeVisible();
+  await button(screen, 'Show other seasons').tap();
+  await expect(screen.getByText(/^\d+ \w{3} – \d+ \w{3}$/).first()).toBeVisible();
+
+  await screen.getByRole('button', { name: /Copy address/ }).tap();
+  await expect(page.getByTestId('toast')).toHaveText('Address copied');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+    'Piazza del Colosseo, Rome',
+  );
+  await expect(screen.getByRole('img', { name: /^Map of Colosseum/ })).toBeVisible();
+  expect(
+    (
+      await new AxeBuilder({ page })
+        .include('[data-testid=attraction-detail]')
+        .withTags(['wcag2a', 'wcag2aa'])
+        .analyze()
+    ).violations,
+  ).toEqual([]);
+
+  const scrollTop = () =>
+    details(page)
+      .getByTestId('place-page')
+      .evaluate(list => list.scrollTop);
+  const forum = screen.getByRole('button', { name: /Roman Forum \d+ min walk/ });
+  await forum.scrollIntoViewIfNeeded();
+  const before = await scrollTop();
+  await forum.tap();
+  await expect(page.getByRole('heading', { name: 'Roman Forum' })).toBeVisible();
+  await button(page, 'Back').tap();
+  await expect(page.getByRole('heading', { name: 'Colosseum' })).toBeVisible();
+  expect(await scrollTop()).toBe(before);
+});
+
+test.describe('on a phone in Singapore', () => {
+  test.use({ timezoneId: 'Asia/Singapore' });
+
+  test("case 13: open now is judged by Rome's clock", async ({ page }) => {
+    await page.clock.setFixedTime('2027-05-11T15:00Z');
+    await servePantheon(page, {});
+    await page.goto('/app/attractions/rome-pantheon');
+    await expect(status(page)).toContainText('Open now');
+    await expect(status(page)).toContainText('Open until 19:00. It is 17:00 in Rome.');
+  });
+});
+
+for (const [locale, ranges, reopening] of [
+  ['en-GB', '13:00 – 15:00 17:00 – 20:00', 'Opens at 17:00'],
+  ['en-US', '1:00 pm – 3:00 pm 5:00 pm – 8:00 pm', 'Opens at 5:00 pm'],
+]) {
+  test.describe(`on an ${locale} phone`, () => {
+    test.use({ locale });
+
+    test('case 14: a day with a break shows both ranges, and is closed between them', async ({
+      page,
+    }) => {
+      await page.clock.setFixedTime('2027-05-12T16:00+02:00');
+      await servePantheon(page, {
+        openingTable: weekly(weekday =>
+          weekday === 2
+            ? [
+                [780, 900],
+                [1020, 1200],
+              ]
+            : [],
+        ),
+      });
+      await page.goto('/app/attractions/rome-pantheon');
+      await expect(status(page)).toContainText(`Closed now${reopening}`);
+      await expect(page.getByTestId('hours-row')).toHaveText([
+        'Mon – TueClosed',
+        `Wed Today${ranges}`,
+        'Thu – SunClosed',
+      ]);
+    });
+  });
+}
+
+test('hours that cannot be read show as their text, and imported prices name their source', async ({
+  page,
+}) => {
+  await servePantheon(page, {
+    hours: 'when the keeper is in',
+    openingTable: null,
+    price: 9,
+    currency: 'CHF',
+    sources: { price: { name: 'prices.csv', date: '2027-02-01' } },
+  });
+  await page.goto('/app/attractions/rome-pantheon');
+  await expect(status(page)).toContainText('Hours unknown');
+  await expect(page.getByText('when the keeper is in')).toBeVisible();
+  await expect(page.getByText('CHF 9', { exact: true })).toBeVisible();
+  await expect(page.getByText(/^About \D+\d/)).toBeVisible();
+  await expect(page.getByText(/^From prices.csv, 1 Feb 2027. Exchange rate of/)).toBeVisible();
+});
+
+test('a failed load can be retried, and an unknown place says so', async ({ page }) => {
+  await page.route('**/cities/rome/attractions', route => route.fulfill({ status: 400, json: {} }));
+  await page.goto('/app/attractions/rome-atlantis');
+  await expect(page.getByText('That did not load').last()).toBeVisible();
+  await page.unroute('**/cities/rome/attractions');
+  await button(page, 'Retry').tap();
+  await expect(page.getByText('This place is not in the catalogue')).toBeVisible();
+});
+
+test('a stop opens offline, grows out of its row, and steps through the trip', async ({ page }) => {
+  await page.goto(READY_MADE_ROME);
+  await expect(row(page, 'Roman Forum')).toBeVisible();
+  await cutNetwork(page);
+  const grew = page.waitForFunction(() => document.querySelector('[data-testid=growing-picture]'));
+  await row(page, 'Roman Forum').tap();
+  await grew;
+  await expect(page.getByTestId('growing-picture')).toBeHidden();
+  await expect(details(page).getByText('Stop 3 of 6 · Rome')).toBeVisible();
+  await expect(page.getByText('Buying tickets needs a connection.')).toBeVisible();
+
+  await button(page, 'Next stop: Capitoline Museums').tap();
+  await expect(page.getByRole('heading', { name: 'Capitoline Museums' })).toBeVisible();
+  await button(page, 'Back').tap();
+  await expect(row(page, 'Roman Forum')).toBeInViewport();
+});
+
+test('with reduced motion the picture does not grow', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.goto(READY_MADE_ROME);
+  const grew = page.waitForFunction(
+    () =>
+      document.querySelector('[data-testid=attraction-detail]') && {
+        grows: !!document.querySelector('[data-testid=growing-picture]'),
+      },
+  );
+  await row(page, 'Colosseum').tap();
+  expect(await (await grew).jsonValue()).toEqual({ grows: false });
+});
+
+test('removing a stop of a ready-made trip starts a copy without it', async ({ page }) => {
+  await page.goto(READY_MADE_ROME);
+  await row(page, 'Colosseum').tap();
+  await button(details(page), 'Remove').tap();
+  await expect(page).toHaveURL(/\/edit$/);
+  expect(page.url()).not.toContain(READY_MADE_ROME);
+  await expect(row(page, 'Palatine Hill')).toBeVisible();
+  await expect(row(page, 'Colosseum')).toHaveCount(0);
+});
+
+test('from the planner it leads with the visit, and fixes, notes, removes, adds and moves it', async ({
+  page,
+}) => {
+  await servePantheon(page, {
+    openingTable: weekly(weekday => (weekday === 1 ? [] : NINE_TO_SEVEN)),
+  });
+  await page.goto(`/app/itineraries/${await signInWithTrip(page)}`);
+  await button(page, 'Edit').tap();
+  await expect(page).toHaveURL(/\/edit$/);
+  await row(page, 'Pantheon').tap();
+  await expect(status(page)).toContainText(/Tue 4 May, 09:00 – .*Closed on Tuesdays/);
+  await button(details(page), 'Move to Wednesday').tap();
+  await expect(status(page)).toContainText(/Wed 5 May.*Open until 19:00/);
+
+  await button(page, 'Note, length and time').tap();
+  await page.getByRole('textbox', { name: 'Note' }).fill('See the oculus');
+  await button(page, 'Done').tap();
+  await expect(status(page)).toContainText('See the oculus');
+
+  await button(details(page), 'Remove').tap();
+  await page.getByRole('button', { name: /^Undo: Removed/ }).tap();
+  await expect(status(page)).toContainText('See the oculus');
+  await button(details(page), 'Remove').tap();
+  await button(page, 'Add to Day 2').tap();
+  await expect(status(page)).toContainText('Wed 5 May');
+
+  await button(details(page), 'Move').tap();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Set aside/ })
+    .tap();
+  await expect(status(page)).toContainText('Set aside');
+});
+
+test('a place opened from a link can be added to a chosen day of a saved trip', async ({
+  page,
+}) => {
+  const id = await signInWithTrip(page);
+  await page.goto('/app/attractions/rome-piazza-navona');
+  await button(page, 'Add to a trip').tap();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Roman spring/ })
+    .tap();
+  await button(page, 'Choose a day').tap();
+  await page.getByRole('dialog').getByRole('button', { name: /Day 2/ }).tap();
+  await expect(page).toHaveURL(`/app/itineraries/${id}/edit`);
+  await row(page, 'Piazza Navona').tap();
+  await expect(status(page)).toContainText('Wed 5 May');
+});
+
+test('photos swipe and open full screen with their credits, and artwork stands in for them', async ({
+  page,
+  backend,
+}, testInfo) => {
+  const folder = testInfo.outputPath('photos');
+  await mkdir(folder, { recursive: true });
+  const credits = ['file,city,attraction,credit,licence'];
+  for (const colour of ['teal', 'gold']) {
+    await sharp({ create: { width: 900, height: 600, channels: 3, background: colour } }).toFile(
+      `${folder}/${colour}.jpg`,
+    );
+    credits.push(`${colour}.jpg,Oaxaca,Monte Albán,The ${colour} studio,CC0`);
+  }
+  await writeFile(`${folder}/credits.csv`, credits.join('\n'));
+  await backend.command('photos', 'import', folder);
+  await expect
+    .poll(
+      async () =>
+        (await (await page.request.get('/attractions/oaxaca-monte-alban')).json()).photos.length,
+    )
+    .toBe(2);
+
+  await page.goto('/app/attractions/oaxaca-monte-alban');
+  await expect(page.getByText('Photo: The teal studio · CC0')).toBeVisible();
+  await swipe(page.getByTestId('gallery'), { x: -190 });
+  await expect(page.getByText('Photo: The gold studio · CC0')).toBeVisible();
+  await button(page, 'Open photo 2 of 2').tap();
+  const viewer = page.getByRole('dialog');
+  await expect(viewer.getByText('Photo: The gold studio · CC0')).toBeVisible();
+  await button(viewer, 'Previous photo').tap();
+  await expect(viewer.getByText('Photo: The teal studio · CC0')).toBeVisible();
+  await button(viewer, 'Close').tap();
+  await expect(viewer).toBeHidden();
+
+  await page.route('**/media/**', route => route.abort());
+  await page.reload();
+  await expect(page.getByText('Illustration · 1 / 2')).toBeVisible();
+  await expect(page.getByText('Photo:')).toBeHidden();
+});
