@@ -1,12 +1,15 @@
 import type { Attraction } from '@trip-planner/rules';
+import type { Drawing, Sketch } from './drawing';
 import { sketchesOfKind } from './kinds';
 import { composeScene, diceFor, pick, type Scene } from './scene';
 import { SIGHTS } from './sights';
+import { ALIKE } from './sights/alike';
 
 export { SCENE_VIEW_BOX, type Scene } from './scene';
 
 type Subject = Pick<Attraction, 'id' | 'cityId' | 'kind'>;
 
+const drawings = new Map<Sketch, Drawing>();
 const scenes = new Map<string, Scene>();
 
 /** The place itself where it has been drawn, and otherwise its kind of place. */
@@ -15,7 +18,9 @@ export function sceneOfPlace({ id, cityId, kind }: Subject): Scene {
   if (!scene) {
     const dice = diceFor(id);
     const sketch = SIGHTS[id] ?? pick(sketchesOfKind(kind, cityId), dice);
-    scene = composeScene(sketch(), dice);
+    const drawing = drawings.get(sketch) ?? sketch();
+    drawings.set(sketch, drawing);
+    scene = composeScene(drawing, dice);
     scenes.set(id, scene);
   }
   return scene;
@@ -28,5 +33,5 @@ export function sceneOfCity(cityId: string): Scene {
 }
 
 export function hasOwnDrawing(attractionId: string): boolean {
-  return attractionId in SIGHTS;
+  return attractionId in SIGHTS && !(attractionId in ALIKE);
 }

@@ -96,9 +96,9 @@ const BACKDROPS: Record<Setting, (dice: Dice) => Shape> = {
   indoors: () => box(0, 0, SCENE_WIDTH, 14),
 };
 
-function heavens(light: Light, dice: Dice): Shape {
+function heavens(night: boolean, dice: Dice): Shape {
   const side = pick([-1, 1], dice);
-  if (light.night && dice() < 0.5) {
+  if (night && dice() < 0.5) {
     const stars = times(26, index => disc(index * 16 - 200, 40 + dice() * 50, 0.7 + dice() * 0.7));
     return [...crescent(side * 40, 60, 24), ...stars];
   }
@@ -122,17 +122,33 @@ function groundMarks(setting: Setting, dice: Dice): Shape {
   return times(33, index => box(index * 13 - 208, -4 - (index % 3) * 4, 8 + dice() * 16, 1));
 }
 
+const VARIANTS = { sky: 10, backdrop: 2, ground: 1 };
+const parts = new Map<string, string>();
+
+/** Scenes share a few variants of each part, so that a long list works out few paths. */
+function part(name: string, variants: number, dice: Dice, draw: (dice: Dice) => Shape): string {
+  const key = `${name} ${Math.floor(dice() * variants)}`;
+  const path = parts.get(key) ?? filledPath(draw(diceFor(key)));
+  parts.set(key, path);
+  return path;
+}
+
+const GROUND = filledPath(box(0, -20, SCENE_WIDTH, 20));
+const SPOTLIGHT = filledPath(disc(0, 40, 50));
+
 /** Sets a drawing in a light, a sky and a backdrop that the dice choose. */
 export function composeScene({ setting, layers }: Drawing, dice: Dice): Scene {
   const light = pick(LIGHTS, dice);
-  const glow = setting === 'indoors' ? disc(0, 40, 50) : heavens(light, dice);
+  const { night = false } = light;
+  const sky = part(night ? 'night' : 'day', VARIANTS.sky, dice, own => heavens(night, own));
+  const marks = part(`${setting} ground`, VARIANTS.ground, dice, own => groundMarks(setting, own));
   return {
     sky: light.sky,
     strokes: [
-      { colour: light.sun, path: filledPath(glow) },
-      { colour: light.far, path: filledPath(BACKDROPS[setting](dice)) },
-      { colour: light.ground, path: filledPath(box(0, -20, SCENE_WIDTH, 20)) },
-      { colour: light.ripple, path: filledPath(groundMarks(setting, dice)) },
+      { colour: light.sun, path: setting === 'indoors' ? SPOTLIGHT : sky },
+      { colour: light.far, path: part(setting, VARIANTS.backdrop, dice, BACKDROPS[setting]) },
+      { colour: light.ground, path: GROUND },
+      { colour: light.ripple, path: marks },
       ...layers.map(({ ink, ...layer }) => ({ ...layer, colour: light[ink] })),
     ],
   };

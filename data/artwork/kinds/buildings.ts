@@ -15,6 +15,7 @@ import {
   floors,
   hole,
   lamp,
+  lancet,
   lines,
   main,
   mirrored,
@@ -22,6 +23,7 @@ import {
   onion,
   peak,
   person,
+  pine,
   rampart,
   row,
   shade,
@@ -82,6 +84,17 @@ export const BUILDINGS = {
           row(2, 10, arch(4, 38, 4, 9)),
         ),
       ),
+    () =>
+      drawing(
+        'park',
+        shade(rampart(0, 0, 100, 24), flag(0, 58, 18)),
+        main(rampart(0, 0, 34, 56), both(taper(38, 0, 22, 34, 18), rampart(38, 34.6, 23, 5))),
+        detail(
+          lancet(0, 0, 12, 20),
+          floors(2, 13, row(2, 14, arch(0, 28, 4, 8))),
+          both(box(38, 18, 2.4, 9)),
+        ),
+      ),
   ],
   tower: [
     () =>
@@ -126,6 +139,24 @@ export const BUILDINGS = {
           both(box(17, 4, 7, 8)),
           floors(2, 14, row(4, 12, box(0, 21, 5, 8), box(0, 18.6, 8, 1.2))),
           row(3, 15, arch(0, 51.5, 3, 5)),
+        ),
+      ),
+    () =>
+      drawing(
+        'town',
+        shade(
+          box(-26, 0, 38, 32),
+          taper(-26, 32.6, 42, 9, 34),
+          peak(14, 54, 44, 17),
+          tree(45, 0, 28),
+        ),
+        main(box(14, 0, 38, 53.4)),
+        detail(
+          floors(2, 16, row(3, 11, arch(14, 22, 6, 11))),
+          box(14, 18, 32, 1.4),
+          arch(14, 0, 11, 15),
+          floors(2, 13, row(3, 11, box(-26, 6, 5, 8))),
+          disc(14, 60, 2.6),
         ),
       ),
   ],
@@ -257,6 +288,18 @@ export const BUILDINGS = {
           at(36, 0, turn(8, box(0, -1, 20, 7))),
         ),
         detail(row(2, 18, row(2, 3, box(-24, 7, 0.8, 38)))),
+      ),
+    () =>
+      drawing(
+        'hills',
+        shade(pine(36, 0, 64)),
+        main(
+          trace(
+            '-50,0 -50,42 -44,48 -22,48 -19,44 4,44 8,36 1,30 1,0; 16,0 16,22 21,18 25,20 25,0',
+          ),
+          hole(row(2, 23, arch(-24, 0, 16, 36))),
+        ),
+        detail(box(-23, 39, 54, 1)),
       ),
   ],
   stadium: [

@@ -20,6 +20,7 @@ import {
   person,
   pine,
   row,
+  sailboat,
   shade,
   statue,
   taper,
@@ -36,11 +37,7 @@ export const CULTURE = {
         'indoors',
         main(box(0, 26, 66, 48), both(box(72, 34, 26, 32))),
         detail(box(0, 31, 56, 38), both(box(72, 37, 20, 26))),
-        shade(
-          trace('-28,31 -28,42 -13,58 0,44 9,52 28,36 28,31'),
-          disc(16, 60, 4.5),
-          both(disc(72, 50, 6)),
-        ),
+        shade(box(0, 31, 56, 8), sailboat(-9, 39, 27), sailboat(16, 39, 13), both(disc(72, 50, 6))),
         main(box(-10, 6, 36, 3), row(2, 28, box(-10, 0, 2.4, 7)), person(41, -4, 42)),
       ),
     () =>

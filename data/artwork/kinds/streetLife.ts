@@ -218,6 +218,17 @@ export const STREET_LIFE = {
         main(taper(-15, 0, 52, 46, 44)),
         detail(row(2, 24, disc(-15, 40, 1.8)), floors(2, 5, box(-15, 10, 44, 1.8))),
       ),
+    () =>
+      drawing(
+        'town',
+        shade(box(0, 0, 76, 62), box(0, 62.6, 82, 3), awning(34, 3)),
+        detail(row(3, 22, box(0, 50, 9, 8)), box(-12, 5, 42, 24), box(24, 0, 14, 29)),
+        main(
+          awning(34, 4),
+          row(2, 18, at(-12, 7, mirrored('2,19 4,17 2.4,12 7,0'))),
+          disc(20, 14, 1.2),
+        ),
+      ),
   ],
   street: [
     () =>

@@ -207,4 +207,29 @@ export const AMERICAS_AND_AFRICA: Record<string, Sketch> = {
         arch(0, 62, 3, 6),
       ),
     ),
+
+  'new-york-guggenheim-museum': () =>
+    drawing(
+      'park',
+      shade(taper(0, 10, 44, 44, 62), box(-32, 0, 22, 62)),
+      main(
+        times(4, i => taper(4, 18 + i * 10.4, 48 + i * 6, 8, 53 + i * 6)),
+        box(0, 7, 100, 8),
+        both(box(32, 0, 14, 8)),
+      ),
+    ),
+  'san-francisco-cable-cars': () =>
+    drawing(
+      'town',
+      shade(turn(9, both(disc(18, 12, 5)), taper(0, 49, 66, 6, 54)), trace('-70,0 220,46 220,0')),
+      main(turn(9, box(0, 14, 70, 31), box(0, 45.6, 80, 3))),
+      detail(
+        turn(
+          9,
+          row(4, 9, arch(14, 28, 6.4, 13)),
+          row(3, 9, box(-20, 22, 7.4, 20)),
+          box(14, 20, 34, 1.4),
+        ),
+      ),
+    ),
 };

@@ -250,4 +250,29 @@ export const ASIA_PACIFIC: Record<string, Sketch> = {
       ),
       main(row(5, 5, disc(0, 13, 1.9)), box(0, 16, 28, 1.6), row(3, 7, box(0, 17, 1, 13))),
     ),
+
+  'tokyo-skytree': () =>
+    drawing(
+      'town',
+      shade(trace('10,0 46,30 56,30 100,0')),
+      main(mirrored('1.2,89 1.2,72 3,70 ~3,26 10,0'), taper(0, 48, 9, 7, 16), box(0, 66, 10, 3.4)),
+      detail(box(0, 51.6, 13, 1), floors(5, 8, box(0, 6, 4, 3))),
+    ),
+  'kyoto-kiyomizu-dera': () =>
+    drawing(
+      'hills',
+      shade(
+        row(7, 11, box(0, 0, 2.4, 28)),
+        floors(3, 8, box(0, 5, 72, 1.6)),
+        tree(-48, 0, 38),
+        tree(48, 0, 32),
+      ),
+      main(
+        box(0, 27, 82, 3),
+        box(0, 33, 80, 1.2),
+        row(6, 12, box(0, 28, 2.6, 16)),
+        eaves(0, 43, 96, 25),
+      ),
+      detail(box(0, 63, 36, 1.2)),
+    ),
 };

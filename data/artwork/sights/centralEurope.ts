@@ -8,9 +8,11 @@ import {
   disc,
   dome,
   drawing,
+  flag,
   floors,
   hole,
   lancet,
+  lines,
   main,
   needle,
   onion,
@@ -20,6 +22,7 @@ import {
   shade,
   statue,
   taper,
+  times,
   trace,
   type Sketch,
 } from '../shapes';
@@ -174,5 +177,40 @@ export const CENTRAL_EUROPE: Record<string, Sketch> = {
         arch(-14, 38, 3, 7),
         arch(44, 42, 3, 7),
       ),
+    ),
+
+  'berlin-reichstag': () =>
+    drawing(
+      'park',
+      lines(
+        'shade',
+        1.3,
+        dome(0, 40, 40, 23),
+        dome(0, 40, 20, 23),
+        trace('0,40 0,63; -18,49 18,49; -14,56 14,56'),
+      ),
+      shade(both(flag(41, 42, 14))),
+      main(box(0, 0, 98, 30), box(0, 0, 44, 39), both(box(41, 0, 18, 42))),
+      detail(
+        row(5, 7, box(0, 4, 3.4, 22)),
+        peak(0, 30, 32, 6),
+        both(floors(2, 12, row(3, 9, arch(36, 5, 4, 9)))),
+      ),
+    ),
+  'berlin-holocaust-memorial': () =>
+    drawing(
+      'park',
+      shade(times(17, i => box(i * 16 - 128, 0, 12, 24 + ((i * 7) % 13)))),
+      main(times(12, i => box(i * 24 - 132, -4, 19, 16 + ((i * 5) % 12)))),
+    ),
+  'budapest-chain-bridge': () =>
+    drawing(
+      'river',
+      lines('shade', 2, trace('-24,48 ~0,-4 24,48'), both(trace('42,48 ~58,20 96,16'))),
+      main(
+        both(box(33, 0, 21, 52), hole(arch(33, 17, 10, 24)), box(33, 52.8, 25, 4)),
+        box(0, 13, 440, 3.4),
+      ),
+      detail(both(box(33, 45, 21, 1))),
     ),
 };

@@ -1,4 +1,5 @@
 import type { Sketch } from '../drawing';
+import { ALIKE } from './alike';
 import { AMERICAS_AND_AFRICA } from './americasAndAfrica';
 import { ASIA_PACIFIC } from './asiaPacific';
 import { CENTRAL_EUROPE } from './centralEurope';
@@ -16,4 +17,5 @@ export const SIGHTS: Record<string, Sketch | undefined> = {
   ...IBERIA,
   ...ITALY,
   ...WESTERN_EUROPE,
+  ...ALIKE,
 };

@@ -229,4 +229,51 @@ export const ITALY: Record<string, Sketch> = {
       ),
       lines('main', 2, trace('-52,-3 ~0,-12 52,-3; -62,-8 ~0,-19 62,-8')),
     ),
+
+  'rome-castel-sant-angelo': () =>
+    drawing(
+      'river',
+      shade(rampart(0, 0, 100, 18), box(0, 46, 30, 16), box(0, 60, 10, 6), statue(0, 66, 15)),
+      main(
+        box(0, 14, 66, 28),
+        rampart(0, 42.6, 70, 5),
+        box(0, 0, 440, 13),
+        hole(row(15, 28, dome(0, 0, 21, 9))),
+        both(statue(42, 13, 15)),
+      ),
+      detail(row(7, 8.6, arch(0, 35, 3, 5)), row(3, 8, arch(0, 53, 3.4, 6)), box(0, 13, 66, 1)),
+    ),
+  'rome-spanish-steps': () =>
+    drawing(
+      'town',
+      shade(
+        box(0, 32, 34, 24),
+        both(box(12, 50, 11, 20), cupola(12, 70, 11, 9), box(48, 0, 22, 44)),
+      ),
+      detail(both(arch(12, 59, 4, 8), floors(3, 11, box(48, 13, 5, 7)))),
+      main(
+        times(8, i => box(0, i * 4.2, 88 - i * 6.6, 3.4)),
+        taper(0, 33, 5, 28, 3),
+        peak(0, 61, 3, 4),
+      ),
+    ),
+  'rome-piazza-navona': () =>
+    drawing(
+      'town',
+      shade(
+        box(0, 0, 104, 28),
+        box(0, 28, 24, 14),
+        cupola(0, 42, 26, 22),
+        both(box(32, 28, 12, 22), onion(32, 50, 11, 14)),
+      ),
+      detail(both(row(4, 9, box(32, 16, 3.4, 7)), arch(32, 38, 4, 9))),
+      main(
+        box(0, 0, 60, 5),
+        trace('-20,5 -14,18 -6,26 6,26 14,18 20,5'),
+        hole(arch(0, 6, 9, 13)),
+        taper(0, 25, 7, 52, 4),
+        peak(0, 77, 4, 6),
+        both(statue(17, 10, 17)),
+      ),
+    ),
 };

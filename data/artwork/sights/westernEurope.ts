@@ -20,6 +20,7 @@ import {
   main,
   mirrored,
   needle,
+  onion,
   palm,
   peak,
   rampart,
@@ -309,5 +310,39 @@ export const WESTERN_EUROPE: Record<string, Sketch> = {
       ),
       main(at(0, 44, around(6, disc(0, 31, 8.4))), disc(0, 44, 9.4)),
       detail(box(0, 43, 18, 1.2), box(0, 74, 16, 1.2)),
+    ),
+
+  'london-st-pauls-cathedral': () =>
+    drawing(
+      'town',
+      shade(box(0, 34, 36, 14), dome(0, 49, 34, 20), box(0, 67, 6, 9), cross(0, 75, 11)),
+      main(
+        box(0, 0, 82, 32),
+        peak(0, 32, 38, 9),
+        both(box(33, 30, 14, 16), box(33, 46, 9, 8), onion(33, 54, 9, 11)),
+      ),
+      detail(
+        row(6, 7, box(0, 2, 3, 13)),
+        row(4, 7, box(0, 19, 3, 11)),
+        row(7, 4.6, box(0, 42, 1.8, 5)),
+        both(clock(33, 35, 8), floors(2, 15, arch(33, 5, 5, 10))),
+      ),
+    ),
+  'london-tower-of-london': () =>
+    drawing(
+      'river',
+      shade(rampart(0, 0, 130, 13)),
+      main(
+        rampart(0, 13.8, 56, 32),
+        both(box(28, 13.8, 11, 42), onion(28, 56, 11, 14), flag(28, 68, 8)),
+      ),
+      detail(floors(2, 13, row(4, 11, arch(0, 21, 4.4, 9))), arch(0, 0, 12, 10)),
+    ),
+  'rotterdam-cube-houses': () =>
+    drawing(
+      'town',
+      shade(row(3, 34, box(0, 0, 12, 28), trace('0,64 17,53 0,42 -17,53'))),
+      main(row(3, 34, both(trace('.5,41 16.4,51.6 16.4,31 .5,20')))),
+      detail(row(3, 34, both(trace('5,38 12,42.6 12,35 5,30.4')))),
     ),
 };
