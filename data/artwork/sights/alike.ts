@@ -23,7 +23,7 @@ const vaults: Sketch = () =>
   drawing(
     'indoors',
     shade(box(0, 0, 440, 94), hole(row(21, 20, arch(0, 0, 15, 40)))),
-    main(box(0, 0, 440, 94), hole(row(11, 40, arch(0, 0, 33, 72)))),
+    main(box(0, 0, 440, 80), hole(row(11, 40, arch(0, 0, 33, 72)))),
     detail(row(12, 40, box(0, 52, 7, 1.6), box(0, 48, 7, 1), box(0, 5, 7, 1.6))),
   );
 

@@ -5,6 +5,7 @@ import {
   box,
   cross,
   cupola,
+  cypress,
   detail,
   disc,
   dome,
@@ -274,6 +275,23 @@ export const ITALY: Record<string, Sketch> = {
         taper(0, 25, 7, 52, 4),
         peak(0, 77, 4, 6),
         both(statue(17, 10, 17)),
+      ),
+    ),
+  'rome-roman-forum': () =>
+    drawing(
+      'hills',
+      shade(
+        box(26, 0, 48, 36),
+        hole(arch(26, 0, 13, 24), row(2, 32, arch(26, 0, 7, 14))),
+        box(26, 36.8, 51, 2.4),
+        box(26, 40, 46, 7),
+        cypress(-49, 0, 44),
+      ),
+      main(
+        box(-20, 0, 44, 9),
+        row(3, 13, taper(-20, 9.6, 6, 48, 4.6), taper(-20, 56, 5, 5, 9)),
+        trace('-39,61.6 -39,72 -14,72 -10,68 -2,68 -1,61.6'),
+        box(14, -3, 7, 9),
       ),
     ),
 };

@@ -1,5 +1,5 @@
 import type { Attraction } from '@trip-planner/rules';
-import { useEffect, useRef, type ReactElement, type RefObject } from 'react';
+import { useRef, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
@@ -31,7 +31,7 @@ export function GrowingPicture({
   const stage = useRef<View>(null);
   const frame = useSharedValue({ ...from, corner: Number(radius.control) });
 
-  useEffect(() => {
+  function grow(): void {
     const target = frameOf(to.current);
     const screen = frameOf(stage.current);
     if (!target || !screen) {
@@ -40,7 +40,7 @@ export function GrowingPicture({
     }
     const end = { ...target, x: target.x - screen.x, y: target.y - screen.y, corner: radius.sheet };
     frame.value = withTiming(end, GROWTH, () => scheduleOnRN(onGrown));
-  }, [frame, to, onGrown]);
+  }
 
   const growing = useAnimatedStyle(() => {
     const { x, y, width, height, corner } = frame.value;
@@ -53,7 +53,7 @@ export function GrowingPicture({
   });
 
   return (
-    <View ref={stage} style={[StyleSheet.absoluteFill, styles.stage]}>
+    <View ref={stage} onLayout={grow} style={[StyleSheet.absoluteFill, styles.stage]}>
       <Animated.View testID="growing-picture" style={[styles.frame, growing]}>
         <PlacePicture attraction={attraction} style={styles.picture} />
       </Animated.View>

@@ -7,7 +7,7 @@ import { colors, radius, space } from '../../theme';
 import { describeSource } from './describeSource';
 
 const STEP_FREE = { full: 'Yes', partial: 'Partly', none: 'No' };
-const NARROWEST_FACT = 88;
+const NARROWEST_FACT = '31%';
 
 interface FactProps {
   icon: IconName;
@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   facts: { gap: space.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   fact: {
-    flex: 1,
+    flexGrow: 1,
     minWidth: NARROWEST_FACT,
     padding: space.md,
     borderRadius: radius.card,
