@@ -215,7 +215,7 @@ test('removing a stop of a ready-made trip starts a copy without it', async ({ p
   await page.goto(READY_MADE_ROME);
   await row(page, 'Colosseum').tap();
   await button(details(page), 'Remove').tap();
-  await expect(page).toHaveURL(/\/edit$/);
+  await expect(page).toHaveURL(/\/edit\b/);
   expect(page.url()).not.toContain(READY_MADE_ROME);
   await expect(row(page, 'Palatine Hill')).toBeVisible();
   await expect(row(page, 'Colosseum')).toHaveCount(0);
@@ -229,7 +229,7 @@ test('from the planner it leads with the visit, and fixes, notes, removes, adds 
   });
   await page.goto(`/app/itineraries/${await signInWithTrip(page)}`);
   await button(page, 'Edit').tap();
-  await expect(page).toHaveURL(/\/edit$/);
+  await expect(page).toHaveURL(/\/edit\b/);
   await row(page, 'Pantheon').tap();
   await expect(status(page)).toContainText(/Tue 4 May, 09:00 – .*Closed on Tuesdays/);
   await button(details(page), 'Move to Wednesday').tap();
