@@ -12,6 +12,7 @@ export type { Problem, Visit } from './visit';
 const USUAL_START = 9 * 60;
 const SETTLING_IN_MINUTES = 45;
 const LATEST_START = 21 * 60;
+const TIMINGS_KEPT_A_DAY = 12;
 
 /** Where a day sits in the trip. */
 interface DaySetting {
@@ -98,7 +99,7 @@ export function createScheduler(catalog: Catalog, originOf?: OriginFinder): Sche
       let timed = timings.find(known => sameSetting(known, setting));
       if (!timed) {
         timed = timeDay(day, setting, catalog);
-        timingsByDay.set(day, [timed, ...timings]);
+        timingsByDay.set(day, [timed, ...timings.slice(0, TIMINGS_KEPT_A_DAY)]);
       }
       return timed;
     });

@@ -14,19 +14,20 @@ interface DragHandleProps {
 export function DragHandle({ stopId, name }: DragHandleProps): ReactElement {
   const { drag } = usePlannerTools();
   const gesture = useMemo(() => {
-    const { travel } = drag;
+    const { travel, touchedAt } = drag;
     const lift = (): void => drag.lift(stopId);
     const release = (distance: number | null): void => drag.release(stopId, distance);
     // With no least distance the handle takes the touch before the list can scroll with it.
     return Gesture.Pan()
       .minDistance(0)
       .maxPointers(1)
-      .onStart(() => {
-        travel.set(0);
+      .onBegin(event => touchedAt.set(event.absoluteY))
+      .onStart(event => {
+        travel.set(event.absoluteY - touchedAt.get());
         scheduleOnRN(lift);
       })
-      .onUpdate(event => travel.set(event.translationY))
-      .onEnd((event, finished) => scheduleOnRN(release, finished ? event.translationY : null));
+      .onUpdate(event => travel.set(event.absoluteY - touchedAt.get()))
+      .onEnd((_, finished) => scheduleOnRN(release, finished ? travel.get() : null));
   }, [drag, stopId]);
   return (
     <GestureDetector gesture={gesture}>

@@ -25,6 +25,8 @@ interface Session {
 export class StopDrag {
   /** The finger's distance from where it started. The gesture writes it on the UI thread. */
   readonly travel = makeMutable(0);
+  /** Where the finger came down. A gesture's own translation leaves out its first move. */
+  readonly touchedAt = makeMutable(0);
   onDrop: (stopId: string, drop: Drop) => void = () => undefined;
   private session: Session | null = null;
   private nextFrame = 0;
