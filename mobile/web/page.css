@@ -32,3 +32,9 @@ body {
 noscript {
   color: #fff;
 }
+
+/* The planner's sheet reaches below the window, and focus must not scroll the page down to it. */
+[data-testid='planner'],
+[data-testid='sheet-host'] > * {
+  overflow: clip !important;
+}

@@ -58,7 +58,7 @@ export function DayHeading({ day, catalog, money, children }: DayHeadingProps): 
       {fromCityId && (
         <Notice
           icon="swap-horizontal-outline"
-          message={`From ${cityName(fromCityId, catalog)} to ${cityName(day.cityId, catalog)}: roughly ${formatDuration(day.journeyMinutes)}, so the day starts later.`}
+          message={`From ${cityName(fromCityId, catalog)} to ${cityName(day.cityId, catalog)}: roughly ${formatDuration(day.journeyMinutes)} door to door, so the day starts later.`}
         />
       )}
       {overLimit && <Notice color="warning" message={overLimit} />}

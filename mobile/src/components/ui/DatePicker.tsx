@@ -39,7 +39,7 @@ export function DatePicker({
       label={label}
       saveLabel="Done"
       startWeekOnMonday
-      inputEnabled={false}
+      allowEditing={false}
       date={toDate(value)}
       validRange={{ startDate: toDate(earliest), endDate: toDate(latest) }}
       onChange={pick}

@@ -9,8 +9,8 @@ import { ToastOutlet } from './ToastOutlet';
 const MATERIAL_ICONS: Record<string, IconName> = {
   'chevron-left': 'chevron-back-outline',
   'chevron-right': 'chevron-forward-outline',
-  'chevron-up': 'chevron-up-outline',
-  'chevron-down': 'chevron-down-outline',
+  'menu-up': 'chevron-up-outline',
+  'menu-down': 'chevron-down-outline',
   close: 'close-outline',
 };
 

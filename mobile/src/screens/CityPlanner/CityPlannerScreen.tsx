@@ -30,7 +30,10 @@ export function CityPlannerScreen({
   // Opened from a link: one's own trip is edited in place, and any other as a copy.
   useEffect(() => {
     if (!hasDraft && view && navigation.isFocused()) {
-      navigation.setParams({ itineraryId: draftFor(view), sourceId: view.own ? undefined : view.id });
+      navigation.setParams({
+        itineraryId: draftFor(view),
+        sourceId: view.own ? undefined : view.id,
+      });
     } else if (unavailable && sourceId) {
       navigation.setParams({ itineraryId: sourceId, sourceId: undefined });
     }

@@ -24,7 +24,6 @@ interface PinPreviewProps {
   /** A stop's id or an attraction's. */
   selectedId: string;
   dayInView: number;
-  covered: number;
   onDone: () => void;
 }
 
@@ -32,7 +31,6 @@ export function PinPreview({
   editor,
   selectedId,
   dayInView,
-  covered,
   onDone,
 }: PinPreviewProps): ReactElement | null {
   const tools = usePlannerTools();
@@ -58,9 +56,7 @@ export function PinPreview({
     }
   };
   return (
-    <ScrollView
-      testID="pin-preview"
-      contentContainerStyle={[styles.preview, { paddingBottom: covered }]}>
+    <ScrollView testID="pin-preview" contentContainerStyle={styles.preview}>
       <PlaceRow
         name={stopName(stop, catalog)}
         attraction={attraction}

@@ -38,7 +38,7 @@ export function Planner({ editor, onBack }: PlannerProps): ReactElement {
   return (
     <PlannerToolsContext value={tools}>
       <PlannerViewContext value={view}>
-        <View style={styles.screen}>
+        <View testID="planner" style={styles.screen}>
           <MapBehind
             days={editor.days}
             dayInView={dayInView}
@@ -57,18 +57,19 @@ export function Planner({ editor, onBack }: PlannerProps): ReactElement {
             />
             <View style={[styles.column, { width: layout.columnWidth ?? '100%' }]}>
               <View
+                testID="sheet-host"
                 aria-hidden={panel !== null}
                 style={[styles.column, styles.days, panel?.type === 'preview' && styles.putAway]}>
                 <RestingSheet
                   heights={layout.heights}
                   index={layout.restIndex}
+                  toolbarHeight={layout.toolbarHeight}
                   onIndexChange={layout.setRestIndex}
                   heading={<TripHeading editor={editor} />}>
                   <DayStrip editor={editor} dayInView={dayInView} />
                   <StayList
                     key={editor.days[dayInView]?.stayId}
                     {...{ editor, dayInView, selectedId, wanted }}
-                    covered={layout.covered}
                     onDayInView={setDayInView}
                   />
                 </RestingSheet>

@@ -51,14 +51,9 @@ export function PlannerPanel({
         closable
         heights={previewHeight}
         index={0}
+        toolbarHeight={toolbarHeight}
         onIndexChange={onIndexChange}>
-        <PinPreview
-          editor={editor}
-          selectedId={panel.id}
-          dayInView={dayInView}
-          covered={toolbarHeight}
-          onDone={onClose}
-        />
+        <PinPreview editor={editor} selectedId={panel.id} dayInView={dayInView} onDone={onClose} />
       </RestingSheet>
     );
   }
@@ -74,14 +69,10 @@ export function PlannerPanel({
       closable
       heights={fullHeight}
       index={0}
+      toolbarHeight={toolbarHeight}
       onIndexChange={onIndexChange}
       heading={heading}>
-      <AddPanel
-        editor={editor}
-        cityId={cityId}
-        initialDay={panel.dayIndex}
-        covered={toolbarHeight}
-      />
+      <AddPanel editor={editor} cityId={cityId} initialDay={panel.dayIndex} />
     </RestingSheet>
   );
 }

@@ -1,6 +1,7 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { Touchable } from '../../components/ui';
 import { colors, radius, softSpring, space } from '../../theme';
 
@@ -40,6 +41,7 @@ interface RestingSheetProps {
   /** Told -1 once a `closable` sheet has been pulled away. */
   onIndexChange: (index: number) => void;
   closable?: boolean;
+  toolbarHeight: number;
   /** The part that drags the sheet. The content below scrolls and drags by itself. */
   heading?: ReactNode;
   children: ReactNode;
@@ -51,9 +53,18 @@ export function RestingSheet({
   index,
   onIndexChange,
   closable,
+  toolbarHeight,
   heading,
   children,
 }: RestingSheetProps): ReactElement {
+  const level = useSharedValue(index);
+  // The library lays content out at full height. Ending it at the toolbar keeps its last row in reach.
+  const clearance = useAnimatedStyle(() => {
+    const at = Math.max(0, level.get());
+    const below = heights[Math.floor(at)] ?? 0;
+    const shown = below + ((heights[Math.ceil(at)] ?? below) - below) * (at % 1);
+    return { paddingBottom: Math.max(...heights) - shown + toolbarHeight };
+  });
   const grip = useMemo(
     () => ({
       heading,
@@ -67,6 +78,7 @@ export function RestingSheet({
       <BottomSheet
         snapPoints={heights}
         index={index}
+        animatedIndex={level}
         onChange={onIndexChange}
         animateOnMount={Boolean(closable)}
         animationConfigs={softSpring}
@@ -79,7 +91,7 @@ export function RestingSheet({
         accessibilityLabel={null}
         handleComponent={Handle}
         backgroundComponent={Background}>
-        {children}
+        <Animated.View style={[styles.content, clearance]}>{children}</Animated.View>
       </BottomSheet>
     </GripContext>
   );
@@ -91,6 +103,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.white,
   },
+  content: { flex: 1 },
   grip: { height: 24, alignItems: 'center', justifyContent: 'center' },
   bar: { width: 40, height: 5, borderRadius: radius.pill, backgroundColor: colors.inputBorder },
 });

@@ -19,8 +19,6 @@ export interface PlannerLayout {
   restIndex: number;
   setRestIndex: (index: number) => void;
   toolbarHeight: number;
-  /** How much of the sheet's content is below the screen or under the toolbar. */
-  covered: number;
   mapInsets: { top: number; bottom: number; left: number };
 }
 
@@ -57,7 +55,6 @@ export function usePlannerLayout(previewing: boolean): PlannerLayout {
     restIndex,
     setRestIndex,
     toolbarHeight,
-    covered: full - (heights[restIndex] ?? full) + toolbarHeight,
     mapInsets,
   };
 }

@@ -16,6 +16,7 @@ import { BookingsSection } from './BookingsSection';
 import { OwnerActions } from './OwnerActions';
 
 const PICTURE_HEIGHT = 156;
+const NO_BREAK_SPACE = '\u00A0';
 
 interface TripPicturesProps {
   view: TripView;
@@ -70,7 +71,7 @@ export function TripOverview({ view, draft, online }: TripOverviewProps): ReactE
       <TripPictures view={view} />
       <View style={styles.summary}>
         <View style={styles.words}>
-          <Text variant="strong">{route.join(' → ')}</Text>
+          <Text variant="strong">{route.map(stay => stay.replace(/ /g, NO_BREAK_SPACE)).join(' → ')}</Text>
           <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
           <RunningTotal plan={plan} days={days} money={money} />
         </View>

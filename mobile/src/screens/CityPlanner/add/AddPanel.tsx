@@ -31,10 +31,9 @@ interface AddPanelProps {
   cityId: string;
   /** The day that was chosen already, if any. */
   initialDay: number | undefined;
-  covered: number;
 }
 
-export function AddPanel({ editor, cityId, initialDay, covered }: AddPanelProps): ReactElement {
+export function AddPanel({ editor, cityId, initialDay }: AddPanelProps): ReactElement {
   const { catalog, openSheet } = usePlannerTools();
   const loading = useCityAttractions(cityId);
   const online = useIsOnline();
@@ -117,7 +116,7 @@ export function AddPanel({ editor, cityId, initialDay, covered }: AddPanelProps)
         initialNumToRender={7}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.list, { paddingBottom: covered + 2 * space.xxl }]}
+        contentContainerStyle={styles.list}
         renderItem={({ item }) => (
           <CandidateRow attraction={item} dayIndex={dayIndex} {...outlookOf(item)} />
         )}
@@ -149,5 +148,5 @@ export function AddPanel({ editor, cityId, initialDay, covered }: AddPanelProps)
 const styles = StyleSheet.create({
   panel: { flex: 1 },
   controls: { paddingHorizontal: space.xl, gap: space.xxs },
-  list: { gap: space.sm, paddingHorizontal: space.lg },
+  list: { gap: space.sm, paddingBottom: 2 * space.xxl, paddingHorizontal: space.lg },
 });

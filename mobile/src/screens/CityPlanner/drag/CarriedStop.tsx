@@ -7,7 +7,7 @@ import {
   stopName,
 } from '@trip-planner/rules';
 import { useSyncExternalStore, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { PlaceRow } from '../../../components/trip/PlaceRow';
 import { Text } from '../../../components/ui';
@@ -53,27 +53,30 @@ export function CarriedStop({ editor }: CarriedStopProps): ReactElement | null {
   return (
     <Animated.View
       testID="carried-stop"
-      style={[styles.card, { top: carried.top + space.md }, following]}>
-      <PlaceRow
-        selected
-        name={stopName(stop, catalog)}
-        attraction={catalog.attraction(stop.attractionId ?? '')}>
-        <Text variant="caption" color={color} style={styles.outlook}>
-          {outlook}
-        </Text>
-      </PlaceRow>
+      style={[styles.place, { top: carried.top, minHeight: carried.height }, following]}>
+      <View style={styles.card}>
+        <PlaceRow
+          selected
+          name={stopName(stop, catalog)}
+          attraction={catalog.attraction(stop.attractionId ?? '')}>
+          <Text variant="caption" color={color} style={styles.outlook}>
+            {outlook}
+          </Text>
+        </PlaceRow>
+      </View>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    ...floatingShadow,
+  // A row is its card with the way to it above, so the card sits at the foot of its place.
+  place: {
     position: 'absolute',
     left: space.lg,
     right: space.lg,
-    borderRadius: radius.card,
+    justifyContent: 'flex-end',
     pointerEvents: 'none',
   },
+  card: { ...floatingShadow, borderRadius: radius.card },
   outlook: { fontWeight: '700' },
 });

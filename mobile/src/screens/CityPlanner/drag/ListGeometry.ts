@@ -12,7 +12,6 @@ export class ListGeometry {
   readonly scroller = createRef<ScrollView>();
   readonly content = createRef<View>();
   offset = 0;
-  /** The height of the list that is neither under the toolbar nor below the screen. */
   visibleHeight = 0;
   private readonly blocks = new Map<BlockId, View>();
 

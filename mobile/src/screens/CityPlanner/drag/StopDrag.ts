@@ -9,6 +9,7 @@ export interface Carried {
   stopId: string;
   /** Where the row was in the list's window when it was lifted. */
   top: number;
+  height: number;
   drop: Drop;
 }
 
@@ -67,7 +68,12 @@ export class StopDrag {
       return;
     }
     const { offset, visibleHeight } = this.list;
-    const carried = { stopId, top: source.top - offset, drop: findDrop(all, source, 0) };
+    const carried = {
+      stopId,
+      top: source.top - offset,
+      height: source.height,
+      drop: findDrop(all, source, 0),
+    };
     const lastOffset = Math.max(offset, last.top + last.height - visibleHeight);
     this.session = { frames, source, offsetAtLift: offset, offset, lastOffset, carried };
     haptics.lift();

@@ -3,7 +3,6 @@ import {
   useDeferredValue,
   useEffect,
   useRef,
-  useState,
   useSyncExternalStore,
   type ReactElement,
 } from 'react';
@@ -21,8 +20,8 @@ import { StayNotices } from './StayNotices';
 /** Days this close to the one in view are drawn at once, and the others when there is time. */
 const NEAR_DAYS = 1;
 const SCROLL_SETTLES_MS = 80;
-/** A free day and an empty "Set aside". The space after them lets the last day reach the top. */
-const SHORTEST_ENDING = 320;
+/** Lets the last day scroll up to where it counts as the day in view. */
+const END_SPACE = 240;
 const NO_DAYS: readonly TimedDay[] = [];
 
 interface StayListProps {
@@ -31,8 +30,6 @@ interface StayListProps {
   selectedId: string | null;
   /** A block to scroll to. A new object asks again. */
   wanted: BlockId | null;
-  /** The height at the foot that is below the screen or under the toolbar. */
-  covered: number;
   onDayInView: (dayIndex: number) => void;
 }
 
@@ -42,7 +39,6 @@ export function StayList({
   dayInView,
   selectedId,
   wanted,
-  covered,
   onDayInView,
 }: StayListProps): ReactElement {
   const { list, drag, catalog, showDay } = usePlannerTools();
@@ -51,7 +47,6 @@ export function StayList({
   const nextDay = editor.days[(days[days.length - 1]?.dayIndex ?? 0) + 1];
   const settledDays = useDeferredValue(editor.days, NO_DAYS);
   const dragging = useSyncExternalStore(drag.subscribe, () => drag.carried() !== null);
-  const [height, setHeight] = useState(0);
   const reached = useRef<BlockId | null>(null);
   const scrollTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const drawn = settledDays !== NO_DAYS;
@@ -60,10 +55,6 @@ export function StayList({
     list.offset = 0;
     return () => clearTimeout(scrollTimer.current);
   }, [list]);
-
-  useEffect(() => {
-    list.visibleHeight = height - covered;
-  }, [list, height, covered]);
 
   useEffect(() => {
     if (!wanted || !drawn || reached.current === wanted) {
@@ -91,17 +82,16 @@ export function StayList({
   };
 
   return (
-    <View style={styles.window} onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+    <View
+      style={styles.window}
+      onLayout={event => (list.visibleHeight = event.nativeEvent.layout.height)}>
       <ScrollView
         ref={list.scroller}
         testID="planner-list"
         scrollEnabled={!dragging}
         scrollEventThrottle={16}
         onScroll={event => followScroll(event.nativeEvent.contentOffset.y)}>
-        <View
-          ref={list.content}
-          collapsable={false}
-          style={[styles.content, { paddingBottom: Math.max(covered, height - SHORTEST_ENDING) }]}>
+        <View ref={list.content} collapsable={false} style={styles.content}>
           <StayNotices editor={editor} days={days} />
           {days.map(fresh => {
             const near = Math.abs(fresh.dayIndex - dayInView) <= NEAR_DAYS;
@@ -135,5 +125,5 @@ export function StayList({
 
 const styles = StyleSheet.create({
   window: { flex: 1 },
-  content: { paddingHorizontal: space.lg },
+  content: { paddingBottom: END_SPACE, paddingHorizontal: space.lg },
 });
