@@ -111,6 +111,7 @@ describe('the profile', () => {
     const account = await server.signUp();
     const change = { displayName: 'Grace', currency: 'JPY' };
     await account.patch('/me').send({ ...change, role: 'editor', email: 'x@example.com' });
+    await account.patch('/me').send({ currency: 'XXX' }).expect(422);
     await account.get('/me').expect(200, { ...account.user, ...change });
     await account.patch('/me').send({}).expect(200);
   });

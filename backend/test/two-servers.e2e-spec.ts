@@ -10,7 +10,7 @@ import { book, pay, reread, ticketOrder } from './support/bookings';
 import { accountAt, signUpAt, type Account } from './support/callers';
 import { killProcesses, runCommand, startServerProcess } from './support/processes';
 import { uploadSamplePhoto } from './support/sample-photo';
-import { createStorage, ON_POSTGRES, type TestStorage } from './support/storage';
+import { createStorage, type TestStorage } from './support/storage';
 import { createTrip, listedIds, publishTrip, romeTrip, setVisibility } from './support/trips';
 
 let storage: TestStorage;
@@ -20,12 +20,8 @@ let owner: Account;
 
 beforeAll(async () => {
   storage = await createStorage();
-  // On PostgreSQL they share no folder, like two machines, and race to set the database up.
-  const folderOf = (name: string) =>
-    ON_POSTGRES ? { DATA_DIR: join(storage.env.DATA_DIR, name) } : {};
-  const servers = await Promise.all(
-    ['one', 'two'].map(name => startServerProcess(storage, folderOf(name))),
-  );
+  // They start together, so they race to set the database up.
+  const servers = await Promise.all([startServerProcess(storage), startServerProcess(storage)]);
   proxy = await startAlternatingProxy(servers.map(server => server.url));
   db = await openDatabase(new Settings(storage.env));
 });

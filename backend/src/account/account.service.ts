@@ -11,12 +11,14 @@ import { hashPassword, passwordMatches } from '../auth/passwords';
 import { SessionsService } from '../auth/sessions.service';
 import { toUser } from '../auth/user.mapper';
 import { Database } from '../database/database';
+import { RatesService } from '../rates/rates.service';
 
 @Injectable()
 export class AccountService {
   constructor(
     private readonly db: Database,
     private readonly sessions: SessionsService,
+    private readonly rates: RatesService,
   ) {}
 
   async withEmail(email: string): Promise<User | undefined> {
@@ -31,6 +33,11 @@ export class AccountService {
   async changeProfile(user: User, { displayName, currency }: ProfileChange): Promise<User> {
     if (!displayName && !currency) {
       return user;
+    }
+    if (currency && currency !== user.currency && !(await this.rates.current()).rates[currency]) {
+      throw ApiError.breaksRule(
+        `There is no exchange rate for ${currency}. Choose another currency.`,
+      );
     }
     const row = await this.db
       .updateTable('users')

@@ -1,8 +1,11 @@
 import { Catch, Logger, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
-import { ERROR_CODES } from '@trip-planner/rules';
+import { ERROR_CODES, LIMITS } from '@trip-planner/rules';
 import type { Request, Response } from 'express';
 import { isMissingParent } from '../database/constraints';
 import { ApiError } from './api-error';
+
+const MEGABYTE = 1024 * 1024;
+const TOO_LARGE = `This is too large. A photo may be ${LIMITS.photoBytes / MEGABYTE} MB, and anything else ${LIMITS.requestBytes / MEGABYTE} MB.`;
 
 /** Express, its body parsers and Nest put a status on what they refuse. */
 function refusalOf(error: unknown): ApiError | undefined {
@@ -17,7 +20,7 @@ function refusalOf(error: unknown): ApiError | undefined {
     case 404:
       return ApiError.notFound();
     case 413:
-      return ApiError.tooLarge('This is too large to send.');
+      return ApiError.tooLarge(TOO_LARGE);
     case 429:
       return new ApiError(429, ERROR_CODES.tooFast, 'Too many tries. Wait a minute and try again.');
     default:

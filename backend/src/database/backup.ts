@@ -77,7 +77,9 @@ export async function restore(settings: Settings, file: string): Promise<void> {
       `${settings.dataDir} holds a database already. Stop the server and move that folder away, or set DATA_DIR to a new one.`,
     );
   }
-  await prepareDataDir(settings);
+  if (!databaseUrl) {
+    await prepareDataDir(settings);
+  }
   const restoring = databaseUrl
     ? runPostgresTool('pg_restore', databaseUrl, [
         '--single-transaction',

@@ -18,8 +18,10 @@ export async function prepareDataDir({ dataDir }: Settings): Promise<void> {
   }
 }
 
-async function dialectFor({ databaseUrl, databaseFile }: Settings): Promise<Dialect> {
+async function dialectFor(settings: Settings): Promise<Dialect> {
+  const { databaseUrl, databaseFile } = settings;
   if (!databaseUrl) {
+    await prepareDataDir(settings);
     return new DurableSqliteDialect(databaseFile);
   }
   // Loaded only here, so that the default install starts without the PostgreSQL client.
@@ -28,7 +30,6 @@ async function dialectFor({ databaseUrl, databaseFile }: Settings): Promise<Dial
 }
 
 export async function openDatabase(settings: Settings): Promise<Database> {
-  await prepareDataDir(settings);
   const db = new Database({ dialect: await dialectFor(settings) });
   try {
     await migrate(db);

@@ -1,5 +1,5 @@
-import { RATE_LIMITS } from '../src/common/rate-limit.guard';
-import { startTestApp, type TestApp } from './support/test-app';
+import { RATE_LIMITS } from './rate-limit.guard';
+import { startTestApp, type TestApp } from '../../test/support/test-app';
 
 let server: TestApp;
 afterEach(() => server.close());
