@@ -5,6 +5,7 @@ import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { PhotoStore } from '../media/photo.store';
 import { OpeningTables, tableSpan } from './hours/opening-tables';
+import { readPrebuiltTables } from './hours/prebuilt-tables';
 import { PlaceStore } from './place.store';
 import { readRevision } from './revision';
 import { createSnapshot, type CatalogSnapshot } from './snapshot';
@@ -26,7 +27,9 @@ export class CatalogService {
     const revision = await readRevision(this.db);
     const span = tableSpan(this.clock.now());
     const tables =
-      this.latest?.tables.span.from === span.from ? this.latest.tables : new OpeningTables(span);
+      this.latest?.tables.span.from === span.from
+        ? this.latest.tables
+        : new OpeningTables(span, readPrebuiltTables(span));
     if (this.latest?.revision === revision && this.latest.tables === tables) {
       return this.latest.snapshot;
     }

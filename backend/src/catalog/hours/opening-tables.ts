@@ -1,5 +1,6 @@
 import type { OpeningTable } from '@trip-planner/rules';
 import { dailyHours, type DateSpan } from './daily-hours';
+import type { PrebuiltTables } from './prebuilt-tables';
 import { toOpeningTable } from './seasons';
 
 const MONTHS_AHEAD = 24;
@@ -24,9 +25,18 @@ export function compileHours(
 
 /** The tables of one span, each compiled when it is first asked for. */
 export class OpeningTables {
-  private readonly compiled = new Map<string, OpeningTable | null>();
+  private readonly compiled: Map<string, OpeningTable | null>;
 
-  constructor(readonly span: DateSpan) {}
+  constructor(
+    readonly span: DateSpan,
+    known: PrebuiltTables['tables'] = [],
+  ) {
+    this.compiled = new Map(known);
+  }
+
+  readable(): PrebuiltTables['tables'] {
+    return [...this.compiled].flatMap(([key, table]) => (table ? [[key, table]] : []));
+  }
 
   of(hours: string | undefined, countryCode: string): OpeningTable | null {
     if (!hours) {
