@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { itinerarySchema, sessionSchema, toContent, toPlan } from '@trip-planner/rules';
+import { startCluster, stopCluster } from '../backend/test/support/postgres';
+import { killProcesses, startServerProcess } from '../backend/test/support/processes';
+import { createStorage } from '../backend/test/support/storage';
 import { createHttp } from '../mobile/src/api/http';
 import { summarise } from '../mobile/src/api/summarise';
 import { MemoryServer } from '../mobile/testing/MemoryServer';
@@ -13,16 +16,27 @@ function takingTurns(urls) {
   return http;
 }
 
+async function startPairOnPostgres() {
+  const cluster = await startCluster();
+  const storage = await createStorage(cluster.url);
+  const pair = await Promise.all([startServerProcess(storage), startServerProcess(storage)]);
+  return {
+    http: takingTurns(pair.map(({ url }) => url)),
+    async close() {
+      await killProcesses();
+      stopCluster(cluster.folder);
+      await storage.remove();
+    },
+  };
+}
+
 // The app's own tests trust the in-memory server, so it must answer as the real one does.
 const SERVERS = {
   'the in-memory server': async () => ({
     http: createHttp('http://127.0.0.1', new MemoryServer().adapter),
   }),
   'the real backend': async backend => ({ http: createHttp(backend.url) }),
-  'two backends that take turns': async backend => {
-    const twin = await backend.launchTwin();
-    return { http: takingTurns([backend.url, twin.url]), close: () => twin.stop() };
-  },
+  'two backends that take turns on one PostgreSQL': startPairOnPostgres,
 };
 
 async function signUp(http) {

@@ -43,13 +43,6 @@ export class Backend {
     return this.child?.pid;
   }
 
-  /** A second process on the same data. End it with `stop`. */
-  async launchTwin(): Promise<Backend> {
-    const twin = new Backend(await freePort(), this.dataDir);
-    await twin.start();
-    return twin;
-  }
-
   /** Resolves once the server is healthy. Does nothing if it is already running. */
   async start(): Promise<void> {
     if (this.isRunning) {

@@ -12,24 +12,26 @@ export interface TestStorage {
   remove(): Promise<void>;
 }
 
-async function createPostgresDatabase() {
+async function createPostgresDatabase(clusterUrl: string) {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  const client = new Client(`${process.env.TEST_POSTGRES_URL}/postgres`);
+  const client = new Client(`${clusterUrl}/postgres`);
   await client.connect();
   await client.query(`create database ${name}`);
   await client.end();
-  return `${process.env.TEST_POSTGRES_URL}/${name}`;
+  return `${clusterUrl}/${name}`;
 }
 
-/** An empty data folder, and an empty database of the kind that this Jest project runs on. */
-export async function createStorage(onPostgres = ON_POSTGRES): Promise<TestStorage> {
+/** An empty data folder, and an empty database, by default of the kind that this Jest project runs on. */
+export async function createStorage(
+  clusterUrl = ON_POSTGRES ? process.env.TEST_POSTGRES_URL : undefined,
+): Promise<TestStorage> {
   const folder = await mkdtemp(join(tmpdir(), 'trip-planner-test-'));
   return {
     env: {
       PORT: '0',
       HOST: '127.0.0.1',
       DATA_DIR: folder,
-      DATABASE_URL: onPostgres ? await createPostgresDatabase() : '',
+      DATABASE_URL: clusterUrl ? await createPostgresDatabase(clusterUrl) : '',
       PUBLIC_URL: '',
       TRUST_PROXY: '',
       RATE_LIMIT: 'off',
