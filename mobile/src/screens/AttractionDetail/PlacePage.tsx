@@ -103,7 +103,7 @@ export function PlacePage({
           {attraction.paid && (
             <TicketsSection
               attraction={attraction}
-              itineraryId={trip?.ownId}
+              itineraryId={trip?.id}
               visitDate={visit?.day.date}
             />
           )}

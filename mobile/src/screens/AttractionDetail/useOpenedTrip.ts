@@ -7,8 +7,7 @@ export interface OpenedTrip {
   plan: Plan;
   days: readonly TimedDay[];
   scheduler: Scheduler;
-  /** Set where the trip is the traveller's own, so that tickets can be bought for it. */
-  ownId: string | undefined;
+  id: string;
   apply(edit: Edit, said?: string): boolean;
 }
 
@@ -26,7 +25,7 @@ export function useOpenedTrip({
       plan,
       days,
       scheduler,
-      ownId: draft.kind === 'user' ? draft.id : undefined,
+      id: draft.id,
       apply: actions.apply,
     };
   }
@@ -35,7 +34,7 @@ export function useOpenedTrip({
       plan: view.plan,
       days: view.days,
       scheduler: view.scheduler,
-      ownId: view.own ? view.id : undefined,
+      id: view.id,
       apply(edit) {
         startEditing.edit(view, edit);
         return true;
