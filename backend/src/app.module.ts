@@ -4,6 +4,7 @@ import { ThrottlerModule } from '@nestjs/throttler';
 import { AccountModule } from './account/account.module';
 import { AccessGuard } from './auth/access.guard';
 import { AuthModule } from './auth/auth.module';
+import { BlogModule } from './blog/blog.module';
 import { BookingsModule } from './bookings/bookings.module';
 import { CatalogModule } from './catalog/catalog.module';
 import { Clock } from './common/clock';
@@ -33,6 +34,7 @@ import { SiteController } from './site/site.controller';
     HotelsModule,
     BookingsModule,
     MapModule,
+    BlogModule,
   ],
   controllers: [SiteController],
   providers: [

@@ -1,5 +1,6 @@
 import type { Migration } from 'kysely';
 import { authMigration } from '../auth/auth.tables';
+import { blogMigration } from '../blog/blog.tables';
 import { bookingsMigration } from '../bookings/bookings.tables';
 import { catalogMigration } from '../catalog/catalog.tables';
 import { exploreMigration } from '../itineraries/explore/explore.tables';
@@ -23,4 +24,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '020-catalog': catalogMigration,
   '021-media': mediaMigration,
   '040-bookings': bookingsMigration,
+  '060-blog': blogMigration,
 };

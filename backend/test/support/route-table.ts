@@ -77,6 +77,20 @@ const withNewSession = async ({ server, owner }: Cast) => {
   return { body: { refreshToken: body.refreshToken } };
 };
 
+const POST = {
+  title: 'A weekend',
+  summary: 'Two days',
+  body: 'Go early.',
+  cityId: 'rome',
+  coverUrl: null,
+};
+const aboutPost =
+  (publishedAt: string | null, body?: object) =>
+  async ({ editor }: Cast) => ({
+    params: { id: (await editor.post('/editor/posts').send({ ...POST, publishedAt })).body.id },
+    body,
+  });
+
 const EDITOR_TRIPS = '/editor/itineraries';
 
 /** Every route, who may call it, and a good call to it. A route that is not here fails the tests. */
@@ -188,6 +202,18 @@ export const ROUTE_TABLE: RouteEntry[] = [
   ['PUT /editor/itineraries/:id/visibility', editorOnly(404), aboutTrip(madePublic)],
   ['DELETE /editor/itineraries/:id', editorOnly(204), aboutTrip(undefined, EDITOR_TRIPS)],
   ['DELETE /editor/itineraries/:id', editorOnly(403), aboutPublicTrip()],
+
+  ['GET /posts', everyone(200), () => PAGED],
+  ['GET /posts/:id', everyone(200), aboutPost('now')],
+  ['GET /posts/:id', [404, 404, 200, 404], aboutPost(null)],
+  ['GET /editor/posts', editorOnly(200), () => PAGED],
+  ['POST /editor/posts', editorOnly(201), () => ({ body: { ...POST, id: randomUUID() } })],
+  [
+    'PUT /editor/posts/:id',
+    editorOnly(200),
+    aboutPost(null, { ...POST, publishedAt: 'now', version: 1 }),
+  ],
+  ['DELETE /editor/posts/:id', editorOnly(204), aboutPost(null)],
 
   ['POST /preferences', everyone(201), () => ({ body: PREFERENCE })],
   ['GET /recommendations', hiddenFromOthers, aboutPreference({})],

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { photoSchema } from './catalog';
 import { idSchema, instantSchema, requiredTextSchema, slugSchema, textSchema } from './fields';
 import { LIMITS } from './limits';
 
@@ -44,7 +45,7 @@ export const blogPostSchema = postSummarySchema.extend({
   body: z.string(),
   /** The body as HTML that holds no script, style or markup of the writer's own. */
   html: z.string(),
-  coverCredit: z.string().nullable(),
+  cover: photoSchema.nullable(),
   version: z.int(),
 });
 export type BlogPost = z.infer<typeof blogPostSchema>;
