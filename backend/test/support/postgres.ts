@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, realpathSync, rmSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
@@ -28,11 +28,28 @@ function clusterOwner() {
   return process.getuid?.() === 0 ? { uid: idOfNobody('-u'), gid: idOfNobody('-g') } : undefined;
 }
 
-function run(folder: string, program: string, ...words: string[]) {
-  execFileSync(join(postgresPrograms(), program), ['-D', join(folder, 'data'), ...words], {
-    ...clusterOwner(),
-    cwd: folder,
-    env: { PATH: process.env.PATH, LC_ALL: 'C' },
+function commandIn(folder: string, program: string, words: string[]) {
+  const options = { ...clusterOwner(), cwd: folder, env: { PATH: process.env.PATH, LC_ALL: 'C' } };
+  return [
+    join(postgresPrograms(), program),
+    ['-D', join(folder, 'data'), ...words],
+    options,
+  ] as const;
+}
+
+// A child of ours, not a daemon as pg_ctl would make it, so that Ctrl-C ends it too.
+function serve(folder: string, port: number) {
+  const words = ['-p', String(port), '-h', '127.0.0.1', '-k', '', '-F', '-N', '200'];
+  const server = spawn(...commandIn(folder, 'postgres', words));
+  let log = '';
+  return new Promise<void>((resolve, reject) => {
+    server.on('close', () => reject(new Error(`PostgreSQL did not start:\n${log}`)));
+    server.stderr.on('data', chunk => {
+      log = log.slice(-2000) + chunk;
+      if (log.includes('ready to accept connections')) {
+        resolve();
+      }
+    });
   });
 }
 
@@ -51,13 +68,19 @@ export async function startCluster() {
     chownSync(folder, owner.uid, owner.gid);
   }
   const port = await freePort();
-  run(folder, 'initdb', '--auth=trust', '--username=tests', '--encoding=UTF8', '--no-sync');
-  const options = `-p ${port} -h 127.0.0.1 -k '' -c fsync=off -c max_connections=200`;
-  run(folder, 'pg_ctl', '-l', join(folder, 'log'), '-o', options, '-w', 'start');
+  execFileSync(
+    ...commandIn(folder, 'initdb', [
+      '--auth=trust',
+      '--username=tests',
+      '--encoding=UTF8',
+      '--no-sync',
+    ]),
+  );
+  await serve(folder, port);
   return { folder, url: `postgres://tests@127.0.0.1:${port}` };
 }
 
 export function stopCluster(folder: string) {
-  run(folder, 'pg_ctl', '-m', 'immediate', '-w', 'stop');
+  execFileSync(...commandIn(folder, 'pg_ctl', ['-m', 'immediate', '-w', 'stop']));
   rmSync(folder, { recursive: true, force: true });
 }
