@@ -189,7 +189,7 @@ test('Replace offers something like it, and What I changed brings the old stop b
 
   await button(page, 'Trip options').tap();
   await button(page, 'What I changed').tap();
-  await expect(page.getByRole('dialog').getByTestId('place-name')).toHaveText([replacement, B]);
+  await expect(page.getByRole('dialog').getByTestId('place-name')).toHaveText([B, replacement]);
   await button(page, `Bring back ${B}`).tap();
   await button(page, 'Close').tap();
   await expect(stopsOn(page, 1)).toHaveText([A, B, replacement, C]);

@@ -181,6 +181,16 @@ describe('cities and dates', () => {
     );
   });
 
+  it('keeps a length in the title true', () => {
+    const lengthen = title =>
+      edited({ ...planOf({ rome: ['A', 'B', 'C'] }), title }, { type: 'setLength', days: 4 }).title;
+    expect(['Rome in 3 days', '13 days of rain', 'Mum’s 3rd'].map(lengthen)).toEqual([
+      'Rome in 4 days',
+      '13 days of rain',
+      'Mum’s 3rd',
+    ]);
+  });
+
   it('case 4: gives a Venice night to Rome in one edit, giving up an empty day first', () => {
     const plan = planOf({
       rome: ['A', 'B', 'C'],

@@ -47,6 +47,15 @@ const longest = (stays: Stay[]): Stay | undefined =>
   stays.sort((a, b) => b.days.length - a.days.length)[0];
 const last = (stays: Stay[]): Stay | undefined => stays[stays.length - 1];
 
+/** "Rome in 3 days" stays true when the trip becomes 4. */
+function retitled(title: string, daysBefore: number, days: number): string {
+  const changed = title.replace(
+    new RegExp(`\\b${countOf(daysBefore, 'day')}\\b`),
+    countOf(days, 'day'),
+  );
+  return changed.length > LIMITS.titleLength ? title : changed;
+}
+
 /** Every change of stays ends here, so that no stop is dropped along with its day. */
 function withStays(plan: Plan, stays: Stay[] | null, name: string): EditResult {
   if (!stays) {
@@ -57,7 +66,8 @@ function withStays(plan: Plan, stays: Stay[] | null, name: string): EditResult {
     .filter(({ day }) => !kept.has(day))
     .flatMap(({ day, stay }) => day.stops.map(stop => ({ ...stop, cityId: stay.cityId })));
   const setAside = displaced.length > 0 ? [...plan.setAside, ...displaced] : plan.setAside;
-  return applied({ ...plan, stays, setAside }, name, displaced.length);
+  const title = retitled(plan.title, daysOf(plan).length, daysOf({ stays }).length);
+  return applied({ ...plan, title, stays, setAside }, name, displaced.length);
 }
 
 function isTripLength(days: number): boolean {

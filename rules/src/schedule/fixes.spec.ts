@@ -114,5 +114,7 @@ it('puts a new city where it is on the way', () => {
   const [rome, florence, venice] = CITIES;
   expect(bestCityPosition(planOf({ rome: [''], venice: [''] }), florence, CATALOG)).toBe(1);
   expect(bestCityPosition(planOf({ rome: [''], florence: [''] }), venice, CATALOG)).toBe(2);
+  expect(bestCityPosition(planOf({ florence: [''], venice: [''] }), rome, CATALOG)).toBe(0);
+  expect(bestCityPosition(planOf({ florence: [''] }), rome, CATALOG)).toBe(1);
   expect(bestCityPosition(planOf({ rome: [''], florence: [''] }), rome, CATALOG)).toBe(2);
 });

@@ -62,18 +62,16 @@ export function restoreStop(
   return putAt(plan, stop, home.dayIndex, Math.max(-1, ...before) + 1);
 }
 
-/** Where a new city adds the least distance. The trip keeps its first city, and a return comes last. */
+/** Where a new city adds the least distance. A later place wins a tie, and a return comes last. */
 export function bestCityPosition(plan: Plan, city: City, catalog: Catalog): number {
   const route = plan.stays.flatMap(stay => catalog.city(stay.cityId) ?? []);
   if (route.some(({ id }) => id === city.id)) {
-    return plan.stays.length;
+    return route.length;
   }
-  const detours = route.map((before, at) => {
-    const after = route[at + 1];
-    return (
-      distanceMeters(before, city) +
-      (after ? distanceMeters(city, after) - distanceMeters(before, after) : 0)
-    );
-  });
-  return detours.lastIndexOf(Math.min(...detours)) + 1;
+  const meters = (from?: City, to?: City): number =>
+    from && to ? Math.round(distanceMeters(from, to)) : 0;
+  const detours = [undefined, ...route].map(
+    (before, at) => meters(before, city) + meters(city, route[at]) - meters(before, route[at]),
+  );
+  return detours.lastIndexOf(Math.min(...detours));
 }

@@ -51,14 +51,14 @@ function timeDay(day: Day, setting: DaySetting, catalog: Catalog): TimedDay {
   const start = day.startTime ? parseClock(day.startTime) : usualStart;
   const visits = day.stops.map(stop => toVisit(stop, setting.date, catalog));
   return {
-    ...setting,
-    ...followRoute(visits, start, setting.origin),
     day,
     visits,
     journeyMinutes: journey,
     usualStart,
     start,
     visitMinutes: visits.reduce((sum, visit) => sum + visit.minutes, 0),
+    ...setting,
+    ...followRoute(visits, start, setting.origin),
   };
 }
 

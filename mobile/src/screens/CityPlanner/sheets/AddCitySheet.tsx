@@ -29,6 +29,7 @@ function CityStay({ editor: { plan, days }, city, onClose }: CityStayProps): Rea
   const { actions, catalog, showStay } = usePlannerTools();
   const [nights, setNights] = useState(USUAL_NIGHTS);
   const position = bestCityPosition(plan, city, catalog);
+  const before = plan.stays[position - 1];
 
   const add = (nightsFrom: 'longestStay' | 'longerTrip'): void => {
     const stayId = newId();
@@ -41,7 +42,7 @@ function CityStay({ editor: { plan, days }, city, onClose }: CityStayProps): Rea
   return (
     <>
       <CityPicture cityId={city.id} style={styles.picture} />
-      <Text>{`${city.summary} It goes after ${cityName(plan.stays[position - 1]?.cityId ?? '', catalog)}.`}</Text>
+      <Text>{`${city.summary} It goes ${before ? `after ${cityName(before.cityId, catalog)}` : 'first'}.`}</Text>
       <Stepper
         label="Nights"
         value={nights}

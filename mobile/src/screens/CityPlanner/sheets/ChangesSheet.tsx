@@ -64,10 +64,10 @@ function ChangeList({ original, editor: { plan, scheduler } }: ChangeListProps):
     );
   };
   const groups = {
-    Added: added.map(place => changeRow(place, `On ${dayOf(place)}`, catalog)),
     Removed: removed.map(place =>
       changeRow(place, `Was on ${dayOf(place)}`, oldCatalog, bringBack(place)),
     ),
+    Added: added.map(place => changeRow(place, `On ${dayOf(place)}`, catalog)),
     Moved: moved.map(({ from, to }) =>
       changeRow(
         to,

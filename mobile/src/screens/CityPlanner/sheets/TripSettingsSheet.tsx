@@ -21,7 +21,8 @@ export function TripSettingsSheet({
   onClose,
 }: PlannerSheetProps): ReactElement {
   const { actions, money } = usePlannerTools();
-  const [title, setTitle] = useState(plan.title);
+  const [typedTitle, setTitle] = useState<string>();
+  const title = typedTitle ?? plan.title;
   const [summary, setSummary] = useState(plan.summary ?? '');
   const [budget, setBudget] = useState(String(plan.budgetPerPerson ?? ''));
   const currency = (plan.budgetPerPerson && plan.currency) || money.currency;
