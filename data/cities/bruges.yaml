@@ -11,7 +11,7 @@ districts:
   - { name: Markt, lat: 51.2087, lon: 3.2244 }
   - { name: Sint-Anna, lat: 51.2120, lon: 3.2350 }
   - { name: Minnewater, lat: 51.2000, lon: 3.2250 }
-  - { name: '''t Zand', lat: 51.2050, lon: 3.2180 }
+  - { name: "'t Zand", lat: 51.2050, lon: 3.2180 }
   - { name: Sint-Gillis, lat: 51.2160, lon: 3.2270 }
 attractions:
   - id: bruges-markt
@@ -373,13 +373,13 @@ attractions:
       Sint-Anna quarter, by way of the Jerusalem Chapel and streets of low cottages, shows a Bruges
       with hardly any visitors.
   - id: bruges-t-zand
-    name: '''t Zand'
+    name: "'t Zand"
     category: nightlife
     kind: bars
     lat: 51.2052
     lon: 3.2180
     wide: true
-    address: '''t Zand'
+    address: "'t Zand"
     visitMinutes: 90
     popularity: 2
     paid: false

@@ -202,7 +202,7 @@ attractions:
     kind: street
     lat: 55.9499
     lon: -3.1905
-    address: '2 Warriston''s Close, High Street'
+    address: "2 Warriston's Close, High Street"
     visitMinutes: 70
     popularity: 3
     paid: true

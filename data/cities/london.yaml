@@ -50,7 +50,7 @@ attractions:
     kind: church
     lat: 51.4994
     lon: -0.1274
-    address: '20 Dean''s Yard'
+    address: "20 Dean's Yard"
     visitMinutes: 100
     popularity: 5
     paid: true
@@ -954,7 +954,7 @@ attractions:
     kind: museum
     lat: 51.5170
     lon: -0.1175
-    address: '13 Lincoln''s Inn Fields'
+    address: "13 Lincoln's Inn Fields"
     visitMinutes: 60
     popularity: 2
     paid: false

@@ -76,7 +76,7 @@ attractions:
     kind: ruins
     lat: 45.7597
     lon: 4.8197
-    address: '6 Rue de l''Antiquaille'
+    address: "6 Rue de l'Antiquaille"
     visitMinutes: 45
     popularity: 4
     paid: false

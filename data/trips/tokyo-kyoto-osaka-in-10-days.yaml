@@ -1,6 +1,6 @@
 id: bdc66920-5c5f-4c83-afc8-f0da36c8661f
 title: Tokyo, Kyoto and Osaka in 10 days
-summary: 'The classic first journey through Japan, linked by train: four days in the capital, four among Kyoto''s temples and two eating in Osaka.'
+summary: "The classic first journey through Japan, linked by train: four days in the capital, four among Kyoto's temples and two eating in Osaka."
 stays:
   - city: tokyo
     days:
