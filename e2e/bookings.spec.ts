@@ -12,7 +12,7 @@ import {
 } from './harness';
 
 // Past days cannot be booked, so trips are always in next year's May.
-const may = (day: number) => `${new Date().getFullYear() + 1}-05-${day}`;
+const may = (day: number) => `${new Date().getFullYear() + 1}-05-${String(day).padStart(2, '0')}`;
 const dayName = (day: number) => formatDate(may(day));
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
@@ -37,9 +37,8 @@ async function openWithTrip(
   return { account, trip: data };
 }
 
-async function startBuying(page: Page, itineraryId: string, offer = 'Entry ticket') {
+async function startBuying(page: Page, itineraryId: string) {
   await page.goto(`/app/attractions/rome-colosseum?itineraryId=${itineraryId}`);
-  await page.getByRole('radio', { name: offer }).tap();
   await button(page, 'Buy tickets').tap();
 }
 
@@ -145,8 +144,10 @@ test('acceptance 9: the hotel nearest five clustered stops ranks first, and can 
   await expect(page.getByTestId('order-summary')).toContainText(/1 × Double room.*3 nights/);
   await payInFull(page);
 
-  await page.goto(`/app/itineraries/${trip.id}`);
+  await button(page, 'View trip').tap();
   await expect(bookingCards(page)).toHaveText([/Sample Hotel Centro Storico.*Confirmed/]);
+  await page.getByRole('button', { name: 'Edit', exact: true }).tap();
+  await expect(page.getByLabel('Your hotel')).toBeVisible();
 });
 
 test('case 17: a EUR 18 ticket reads NOK 207, and Checkout names the currency charged', async ({
@@ -167,6 +168,49 @@ test('case 17: a EUR 18 ticket reads NOK 207, and Checkout names the currency ch
   await cutNetwork(page);
   await expect(shown(page, "You're offline").last()).toBeVisible();
   await expect(button(page, 'Continue to payment')).toBeDisabled();
+});
+
+test('case 3 and case 20: tickets stay as booked while the plan moves', async ({
+  page,
+  request,
+}) => {
+  const { account, trip } = await openWithTrip(page, request);
+  const { headers } = account;
+  const order = { type: 'ticket', refId: 'rome-colosseum:entry', quantity: 2, date: may(11) };
+  const contact = { name: account.displayName, email: account.email };
+  const id = randomUUID();
+  await request.post('/bookings', {
+    headers,
+    data: { ...order, id, itineraryId: trip.id, contact },
+  });
+  await request.post(`/bookings/${id}/pay`, { headers, data: { card: 'approve' } });
+  await request.put(`/itineraries/${trip.id}`, {
+    headers,
+    data: { ...trip, version: 1, startDate: may(9) },
+  });
+  const stop = page.getByTestId('place-row').filter({ visible: true, hasText: 'Colosseum' });
+
+  await page.goto(`/app/itineraries/${trip.id}`);
+  await expect(shown(page, `the stop now falls on ${dayName(10)}`)).toBeVisible();
+  await button(page, 'Fix in the planner').tap();
+  await button(page, `Move it to ${dayName(11)}`).tap();
+  await expect(shown(page, 'the stop now falls on')).toHaveCount(0);
+
+  await stop.getByTestId('place-name').tap();
+  await page.getByRole('radio', { name: 'guided tour' }).tap();
+  await button(page, 'Buy tickets').tap();
+  await button(page, 'Save and continue').tap();
+  await payInFull(page);
+  await button(page, 'Back').tap();
+  await expect(page.getByRole('radio', { name: 'guided tour' })).toBeVisible();
+  await button(page, 'Back').tap();
+  await expect(stop).toContainText(new RegExp(`Entry ticket.*guided tour · ${dayName(11)}`));
+
+  await stop.getByRole('button', { name: /^(More|Menu|Options)/ }).tap();
+  await page.getByRole('button', { name: 'Remove', exact: true }).tap();
+  await expect(page.getByTestId('toast')).toContainText('is kept, but the stop is not in the plan');
+  await page.goto('/app/dashboard');
+  await expect(bookingCards(page)).toHaveText([/tour.*Confirmed/, /Entry ticket.*Confirmed/]);
 });
 
 test('a guest with no trip is led through signing in and saving one', async ({ page }) => {

@@ -42,7 +42,7 @@ export function HotelFilterChips({
     <Section label="Filters from your trip">
       <ChipRow>
         {style && renderChip('anyStyle', capitalise(style))}
-        {limit ? renderChip('anyPrice', `Up to ${limit} per person`) : null}
+        {limit ? renderChip('anyPrice', `Up to ${limit} a night each`) : null}
       </ChipRow>
     </Section>
   );
