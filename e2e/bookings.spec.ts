@@ -12,7 +12,8 @@ import {
 } from './harness';
 
 // Past days cannot be booked, so trips are always in next year's May.
-const may = (day: number) => `${new Date().getFullYear() + 1}-05-${String(day).padStart(2, '0')}`;
+const YEAR = new Date().getFullYear() + 1;
+const may = (day: number) => `${YEAR}-05-${String(day).padStart(2, '0')}`;
 const dayName = (day: number) => formatDate(may(day));
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
@@ -140,8 +141,11 @@ test('acceptance 9: the hotel nearest five clustered stops ranks first, and can 
   const first = page.getByTestId('hotel').first();
   await expect(first).toContainText('Sample Hotel Centro Storico');
   await first.tap();
+  await expect(button(page, /^Check-out/)).toContainText(dayName(13));
+  await button(page, /^Check-out/).tap();
+  await page.getByTestId(`react-native-paper-dates-day-${YEAR}-4-12`).tap();
   await button(page, 'Go to checkout').tap();
-  await expect(page.getByTestId('order-summary')).toContainText(/1 × Double room.*3 nights/);
+  await expect(page.getByTestId('order-summary')).toContainText(/1 × Double room.*2 nights/);
   await payInFull(page);
 
   await button(page, 'View trip').tap();
@@ -206,14 +210,16 @@ test('case 3 and case 20: tickets stay as booked while the plan moves', async ({
   await button(page, 'Back').tap();
   await expect(stop).toContainText(new RegExp(`Entry ticket.*guided tour · ${dayName(11)}`));
 
-  await stop.getByRole('button', { name: /^(More|Menu|Options)/ }).tap();
+  await stop.getByRole('button', { name: 'Options for Colosseum' }).tap();
   await page.getByRole('button', { name: 'Remove', exact: true }).tap();
   await expect(page.getByTestId('toast')).toContainText('is kept, but the stop is not in the plan');
   await page.goto('/app/dashboard');
   await expect(bookingCards(page)).toHaveText([/tour.*Confirmed/, /Entry ticket.*Confirmed/]);
 });
 
-test('a guest with no trip is led through signing in and saving one', async ({ page }) => {
+test('a guest signs in and saves a trip to book, and the booking outlives the trip', async ({
+  page,
+}) => {
   await page.goto('/app/attractions/rome-capuchin-crypt');
   await button(page, 'Buy tickets').tap();
   await signUpOnScreen(page);
@@ -221,7 +227,30 @@ test('a guest with no trip is led through signing in and saving one', async ({ p
   await expect(shown(page, 'Which trip are these tickets for?')).toBeVisible();
   await button(page, 'Save as a new trip').tap();
   await payInFull(page);
-  await button(page, 'Go to Dashboard').tap();
-  await expect(shown(page, 'A day in Rome')).toBeVisible();
-  await expect(bookingCards(page)).toHaveCount(1);
+
+  await button(page, 'View trip').tap();
+  await button(page, 'Delete').tap();
+  await expect(shown(page, /It has 1 booking/)).toBeVisible();
+  await button(page, 'Delete trip').tap();
+  await page.reload();
+  await expect(bookingCards(page)).toHaveText([/Capuchin.*Confirmed/]);
+  await expect(page.getByText('A day in Rome')).toHaveCount(0);
+});
+
+test('tickets for a ready-made trip are booked on a copy of it', async ({ page, request }) => {
+  const account = await signUpByApi(request);
+  await openSignedIn(page, account);
+  const found = await request.get('/explore?kind=curated&q=Rome in 3 days');
+  const { id } = (await found.json()).items[0];
+
+  await startBuying(page, id);
+  await expect(shown(page, 'Or make “Rome in 3 days” your own')).toBeVisible();
+  await button(page, 'Save as a new trip').tap();
+  await payInFull(page);
+
+  const [booking] = await bookingsOf(request, account);
+  const copy = await request.get(`/itineraries/${booking?.itineraryId}`, {
+    headers: account.headers,
+  });
+  expect(await copy.json()).toMatchObject({ sourceItineraryId: id, days: 3 });
 });

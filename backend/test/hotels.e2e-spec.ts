@@ -1,7 +1,7 @@
-import type { HotelList } from '@trip-planner/rules';
+import { hotelListSchema, type HotelList } from '@trip-planner/rules';
 import { randomUUID } from 'node:crypto';
 import { startTestApp, type Account, type Caller, type TestApp } from './support/test-app';
-import { createTrip, publishTrip } from './support/trips';
+import { createTrip, listedIds, publishTrip } from './support/trips';
 
 let server: TestApp;
 let owner: Account;
@@ -65,4 +65,14 @@ test('gives away neither a private trip nor the budget and style of a public one
 test('refuses a missing or unknown city', async () => {
   await server.guest.get('/hotels').expect(400);
   await server.guest.get('/hotels?cityId=atlantis').expect(404);
+});
+
+test('every bundled city has hotels, each with an id of its own', async () => {
+  const ids = [];
+  for (const cityId of await listedIds(server.guest, '/cities')) {
+    const { items } = hotelListSchema.parse(await hotels(server.guest, { cityId }));
+    expect(items).not.toEqual([]);
+    ids.push(...items.map(hotel => hotel.id));
+  }
+  expect([...new Set(ids)]).toEqual(ids);
 });
