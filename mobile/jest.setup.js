@@ -22,6 +22,7 @@ jest.mock('react-native-worklets', () => ({
 }));
 jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
+jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
 jest.mock('react-native-keychain', () => ({
   ACCESSIBLE: {},
   getGenericPassword: jest.fn(async () => false),

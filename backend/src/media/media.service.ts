@@ -1,11 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import type { Photo } from '@trip-planner/rules';
+import type { Credits, Photo } from '@trip-planner/rules';
 import { isDeepStrictEqual } from 'node:util';
 import { CatalogService } from '../catalog/catalog.service';
 import { PlaceStore } from '../catalog/place.store';
 import { ApiError } from '../common/api-error';
 import { DataFaults } from '../tables/data-faults';
-import { preparePhoto, type Credits, type NewPhoto } from './new-photo';
+import { preparePhoto, type NewPhoto } from './new-photo';
 import { readPhotoFolder, type FolderOptions } from './photo-folder';
 import { PhotoStore, toPhoto } from './photo.store';
 

@@ -1,4 +1,4 @@
-import { LIMITS } from '@trip-planner/rules';
+import { creditsSchema, LIMITS } from '@trip-planner/rules';
 import { readdirSync } from 'node:fs';
 import { join, relative, resolve } from 'node:path';
 import type { Places } from '../catalog/bundled/bundled-places';
@@ -6,7 +6,7 @@ import { cityCalled, PlaceFinder } from '../catalog/place-finder';
 import { FaultList, refuse, validated } from '../tables/data-faults';
 import { readInputFile, readTextFile } from '../tables/input-files';
 import { readTable, type TableRow } from '../tables/table';
-import { creditsSchema, preparePhoto, type NewPhoto } from './new-photo';
+import { preparePhoto, type NewPhoto } from './new-photo';
 
 const SHAPE = {
   columns: {

@@ -64,7 +64,9 @@ export function useSaveAndShow(): (draftId: string) => void {
     draftId => {
       hideToast();
       store.save(draftId);
-      if (signedIn) {
+      if (store.get(draftId)?.kind === 'curated') {
+        navigation.popTo('Editor');
+      } else if (signedIn) {
         showTrip(draftId);
       } else {
         setAwaitingSignIn(draftId);

@@ -9,6 +9,8 @@ import { BookingConfirmationScreen } from '../screens/BookingConfirmation/Bookin
 import { CheckoutScreen } from '../screens/Checkout/CheckoutScreen';
 import { CityPlannerScreen } from '../screens/CityPlanner/CityPlannerScreen';
 import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
+import { EditorScreen } from '../screens/Editor/EditorScreen';
+import { PostEditorScreen } from '../screens/Editor/PostEditorScreen';
 import { ExploreScreen } from '../screens/Explore/ExploreScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { HotelSuggestionsScreen } from '../screens/HotelSuggestions/HotelSuggestionsScreen';
@@ -64,6 +66,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="BookingConfirmation" component={BookingConfirmationScreen} />
         <Stack.Screen name="BlogList" component={BlogListScreen} />
         <Stack.Screen name="BlogPost" component={BlogPostScreen} />
+        <Stack.Screen name="Editor" component={EditorScreen} />
+        <Stack.Screen name="PostEditor" component={PostEditorScreen} />
       </Stack.Navigator>
       <SignInPrompt />
     </NavigationContainer>

@@ -25,6 +25,8 @@ export const linking: LinkingOptions<StackRoutes> = {
       BookingConfirmation: 'bookings/:bookingId',
       BlogList: 'blog',
       BlogPost: 'blog/:postId',
+      Editor: 'editor',
+      PostEditor: 'editor/post/:postId?',
     },
   },
   // A deep link may leave the base out: tripplanner://itineraries/… is tripplanner://app/itineraries/….

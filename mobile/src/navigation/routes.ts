@@ -1,11 +1,11 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ItineraryKind } from '@trip-planner/rules';
+import type { ExploreQuery } from '@trip-planner/rules';
 
 export type TabRoutes = {
   Home: undefined;
-  Explore: { kind?: ItineraryKind } | undefined;
+  Explore: Pick<ExploreQuery, 'kind' | 'country' | 'interest'> | undefined;
   Dashboard: undefined;
   Profile: undefined;
 };
@@ -53,6 +53,8 @@ export type StackRoutes = {
   BookingConfirmation: { bookingId: string };
   BlogList: undefined;
   BlogPost: { postId: string };
+  Editor: undefined;
+  PostEditor: { postId?: string } | undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<

@@ -2,6 +2,7 @@ export * from './account';
 export * from './blog';
 export * from './booking';
 export * from './catalog';
+export * from './credits';
 export * from './errors';
 export * from './fields';
 export * from './hotel';

@@ -1,6 +1,5 @@
-import { photoSchema, slugSchema } from '@trip-planner/rules';
+import { creditsSchema, photoSchema, slugSchema } from '@trip-planner/rules';
 import { createZodDto } from 'nestjs-zod';
-import { creditsSchema } from '../new-photo';
 
 export class PhotoDto extends createZodDto(photoSchema) {}
 /** The fields beside `file`. A photo without an attraction is a post's cover. */

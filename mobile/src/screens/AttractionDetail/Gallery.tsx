@@ -6,7 +6,7 @@ import { Picture } from '../../components/place/Picture';
 import { Text, Touchable } from '../../components/ui';
 import { SERVER_URL } from '../../lib/serverAddress';
 import { colors, radius, size, space } from '../../theme';
-import { photoCredit } from './photoCredit';
+import { photoCredit } from '../../components/place/photoCredit';
 import { PhotoPager } from './PhotoPager';
 import { PhotoViewer } from './PhotoViewer';
 

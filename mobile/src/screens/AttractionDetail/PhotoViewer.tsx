@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Text } from '../../components/ui';
 import { SERVER_URL } from '../../lib/serverAddress';
 import { colors, space, ToneContext } from '../../theme';
-import { photoCredit } from './photoCredit';
+import { photoCredit } from '../../components/place/photoCredit';
 import { PhotoPager } from './PhotoPager';
 
 interface PhotoViewerProps {

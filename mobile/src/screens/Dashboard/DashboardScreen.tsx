@@ -20,8 +20,8 @@ import type { TabScreenProps } from '../../navigation/routes';
 import { space } from '../../theme';
 import { BookingList } from './BookingList';
 import { DashboardNotices } from './DashboardNotices';
-import { TripRowCard } from './TripRowCard';
-import { tripRows } from './tripRows';
+import { TripRowCard } from '../../components/trip/TripRowCard';
+import { tripRows } from '../../components/trip/tripRows';
 import { UnsavedDrafts } from './UnsavedDrafts';
 
 export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): ReactElement {

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmSheet, IconButton, Section } from '../../components/ui';
 import { useDraftStore } from '../../context';
-import { TripRowCard } from './TripRowCard';
-import type { TripRow } from './tripRows';
+import { TripRowCard } from '../../components/trip/TripRowCard';
+import type { TripRow } from '../../components/trip/tripRows';
 
 interface UnsavedDraftsProps {
   rows: TripRow[];

@@ -15,9 +15,14 @@ type OpenSheet = 'name' | 'password' | 'signOut' | 'delete';
 interface AccountDetailsProps {
   user: User;
   onSignIn: () => void;
+  onOpenEditor: () => void;
 }
 
-export function AccountDetails({ user, onSignIn }: AccountDetailsProps): ReactElement {
+export function AccountDetails({
+  user,
+  onSignIn,
+  onOpenEditor,
+}: AccountDetailsProps): ReactElement {
   const { expired, signOut, deleteAccount } = useAccount();
   const store = useDraftStore();
   const unsent =
@@ -49,6 +54,14 @@ export function AccountDetails({ user, onSignIn }: AccountDetailsProps): ReactEl
           <Text variant="caption">{user.email}</Text>
         </View>
       </Card>
+      {user.role === 'editor' && (
+        <ActionRow
+          icon="newspaper-outline"
+          label="Editor"
+          detail="Ready-made trips, posts and photos"
+          onPress={onOpenEditor}
+        />
+      )}
       <CurrencySetting />
       <Section label="Account">
         <ActionRow icon="create-outline" label="Change name" onPress={() => setSheet('name')} />

@@ -11,7 +11,12 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
   return (
     <Screen title="Profile">
       {user ? (
-        <AccountDetails key={user.id} user={user} onSignIn={openSignIn} />
+        <AccountDetails
+          key={user.id}
+          user={user}
+          onSignIn={openSignIn}
+          onOpenEditor={() => navigation.navigate('Editor')}
+        />
       ) : (
         <>
           <EmptyState

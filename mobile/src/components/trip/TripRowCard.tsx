@@ -1,8 +1,8 @@
 import type { City } from '@trip-planner/rules';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TripCard } from '../../components/trip/TripCard';
-import { Badge, type Emphasis } from '../../components/ui';
+import { TripCard } from './TripCard';
+import { Badge, type Emphasis } from '../ui';
 import type { Draft } from '../../drafts';
 import { space } from '../../theme';
 import type { TripRow } from './tripRows';

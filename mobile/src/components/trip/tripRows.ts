@@ -1,5 +1,11 @@
-import { cityIdsOf, daysOf, type ItinerarySummary, type Plan } from '@trip-planner/rules';
-import type { TripOutline } from '../../components/trip/TripCard';
+import {
+  cityIdsOf,
+  daysOf,
+  type ItineraryKind,
+  type ItinerarySummary,
+  type Plan,
+} from '@trip-planner/rules';
+import type { TripOutline } from './TripCard';
 import type { Draft } from '../../drafts';
 
 export interface TripRow {
@@ -41,10 +47,11 @@ export function tripRows(
   saved: readonly ItinerarySummary[],
   drafts: readonly Draft[],
   removedIds: readonly string[],
+  kind: ItineraryKind = 'user',
 ): TripRows {
   const listed = new Map(saved.map(summary => [summary.id, summary]));
   const rows: TripRows = { trips: [], unsaved: [] };
-  for (const draft of drafts.filter(each => each.kind === 'user')) {
+  for (const draft of drafts.filter(each => each.kind === kind)) {
     const summary = listed.get(draft.id);
     listed.delete(draft.id);
     const trip =

@@ -1,0 +1,39 @@
+import { cutNetwork, expect, restoreNetwork, signUpByApi, test } from './harness';
+import { button, openAs, openTab, shown } from './harness/saving';
+
+test('a trip found by words, country and interest is copied to my trips', async ({
+  page,
+  request,
+}) => {
+  const chip = (name: string) => page.getByRole('checkbox', { name, exact: true });
+  await openAs(page, await signUpByApi(request), '/app/explore');
+  await page.getByLabel('Search a city, country or trip').fill('atlantis');
+  await button(page, 'Show all trips').tap();
+  await expect(button(page, /^Rome in 3 days/)).toBeVisible();
+
+  await button(page, 'Country').tap();
+  await chip('Japan').tap();
+  await chip('Food').tap();
+  await expect(button(page, /^Tokyo in 4 days/)).toBeVisible();
+  await expect(button(page, /^Rome in 3 days/)).toBeHidden();
+  await page.getByLabel('Search a city, country or trip').fill('KYOTO');
+  await expect(button(page, /^Tokyo in 4 days/)).toBeHidden();
+
+  await button(page, /^Kyoto in 3 days/).tap();
+  await button(page, 'Copy to my trips').tap();
+  await expect(shown(page, /^Saved$/)).toBeVisible();
+  await button(page, 'Back').tap();
+  await openTab(page, 'Dashboard');
+  await expect(shown(page, 'My trips')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Kyoto in 3 days/ })).toHaveCount(1);
+});
+
+test('offline, Explore says so and then comes back by itself', async ({ page }) => {
+  await page.goto('/app/explore');
+  await expect(button(page, /^Rome in 3 days/)).toBeVisible();
+  await cutNetwork(page);
+  await expect(shown(page, "You're offline")).toBeVisible();
+  await expect(button(page, /^Rome in 3 days/)).toBeHidden();
+  await restoreNetwork(page);
+  await expect(button(page, /^Rome in 3 days/)).toBeVisible();
+});
