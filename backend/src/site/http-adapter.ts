@@ -1,24 +1,33 @@
 import { ExpressAdapter } from '@nestjs/platform-express';
 import type { Express, Response } from 'express';
 import { createServer, IncomingMessage, ServerResponse } from 'node:http';
-import { gzipSync } from 'node:zlib';
+import { gzip, gzipSync } from 'node:zlib';
 
 const SMALLEST_TO_COMPRESS = 1024;
+/** Below this, handing the work to another thread costs more than the work. */
+const SMALLEST_FOR_A_THREAD = 16 * 1024;
+const FASTEST = { level: 1 };
 /** Longer than proxies keep an idle connection, so that none reuses one that we are closing. */
 const KEEP_ALIVE_MS = 125_000;
 
+function finish(response: Response, body: Buffer): Response {
+  return response.setHeader('Content-Length', body.length).end(body);
+}
+
 /** For replies of our sizes, one call to zlib costs a fraction of a compressing stream. */
 function sendJson(this: Response, value: unknown): Response {
-  const text = JSON.stringify(value);
-  const compress = text.length >= SMALLEST_TO_COMPRESS && this.req.acceptsEncodings('gzip');
-  const body = compress ? gzipSync(text, { level: 1 }) : Buffer.from(text);
+  const body = Buffer.from(JSON.stringify(value));
   this.setHeader('Content-Type', 'application/json; charset=utf-8');
-  this.setHeader('Content-Length', body.length);
   this.setHeader('Vary', 'Accept-Encoding');
-  if (compress) {
-    this.setHeader('Content-Encoding', 'gzip');
+  if (body.length < SMALLEST_TO_COMPRESS || !this.req.acceptsEncodings('gzip')) {
+    return finish(this, body);
   }
-  return this.end(body);
+  this.setHeader('Content-Encoding', 'gzip');
+  if (body.length < SMALLEST_FOR_A_THREAD) {
+    return finish(this, gzipSync(body, FASTEST));
+  }
+  gzip(body, FASTEST, (error, packed) => (error ? this.destroy(error) : finish(this, packed)));
+  return this;
 }
 
 /**
