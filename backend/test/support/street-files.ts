@@ -35,7 +35,10 @@ function vectorTile(shapes: TileShape[]) {
     const steps = [400, 0, 0, 400, ...Array(zigzags).fill([399, 399, 400, 400]).flat()];
     const geometry = [command(1, 1), 4096, 4096, command(2, steps.length / 2)].concat(steps);
     const writeFeature = () => {
-      tile.writePackedVarint(2, Object.keys(tags).flatMap((_, at) => [at, at]));
+      tile.writePackedVarint(
+        2,
+        Object.keys(tags).flatMap((_, at) => [at, at]),
+      );
       tile.writeVarintField(3, area ? 3 : 2);
       tile.writePackedVarint(4, area ? [...geometry, command(7, 1)] : geometry);
     };
