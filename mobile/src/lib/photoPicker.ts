@@ -1,4 +1,5 @@
 import { launchImageLibrary } from 'react-native-image-picker';
+import { waitUntilClosed } from './presentation';
 
 export interface PickedPhoto {
   /** Shows the photo in an `Image`. */
@@ -15,6 +16,8 @@ export async function pickPhoto(): Promise<PickedPhoto | undefined> {
     // JPEG in place of HEIC, which the server cannot read.
     assetRepresentationMode: 'compatible',
   });
+  // The answer can come while the picker is still sliding away.
+  await waitUntilClosed('photoPicker');
   if (errorCode) {
     throw new Error('The photo library could not be opened.');
   }

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTurnToShow } from '../../lib/presentation';
 import { colors, radius, size, space, ToneContext } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -38,14 +39,18 @@ interface SheetProps extends SheetHeadingProps {
 /** A white sheet that rises over the screen for as long as it is rendered. */
 export function Sheet({ children, footer, ...heading }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const shown = useTurnToShow();
   const offset = useSharedValue(RISE.distance);
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: offset.value }] }));
   useEffect(() => {
-    offset.value = withTiming(0, { duration: RISE.duration });
-  }, [offset]);
+    if (shown) {
+      offset.value = withTiming(0, { duration: RISE.duration });
+    }
+  }, [offset, shown]);
 
   return (
     <Modal
+      visible={shown}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
