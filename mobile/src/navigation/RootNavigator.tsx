@@ -52,7 +52,12 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="ItineraryDetail" component={ItineraryDetailScreen} />
         <Stack.Screen name="SharedItinerary" component={ItineraryDetailScreen} />
-        <Stack.Screen name="CityPlanner" component={CityPlannerScreen} />
+        <Stack.Screen
+          name="CityPlanner"
+          component={CityPlannerScreen}
+          // From iOS 26 a swipe anywhere goes back, which would compete with the map and the rows.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen
           name="AttractionDetail"
           component={AttractionDetailScreen}
