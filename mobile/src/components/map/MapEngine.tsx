@@ -5,14 +5,16 @@ import {
   Map as NativeMap,
   type CameraRef,
 } from '@maplibre/maplibre-react-native';
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import type { FeatureCollection } from 'geojson';
 import { StyleSheet } from 'react-native';
 import { fromLngLat, MAX_ZOOM, MIN_ZOOM, toLngLat } from './camera';
 import { CAMERA_MOVE_MS, type MapEngineProps } from './engineContract';
 import { NativePin } from './NativePin';
+import type { Pin } from './pin';
 import { baseStyle, NATIVE_ASSETS } from './style/baseStyle';
 import { NO_SHAPES, OVERLAY_IDS, OVERLAY_LAYERS, type OverlayId } from './style/overlayLayers';
+import { useGroundPress } from './useGroundPress';
 
 const STYLE = JSON.stringify(baseStyle(NATIVE_ASSETS));
 
@@ -44,6 +46,14 @@ export function MapEngine({
   const [firstView] = useState({ center: toLngLat(camera.center), zoom: camera.zoom });
   const [loaded, setLoaded] = useState(false);
   const interactive = gestures !== undefined;
+  const ground = useGroundPress();
+  const pressPin = useCallback(
+    (pin: Pin) => {
+      ground.notePinPress();
+      gestures?.onPressPin(pin);
+    },
+    [gestures, ground],
+  );
 
   useEffect(() => {
     if (loaded) {
@@ -70,7 +80,8 @@ export function MapEngine({
       onDidFinishLoadingStyle={() => setLoaded(true)}
       // A tile or glyph that fails after the style has loaded leaves a usable map.
       onDidFailLoadingMap={loaded ? undefined : onFail}
-      onPress={() => gestures?.onPressEmpty()}
+      onTouchStart={ground.noteTouch}
+      onPress={() => ground.isReal() && gestures?.onPressEmpty()}
       onLongPress={({ nativeEvent }) => gestures?.onLongPress(fromLngLat(nativeEvent.lngLat))}
       onRegionDidChange={({ nativeEvent: { center, zoom, userInteraction } }) => {
         if (userInteraction) {
@@ -87,7 +98,7 @@ export function MapEngine({
         <Overlay key={id} id={id} shapes={overlays[id] ?? NO_SHAPES} />
       ))}
       {pins.map(pin => (
-        <NativePin key={pin.id} pin={pin} onPress={gestures?.onPressPin} />
+        <NativePin key={pin.id} pin={pin} onPress={interactive ? pressPin : undefined} />
       ))}
     </NativeMap>
   );

@@ -64,6 +64,19 @@ it('numbers the stops as the list does, and joins them from the hotel after ever
   expect(engine().camera).toBe(camera);
 });
 
+it('takes a press on the ground only after a touch that no pin took', async () => {
+  const { events } = await openMap(planOf([colosseum!, pantheon!]));
+  const pin = screen.getByLabelText('Stop 1 on the map: Colosseum');
+  fireEvent(nativeMap(), 'touchStart');
+  fireEvent.press(pin, { stopPropagation: jest.fn() });
+  fireEvent.press(nativeMap());
+  expect(events.onPressEmpty).not.toHaveBeenCalled();
+
+  fireEvent(nativeMap(), 'touchStart');
+  fireEvent.press(nativeMap());
+  expect(events.onPressEmpty).toHaveBeenCalledTimes(1);
+});
+
 it('passes on a pin’s press without letting it reach the ground, and a long press', async () => {
   const { events, show } = await openMap(planOf([colosseum!, pantheon!]));
   const press = { stopPropagation: jest.fn() };
