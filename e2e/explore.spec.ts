@@ -1,5 +1,5 @@
 import { cutNetwork, expect, restoreNetwork, signUpByApi, test } from './harness';
-import { button, openAs, openTab, shown } from './harness/saving';
+import { button, openAs, openTab, saveTripByApi, shown } from './harness/saving';
 
 test('a trip found by words, country and interest is copied to my trips', async ({
   page,
@@ -26,6 +26,27 @@ test('a trip found by words, country and interest is copied to my trips', async 
   await openTab(page, 'Dashboard');
   await expect(shown(page, 'My trips')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Kyoto in 3 days/ })).toHaveCount(1);
+});
+
+test('community trips go on past the first page', async ({ page, request }) => {
+  const author = await signUpByApi(request);
+  const { headers } = author;
+  for (let number = 1; number <= 31; number++) {
+    const trip = await saveTripByApi(request, author);
+    const path = `/itineraries/${trip.id}`;
+    await request.put(path, { headers, data: { ...trip, title: `Stroll ${number}.` } });
+    await request.put(`${path}/visibility`, { headers, data: { visibility: 'public' } });
+  }
+  await page.goto('/app/');
+  await button(page, 'See all: From the community').tap();
+  await expect(page.getByRole('checkbox', { name: 'Community' })).toBeChecked();
+  await expect(async () => {
+    await button(page, /^Stroll/)
+      .last()
+      .scrollIntoViewIfNeeded();
+    await expect(button(page, /^Stroll 1\./)).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [50] });
+  await request.delete('/me', { headers });
 });
 
 test('offline, Explore says so and then comes back by itself', async ({ page }) => {

@@ -1,5 +1,5 @@
 id: 2345104f-6358-4983-b3ff-6acbf1382fcc
-title: What to book ahead in Rome, and what not to
+title: What to book ahead in Rome
 summary: Three tickets need planning. Much of the best of the city needs none at all.
 cityId: rome
 body: >

@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button, LoadState, Text } from '../../components/ui';
 import { useIsOnline } from '../../context';
@@ -22,7 +23,9 @@ export function Strip<Item extends { id: string }>({
   onSeeAll,
 }: StripProps<Item>): ReactElement {
   const online = useIsOnline();
-  const { data } = query;
+  const { data, refetch } = query;
+  // Home is never mounted again, so coming back to it is the moment to look for news.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
   return (
     <View style={styles.strip}>
       <View style={styles.heading}>

@@ -31,6 +31,8 @@ export function PostForm({ saved, unsaved }: PostToEdit): ReactElement {
     setOutcome(publishedAt === null ? 'Saved as a draft' : 'Published'),
   );
   const { form } = post;
+  // The screen closes once the save is done, and would take words typed meanwhile with it.
+  const field: typeof form.field = name => ({ ...form.field(name), editable: !form.submitting });
   const isPublished = Boolean(saved?.publishedAt);
 
   usePreventRemove(post.changed && !outcome, ({ data }) => setLeaving(data.action));
@@ -95,18 +97,14 @@ export function PostForm({ saved, unsaved }: PostToEdit): ReactElement {
       }
       footer={footer}>
       {unsaved && <Notice message="This is the text that you had not saved last time." />}
-      <Field label="Title" {...form.field('title')} />
-      <Field
-        label="Summary"
-        hint="Optional. Shown on the post's card."
-        {...form.field('summary')}
-      />
+      <Field label="Title" {...field('title')} />
+      <Field label="Summary" hint="Optional. Shown on the post's card." {...field('summary')} />
       <Field
         label="Article"
         multiline
         hint={MARKDOWN_HINT}
         contentStyle={styles.article}
-        {...form.field('body')}
+        {...field('body')}
       />
       <CoverFields cover={post.cover} onChange={post.setCover} />
       {leaving && (
