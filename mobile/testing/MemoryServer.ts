@@ -28,6 +28,7 @@ export interface MemoryRequest {
   id: string;
   body: unknown;
   key: string | undefined;
+  cursor: string | undefined;
   /** Undefined where no token was sent. Throws the 401 for a bad one. */
   caller: () => User | undefined;
   /** Throws the 401 unless a good token was sent. */
@@ -38,6 +39,15 @@ const CREATES = ['POST /auth/signup', 'POST /itineraries'];
 
 function wholePage<Item>(items: readonly Item[]): Page<Item> {
   return { items: [...items], nextCursor: null };
+}
+
+function pageAt<Item>(
+  items: readonly Item[],
+  cursor: string | undefined,
+  size: number,
+): Page<Item> {
+  const end = Number(cursor ?? 0) + size;
+  return { items: items.slice(end - size, end), nextCursor: end < items.length ? `${end}` : null };
 }
 
 function notFound(): never {
@@ -63,6 +73,7 @@ export class MemoryServer {
   /** Every call that arrived, such as "PUT /itineraries/:id". */
   readonly calls: string[] = [];
   isReachable = true;
+  tripsPerPage = 30;
 
   /** A test may add routes of its own. */
   readonly routes: Record<string, (request: MemoryRequest) => unknown>;
@@ -92,7 +103,8 @@ export class MemoryServer {
         ...(catalog.attraction(id) ?? notFound()),
         ticketOffers: [],
       }),
-      'GET /itineraries': ({ user }) => wholePage(itineraries.ownedBy(user().id).map(summarise)),
+      'GET /itineraries': ({ user, cursor }) =>
+        pageAt(itineraries.ownedBy(user().id).map(summarise), cursor, this.tripsPerPage),
       'GET /itineraries/:id': ({ caller, id }) => itineraries.read(caller(), id),
       'POST /itineraries': ({ user, body, key }) => itineraries.create(user(), body, key),
       'PUT /itineraries/:id': ({ user, id, body, key }) =>
@@ -124,6 +136,7 @@ export class MemoryServer {
         id,
         body: JSON.parse(config.data ?? 'null'),
         key: header('Idempotency-Key'),
+        cursor: config.params?.cursor,
         caller: () => (token ? user() : undefined),
         user,
       });

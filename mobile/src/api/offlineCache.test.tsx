@@ -1,9 +1,10 @@
-import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { act, render, renderHook, waitFor } from '@testing-library/react-native';
 import { settle } from '../../testing/memoryDevice';
 import { MemoryServer } from '../../testing/MemoryServer';
 import { ROME, ROME_ATTRACTIONS, samplePlan, sampleTraveller } from '../../testing/samples';
 import { editDraft, TestPhone } from '../../testing/TestPhone';
 import { useDraft } from '../context';
+import { AccountSync } from '../context/AccountSync';
 import { ServicesProvider } from '../context/ServicesProvider';
 import { useAttraction, useTripCatalog } from './catalog';
 import { useItinerary, useMyItineraries } from './itineraries';
@@ -60,6 +61,30 @@ it('keeps a trip from another phone with all its places, set-aside ones too', as
   await waitFor(() =>
     expect(result.current).toEqual({ trip: 'A day in Rome', stop: 'Pantheon', aside: 'Beach' }),
   );
+});
+
+it('keeps the trips of every page, without a visit to the Dashboard', async () => {
+  const { phone: first, app: firstApp, id: oldestId, server } = await phoneWithTrip();
+  await first.saveNewTrip(firstApp);
+  await first.saveNewTrip(firstApp);
+  server.tripsPerPage = 1;
+  const phone = new TestPhone(server);
+  const app = await phone.launch();
+  await app.signIn(TRAVELLER);
+  const { unmount } = render(
+    <ServicesProvider services={app}>
+      <AccountSync />
+    </ServicesProvider>,
+  );
+  await waitFor(() => expect([...phone.storage.entries.keys()].join()).toContain(oldestId));
+  unmount();
+  server.isReachable = false;
+
+  const { result } = use(
+    () => [useItinerary(oldestId).data?.id, useMyItineraries().data?.length],
+    await phone.launch(),
+  );
+  await waitFor(() => expect(result.current).toEqual([oldestId, 3]));
 });
 
 it('shows a save’s reply without fetching the trip again', async () => {

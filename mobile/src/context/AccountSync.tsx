@@ -13,7 +13,7 @@ export function AccountSync(): null {
   const accountId = useUser()?.id ?? null;
   const offlineTrips = useMemo(() => (accountId ? new OfflineTrips(api) : null), [api, accountId]);
   const isOnline = useIsOnline();
-  const { data: trips } = useMyItineraries();
+  const { data: trips, hasNextPage, isFetching, isError, fetchNextPage } = useMyItineraries();
   useMyBookings();
 
   useQuery({
@@ -25,6 +25,12 @@ export function AccountSync(): null {
     },
     enabled: accountId !== null,
   });
+
+  useEffect(() => {
+    if (isOnline && hasNextPage && !isFetching && !isError) {
+      fetchNextPage();
+    }
+  }, [isOnline, trips, hasNextPage, isFetching, isError, fetchNextPage]);
 
   useEffect(() => {
     let isCurrent = isOnline;

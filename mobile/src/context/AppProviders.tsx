@@ -4,13 +4,15 @@ import { EmptyState, Screen } from '../components/ui';
 import { keystore } from '../lib/keystore';
 import { newId } from '../lib/newId';
 import { SERVER_URL } from '../lib/serverAddress';
+import { becomeSoleCopy } from '../lib/soleCopy';
 import { AccountSync } from './AccountSync';
-import { startServices, type Services } from './services';
+import { startServices, type Device, type Services } from './services';
 import { ServicesProvider } from './ServicesProvider';
 import { watchConnection } from './watchConnection';
+import { whileHeld } from './whileHeld';
 
-async function startOnThisDevice(): Promise<Services> {
-  const services = await startServices({
+async function startOnThisDevice(onReplaced: () => void): Promise<Services> {
+  const device: Device = {
     serverUrl: SERVER_URL,
     storage: createAsyncStorage('trip-planner'),
     keystore,
@@ -20,10 +22,28 @@ async function startOnThisDevice(): Promise<Services> {
       const timer = setTimeout(callback, milliseconds);
       return () => clearTimeout(timer);
     },
-  });
+  };
+  const services = await startServices(whileHeld(device, becomeSoleCopy(onReplaced)));
   watchConnection(services);
   return services;
 }
+
+// Going on in either case could write over the stored drafts.
+const HALTS = {
+  unreadable: {
+    icon: 'alert-circle-outline',
+    title: 'Your trips could not be read',
+    message: 'The app cannot open its storage on this device. Nothing has been erased.',
+    label: 'Try again',
+  },
+  replaced: {
+    icon: 'copy-outline',
+    title: 'Open in another tab',
+    message: 'Trip Planner works in one tab at a time. Your edits are kept.',
+    label: 'Use here',
+  },
+} as const;
+type Halt = keyof typeof HALTS;
 
 // Android may mount the app again in the same process, and there must be only one sender.
 let starting: Promise<Services> | undefined;
@@ -35,27 +55,31 @@ interface AppProvidersProps {
 /** Mounts its children once what is stored has loaded, and never again when the account changes. */
 export function AppProviders({ children }: AppProvidersProps): ReactElement | null {
   const [services, setServices] = useState<Services>();
-  const [failed, setFailed] = useState(false);
+  const [halt, setHalt] = useState<Halt>();
   useEffect(() => {
-    if (!failed) {
-      starting ??= startOnThisDevice();
-      starting.then(setServices, () => {
+    let isCurrent = !halt;
+    function stop(cause: Halt): void {
+      if (isCurrent) {
+        isCurrent = false;
         starting = undefined;
-        setFailed(true);
-      });
+        setServices(undefined);
+        setHalt(cause);
+      }
     }
-  }, [failed]);
+    if (isCurrent) {
+      starting ??= startOnThisDevice(() => stop('replaced'));
+      starting.then(
+        started => isCurrent && setServices(started),
+        () => stop('unreadable'),
+      );
+    }
+  }, [halt]);
 
-  // Going on without the stored drafts could write over them.
-  if (failed) {
+  if (halt) {
+    const { label, ...words } = HALTS[halt];
     return (
       <Screen title="Trip Planner">
-        <EmptyState
-          icon="alert-circle-outline"
-          title="Your trips could not be read"
-          message="The app cannot open its storage on this device. Nothing has been erased."
-          action={{ label: 'Try again', onPress: () => setFailed(false) }}
-        />
+        <EmptyState {...words} action={{ label, onPress: () => setHalt(undefined) }} />
       </Screen>
     );
   }
