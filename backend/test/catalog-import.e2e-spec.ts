@@ -202,6 +202,24 @@ describe('an OpenStreetMap export', () => {
     );
   });
 
+  it('does not take a part of a sight for the whole, until told to', async () => {
+    const { hours } = await attraction('paris-notre-dame');
+    const tags = { name: 'Tours de Notre-Dame', 'name:en': 'Notre Dame', tourism: 'attraction' };
+    const file = overpass({
+      type: 'node',
+      id: 20,
+      lat: 48.8533,
+      lon: 2.3492,
+      tags: { ...tags, opening_hours: '10:00-17:30' },
+    });
+    expect(describeImport(await imports().import(file)).join()).toContain(
+      'may be only a part of paris-notre-dame',
+    );
+    expect(await attraction('paris-notre-dame')).toMatchObject({ hours, osmRef: null });
+    await imports().import('id,osmRef\nparis-notre-dame,node/20');
+    expect(await totals(file)).toBe('0 added, 1 changed, 0 unchanged, 0 skipped.');
+  });
+
   it('reads GeoJSON, and keeps our hours over ones that cannot be read', async () => {
     const { hours } = await attraction('rome-trevi-fountain');
     const ring = [

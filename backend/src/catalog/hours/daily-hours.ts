@@ -1,6 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
 import { daysBetween, MINUTES_PER_DAY, type DayHours } from '@trip-planner/rules';
 import type { nominatim_object as Location } from 'opening_hours';
 import { hoursLibrary, WallClockDate } from './hours-library';
+import { tidyHours } from './tidy-hours';
 
 /** The dates that a table covers, both included. */
 export interface DateSpan {
@@ -34,6 +36,8 @@ const GUESSWORK = new Set([
 ]);
 /** "L-V" is Monday to Friday in Spain, and the weekend to the library. */
 const ONE_LETTER_DAYS = /(?<!\p{L})\p{L}\s*[-–]\s*\p{L}(?!\p{L})/u;
+/** The Russian "с 09:00" means "from 09:00", and Friday to the library. */
+const LONE_LETTER = /(^|;)\s*[\p{sc=Latin}\p{sc=Cyrillic}]\s+\d/u;
 
 function withoutPublicHolidays(hours: string): string {
   return hours
@@ -83,14 +87,8 @@ function addInterval(days: DayHours[], { start, end, unknown }: Interval): void 
   }
 }
 
-/**
- * An `opening_hours` value as the hours of each day of the span, or null where it cannot be read.
- * Public holidays are left out in a country whose holidays the library does not know.
- */
-export function dailyHours(hours: string, countryCode: string, span: DateSpan): DayHours[] | null {
-  if ([SUN_TIMES, ONE_LETTER_DAYS].some(pattern => pattern.test(hours))) {
-    return null;
-  }
+/** Public holidays are left out in a country whose holidays the library does not know. */
+function readAsWritten(hours: string, countryCode: string, span: DateSpan): DayHours[] | null {
   const intervals =
     readIntervals(hours, countryCode, span) ??
     (hours.includes('PH') ? readIntervals(withoutPublicHolidays(hours), countryCode, span) : null);
@@ -101,4 +99,15 @@ export function dailyHours(hours: string, countryCode: string, span: DateSpan): 
   const days = Array.from({ length: daysBetween(span.from, span.until) + 1 }, (): DayHours => []);
   intervals.forEach(interval => addInterval(days, interval));
   return days.some(day => day !== null) ? days : null;
+}
+
+/** An `opening_hours` value as the hours of each day of the span, or null where it cannot be read. */
+export function dailyHours(hours: string, countryCode: string, span: DateSpan): DayHours[] | null {
+  if ([SUN_TIMES, ONE_LETTER_DAYS, LONE_LETTER].some(pattern => pattern.test(hours))) {
+    return null;
+  }
+  const [days = null, other = days] = [...new Set(tidyHours(hours))].map(tidied =>
+    readAsWritten(tidied, countryCode, span),
+  );
+  return isDeepStrictEqual(days, other) ? days : null;
 }

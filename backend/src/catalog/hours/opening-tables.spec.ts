@@ -11,7 +11,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { compileHours, tableSpan } from './opening-tables';
+import { compileHours, OpeningTables, tableSpan } from './opening-tables';
 import { readPrebuiltTables } from './prebuilt-tables';
 import { toOpeningTable } from './seasons';
 
@@ -103,7 +103,11 @@ it.each([
   '2019 10:00-18:00',
   'Mo 25:99',
   'daily',
-  'Mo-Fr 10:00-21:00 Sa 09:00-12:00',
+  'Mo-Fr 09:00-12:00 Th 14:00-18:00',
+  '10:00-18:00 Mo-Fr 10:00-14:00 Sa',
+  'Apr-Oct Mo-Fr 10:00-21:00 Sa 09:00-12:00',
+  'c 09:00 до 20:00',
+  '10:00-2:00',
   'L - V: 09:00 - 17:00',
   'Mo-Fr 9:00-5:00',
 ])('takes %p as unknown', hours => expect(compile(hours)).toBeNull());
@@ -112,6 +116,27 @@ it.each(['Mo-Fr 9:00-17:00', 'Mon - Fri 9am-5pm', 'mo-fr 09.00–17.00'])(
   'reads the sloppy %p',
   hours => expect(compile(hours)).toEqual(compile('Mo-Fr 09:00-17:00')),
 );
+
+it.each([
+  ['Mo-Fr 9-17', 'Mo-Fr 09:00-17:00'],
+  ['Mo-Fr 10:00-21:00 Sa 09:00-12:00 Su closed', 'Mo-Fr 10:00-21:00; Sa 09:00-12:00'],
+  ['Mo-Sa 10:00-13:00 14:00-19:00', 'Mo-Sa 10:00-13:00,14:00-19:00'],
+  ['Mo-Su, 07:00-23:00', '07:00-23:00'],
+  ['Sa-Thu 08:00-20:00', 'Sa-Th 08:00-20:00'],
+  ['18:00-2:00', '18:00-02:00'],
+  ['9:00-0:00', '09:00-24:00'],
+  ['17:00～22:00', '17:00-22:00'],
+  ['Open Daily 9:00am - 5:30pm', '09:00-17:30'],
+  ['Tu-Su 09:00-17:00 "last admission 16:30"', 'Tu-Su 09:00-17:00'],
+])('reads %p as %p', (typed, meant) => expect(compile(typed)).toEqual(compile(meant) ?? 'a table'));
+
+it('reads a day’s name in the language of each place’s own country', () => {
+  const tables = new OpeningTables(SPAN);
+  expect(['DE', 'ES'].map(country => tables.of('Do 08:00-22:00', country))).toEqual([
+    compile('Th 08:00-22:00'),
+    compile('Su 08:00-22:00'),
+  ]);
+});
 
 it('reads a place that is closed', () =>
   expect(hoursOn(compile('closed'), '2027-05-07')).toEqual([]));

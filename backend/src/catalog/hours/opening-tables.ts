@@ -5,6 +5,10 @@ import { toOpeningTable } from './seasons';
 
 const MONTHS_AHEAD = 24;
 
+/** Holidays differ by country, and so do other words: "Do" is a Thursday or a Sunday. */
+const SAME_EVERYWHERE =
+  /^(\P{L}|Mo|Tu|We|Th|Fr|Sa|Su|Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec|off)*$/u;
+
 /** From the start of last month to the end of the month two years on. */
 export function tableSpan(now: Date): DateSpan {
   const date = (months: number, day: number): string =>
@@ -42,7 +46,7 @@ export class OpeningTables {
     if (!hours) {
       return null;
     }
-    const key = /[PS]H|holiday/i.test(hours) ? `${countryCode} ${hours}` : hours;
+    const key = SAME_EVERYWHERE.test(hours) ? hours : `${countryCode} ${hours}`;
     let table = this.compiled.get(key);
     if (table === undefined) {
       table = compileHours(hours, countryCode, this.span);

@@ -1,13 +1,13 @@
 import { distanceMeters, pointSchema, type City, type Point } from '@trip-planner/rules';
 import { refuse } from '../../tables/data-faults';
 import type { Place } from '../place';
-import type { PlaceFinder } from '../place-finder';
+import { nameKey, type PlaceFinder } from '../place-finder';
 import type { ImportRow } from './import-row';
 
 const SAME_PLACE_METERS = { building: 500, wide: 2500 };
 
 /** The surest first. */
-const EVIDENCE = ['id', 'osmRef', 'wikidataAndName', 'wikidata', 'name'] as const;
+const EVIDENCE = ['id', 'osmRef', 'wikidataAndName', 'wikidata', 'name', 'nickname'] as const;
 
 export interface Match {
   place: Place;
@@ -21,6 +21,11 @@ export function surerFirst(a: Match, b: Match): number {
 
 export function pointOf({ fields }: ImportRow): Point | undefined {
   return pointSchema.safeParse(fields).data;
+}
+
+/** An alias, or the short name in an id, may as well be a part's: the towers of "Notre Dame". */
+function hasProperName({ name, localName }: Place, { names }: ImportRow): boolean {
+  return [name, localName].some(own => own && names.map(nameKey).includes(nameKey(own)));
 }
 
 /** The place that a row is about: by an id, or else by its name and how near it lies. */
@@ -45,6 +50,7 @@ export function matchRow(
   const namesakes = named
     .filter(place => !wikidata || !place.wikidata)
     .filter(place => !row.mayBorrowName || place.category === row.whenNew?.category);
+  const properly = namesakes.filter(place => !row.fromOsm || hasProperName(place, row));
   const [best, next] = [
     ...matches(finder.byRef(osmRef), 'osmRef'),
     ...matches(
@@ -52,7 +58,8 @@ export function matchRow(
       'wikidataAndName',
     ).filter(isNear),
     ...matches(sameItem, 'wikidata').filter(isNear),
-    ...matches(point || !row.fromOsm ? namesakes : [], 'name').filter(isNear),
+    ...matches(point || !row.fromOsm ? properly : [], 'name').filter(isNear),
+    ...matches(point && row.fromOsm ? namesakes : [], 'nickname').filter(isNear),
   ].sort(surerFirst);
   if (!point && best?.by === 'name' && next) {
     refuse(`"${row.names[0]}" could be ${best.place.id} or ${next.place.id}. Give its id.`);

@@ -57,6 +57,9 @@ class ImportPlanner {
   }
 
   update(row: ImportRow, { place, by }: Match): void {
+    if (by === 'nickname') {
+      return this.skip(row, `it may be only a part of ${place.id}; if not, give that its osmRef`);
+    }
     const earlier = this.rowByPlace.get(place.id);
     if (earlier) {
       return row.fromOsm
