@@ -1,6 +1,7 @@
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { LIMITS } from '@trip-planner/rules';
 import type { NextFunction, Request, Response } from 'express';
+import { parse } from 'node:querystring';
 import { ApiError } from './common/api-error';
 import { OperatorError } from './common/operator-error';
 import { Settings } from './common/settings';
@@ -25,6 +26,11 @@ function beginApiCall(request: Request, response: Response, next: NextFunction):
   next(request.url.includes('%00') ? ApiError.malformed('The address holds a NUL.') : undefined);
 }
 
+/** A parameter with no value, as in `/explore?kind&q=`, counts as left out. */
+function readQuery(query: string | null): object {
+  return Object.fromEntries(Object.entries(parse(query ?? '')).filter(([, value]) => value !== ''));
+}
+
 /** Everything in front of the controllers, for the real server and the tests alike. */
 export function configureHttp(app: NestExpressApplication): void {
   const settings = app.get(Settings);
@@ -33,6 +39,7 @@ export function configureHttp(app: NestExpressApplication): void {
   }
   app.disable('x-powered-by');
   app.set('etag', false);
+  app.set('query parser', readQuery);
   app.use(securityHeaders());
   serveWebApp(app, settings.webAppDir);
   app.use(beginApiCall);

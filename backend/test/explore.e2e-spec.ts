@@ -25,6 +25,10 @@ it('starts with every bundled trip and no traveller’s', async () => {
   expect(await explore({ kind: 'user' })).toEqual([]);
 });
 
+it('takes a filter with no value as no filter', async () => {
+  expect(await explore({ kind: '', country: '', interest: '', q: '' })).toEqual(await explore());
+});
+
 describe.each(['/itineraries', EDITOR_PATH])('searching trips published through %s', path => {
   let id: string;
   beforeAll(async () => {

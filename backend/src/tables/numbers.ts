@@ -9,7 +9,10 @@ const WRITTEN_WITH: Record<DecimalMark, RegExp> = {
 const MARKS = ['.', ','] as const;
 
 function bare(text: string): string {
-  return text.replace(/(?<=\d)[\s'’](?=\d{3})/g, '').replace(/^[−–]/, '-');
+  return text
+    .normalize('NFKC')
+    .replace(/(?<=\d)[\s'’](?=\d{3})/g, '')
+    .replace(/^[−–]/, '-');
 }
 
 function marksThatFit(text: string): DecimalMark[] {
@@ -49,7 +52,7 @@ export function createNumberReader(numbers: readonly (string | undefined)[]): Nu
 /** A latitude or longitude, in which a comma or a point can only be the decimal mark. */
 export function readDegrees(text: string, column: string): number {
   const plain = bare(text).replace(',', '.').replace(/\s*°$/, '');
-  return /^[-+]?\d+(\.\d+)?$/.test(plain)
+  return /^[-+]?\d+(\.\d+)?(e[-+]?\d\d?)?$/i.test(plain)
     ? Number(plain)
     : refuse(`${column} "${text}" is not a number of degrees, such as 41.8986.`);
 }

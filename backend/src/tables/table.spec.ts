@@ -72,6 +72,11 @@ describe('a number', () => {
     expect(() => createNumberReader([])('12 or so', 'price')).toThrow('not a number');
   });
 
+  it.each([
+    ['-5.00E-04', -0.0005],
+    ['１３９．７４５４', 139.7454],
+  ])('of degrees may be written %s', (text, value) => expect(readDegrees(text, 'lon')).toBe(value));
+
   it('of degrees has no thousands', () => expect(readDegrees('−33,857', 'lat')).toBe(-33.857));
 });
 

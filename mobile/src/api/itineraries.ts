@@ -1,4 +1,5 @@
 import {
+  matchQuery,
   useMutation,
   useQuery,
   type UseInfiniteQueryResult,
@@ -129,8 +130,13 @@ export async function cacheItinerary(
   }
   // A repeated save is answered with the version that it first made, which may be old by now.
   const newest = itinerary && cached && cached.version > itinerary.version ? cached : itinerary;
+  // A long list costs a call a page, so it is fetched again only where this cuts a fetch short.
+  const keepsList = list && list.pages.length > 1 && !queries.client.isFetching(MY_ITINERARIES);
   queries.put(MY_ITINERARIES, withTrip(list ?? NO_PAGES, id, newest));
-  queries.client.invalidateQueries({ queryKey: [ITINERARY_LISTS] });
+  queries.client.invalidateQueries({
+    queryKey: [ITINERARY_LISTS],
+    predicate: each => !(keepsList && matchQuery(MY_ITINERARIES, each)),
+  });
   return queries.put(query, newest);
 }
 

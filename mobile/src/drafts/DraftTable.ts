@@ -31,10 +31,13 @@ export class DraftTable extends Observable {
     for (const key of await keysUnder(storage, `${DAMAGED}/`)) {
       table.unreadable.set(key, 'damaged');
     }
-    const texts = await storage.getMany(await keysUnder(storage, `${DRAFTS}/`));
-    for (const [key, text] of Object.entries(texts)) {
-      if (text) {
-        await table.admit(key, text, now);
+    // Each alone, since Android may refuse a very large value, which must not lock the others away.
+    for (const key of await keysUnder(storage, `${DRAFTS}/`)) {
+      const texts = await storage.getMany([key]).catch(() => null);
+      if (!texts) {
+        table.unreadable.set(key, 'damaged');
+      } else if (texts[key]) {
+        await table.admit(key, texts[key], now);
       }
     }
     return table;

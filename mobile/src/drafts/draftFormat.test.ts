@@ -46,6 +46,21 @@ it.each(['{"format":1,"working":{"ti', '{"format":1}', 'null'])('sets aside %s',
   expect([...phone.storage.entries.values()]).toContain(text);
 });
 
+it('opens the other drafts where the phone refuses to read one, and leaves that one be', async () => {
+  const phone = new TestPhone();
+  const id = await phone.saveNewTrip(await phone.launch());
+  const tooLarge = 'drafts/guest/too-large';
+  phone.storage.entries.set(tooLarge, 'A very long text');
+  const getMany = phone.storage.getMany.bind(phone.storage);
+  phone.storage.getMany = keys =>
+    keys.includes(tooLarge) ? Promise.reject(new Error('Row too big')) : getMany(keys);
+
+  const { drafts } = await phone.launch();
+  expect(drafts.list()).toMatchObject([{ id }]);
+  expect(drafts.unreadable()).toEqual(['damaged']);
+  expect(phone.storage.entries.get(tooLarge)).toBe('A very long text');
+});
+
 it('does not start, and so writes nothing, while the stored drafts cannot be read', async () => {
   const phone = new TestPhone();
   phone.storage.getAllKeys = () => Promise.reject(new Error('Locked'));
