@@ -38,3 +38,15 @@ noscript {
 [data-testid='sheet-host'] > * {
   overflow: clip !important;
 }
+
+/* As flex boxes these lay out every day again when one changes: ten times the work at 30 days. */
+[data-testid='planner-list'],
+[data-testid='planner-list'] > div,
+[data-testid='planner-list'] > div > div,
+[data-testid='planner-list'] [data-testid^='day-'] {
+  display: block !important;
+}
+
+[data-testid='planner-list'] {
+  contain: strict;
+}

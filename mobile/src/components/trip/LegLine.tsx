@@ -1,36 +1,22 @@
-import { formatDistance, formatDuration, type RouteStep } from '@trip-planner/rules';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { Icon, Text } from '../ui';
+import { useStopReading } from './TimedStops';
 
-const NOTICEABLE_GAP_MINUTES = 20;
+const ICONS = { walk: 'walk-outline', ride: 'bus-outline', rest: 'cafe-outline' } as const;
 
-interface LegLineProps {
-  step: RouteStep;
-  first: boolean;
-}
-
-/** What happens between the stop before and this one: the estimated way there, and any free time. */
-export function LegLine({ step: { leg, start, arrival }, first }: LegLineProps): ReactElement {
-  const gap = start - arrival;
-  const words = [
-    leg && `About ${formatDuration(leg.minutes)} ${leg.mode}${first ? ' from your hotel' : ''}`,
-    leg && formatDistance(leg.meters),
-    gap >= NOTICEABLE_GAP_MINUTES && `${formatDuration(gap)} free`,
-  ].filter(Boolean);
-  if (words.length === 0) {
+/** What happens between the stop before and this one. It belongs inside `TimedStops`. */
+export function LegLine(): ReactElement {
+  const { way, mode } = useStopReading();
+  if (!way) {
     return <View style={styles.gap} />;
   }
   return (
     <View style={styles.leg}>
-      <Icon
-        name={leg ? (`${leg.mode === 'walk' ? 'walk' : 'bus'}-outline` as const) : 'cafe-outline'}
-        size={15}
-        color="muted"
-      />
+      <Icon name={ICONS[mode ?? 'rest']} size={15} color="muted" />
       <Text variant="caption" style={styles.words}>
-        {words.join(' · ')}
+        {way}
       </Text>
     </View>
   );

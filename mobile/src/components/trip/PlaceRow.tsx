@@ -15,8 +15,8 @@ export interface PlaceRowProps extends Pick<
   name: string;
   /** Undefined for a stop of one's own. */
   attraction: Attraction | undefined;
-  /** The number on its pin. */
-  number?: number;
+  /** Lies over the picture's corner. */
+  badge?: ReactNode;
   selected?: boolean;
   onPress?: () => void;
   /** Lines under the name. */
@@ -31,7 +31,7 @@ export interface PlaceRowProps extends Pick<
 export function PlaceRow({
   name,
   attraction,
-  number,
+  badge,
   selected,
   onPress,
   children,
@@ -54,13 +54,7 @@ export function PlaceRow({
             />
           </View>
         )}
-        {number !== undefined && (
-          <View style={styles.number}>
-            <Text variant="small" maxFontSizeMultiplier={1} aria-hidden style={styles.digit}>
-              {number}
-            </Text>
-          </View>
-        )}
+        {badge}
       </View>
       <View style={styles.words}>
         <Text variant="strong" numberOfLines={3} testID="place-name">
@@ -103,19 +97,5 @@ const styles = StyleSheet.create({
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: 6 },
   picture: { width: PICTURE, height: PICTURE, borderRadius: radius.control },
   ownPicture: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.line },
-  number: {
-    position: 'absolute',
-    top: -space.xs,
-    left: -space.xs,
-    width: 20,
-    height: 20,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1.5,
-    borderColor: colors.black,
-    borderRadius: radius.pill,
-    backgroundColor: colors.white,
-  },
-  digit: { fontSize: 12, lineHeight: 14 },
   words: { flex: 1, gap: 1 },
 });

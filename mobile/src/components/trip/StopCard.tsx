@@ -1,56 +1,48 @@
 import {
   bookingsForStop,
   describeBooking,
-  describeWarning,
-  formatDuration,
   stopName,
   type Booking,
   type Catalog,
-  type RouteStep,
-  type TimedDay,
+  type Stop,
 } from '@trip-planner/rules';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Money } from '../../context';
-import { clockFormat } from '../../lib/clockFormat';
 import { colors, radius, space } from '../../theme';
 import { Badge, Icon, Text } from '../ui';
-import { describeStopPrice } from './dayWording';
 import { PlaceRow, type PlaceRowProps } from './PlaceRow';
+import { useStopReading } from './TimedStops';
 
-interface StopCardProps extends Omit<
-  PlaceRowProps,
-  'name' | 'attraction' | 'number' | 'children' | 'footer'
-> {
-  day: TimedDay;
-  step: RouteStep;
-  catalog: Catalog;
-  money: Money;
-  bookings: readonly Booking[];
+function PinNumber(): ReactElement {
+  return (
+    <View style={styles.number}>
+      <Text variant="small" maxFontSizeMultiplier={1} aria-hidden style={styles.digit}>
+        {useStopReading().number}
+      </Text>
+    </View>
+  );
+}
+
+function TimeAndFacts(): ReactElement {
+  const { time, facts } = useStopReading();
+  return (
+    <Text variant="caption">
+      <Text variant="caption" color="ink" style={styles.time}>
+        {time}
+      </Text>
+      {` · ${facts}`}
+    </Text>
+  );
+}
+
+interface WarningLineProps {
   /** The button that goes beside a warning. */
   fix?: ReactNode;
 }
 
-/** A planned stop: when, how long, how much, and what is wrong. */
-export function StopCard({
-  day,
-  step,
-  catalog,
-  money,
-  bookings,
-  fix,
-  ...row
-}: StopCardProps): ReactElement {
-  const { stop, attraction, minutes, doors } = step.visit;
-  const position = day.steps.indexOf(step);
-  const warning = describeWarning(step, day.date, clockFormat);
-  const facts = [
-    stop.fixedTime && 'fixed',
-    formatDuration(minutes),
-    describeStopPrice(day, position, money),
-    attraction && day.date && doors === null && 'Hours unknown',
-  ];
-  const footer = warning && (
+function WarningLine({ fix }: WarningLineProps): ReactElement | null {
+  const { warning } = useStopReading();
+  return warning ? (
     <View style={styles.warning}>
       <View style={styles.warningWords}>
         <Icon name="warning-outline" size={16} color="warning" />
@@ -60,23 +52,29 @@ export function StopCard({
       </View>
       {fix}
     </View>
-  );
+  ) : null;
+}
+
+interface StopCardProps
+  extends
+    WarningLineProps,
+    Omit<PlaceRowProps, 'name' | 'attraction' | 'badge' | 'children' | 'footer'> {
+  stop: Stop;
+  catalog: Catalog;
+  bookings: readonly Booking[];
+}
+
+/** A planned stop: when, how long, how much, and what is wrong. It belongs inside `TimedStops`. */
+export function StopCard({ stop, catalog, bookings, fix, ...row }: StopCardProps): ReactElement {
+  const attraction = catalog.attraction(stop.attractionId ?? '');
   return (
     <PlaceRow
       {...row}
       name={stopName(stop, catalog)}
       attraction={attraction}
-      number={position + 1}
-      footer={footer}>
-      <Text variant="caption">
-        <Text variant="caption" color="ink" style={styles.time}>
-          {clockFormat(step.start)}
-        </Text>
-        {facts
-          .filter(Boolean)
-          .map(fact => ` · ${fact}`)
-          .join('')}
-      </Text>
+      badge={<PinNumber />}
+      footer={<WarningLine fix={fix} />}>
+      <TimeAndFacts />
       {stop.note ? (
         <Text variant="caption" color="body" numberOfLines={2} style={styles.note}>
           {stop.note}
@@ -92,6 +90,20 @@ export function StopCard({
 }
 
 const styles = StyleSheet.create({
+  number: {
+    position: 'absolute',
+    top: -space.xs,
+    left: -space.xs,
+    width: 20,
+    height: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderColor: colors.black,
+    borderRadius: radius.pill,
+    backgroundColor: colors.white,
+  },
+  digit: { fontSize: 12, lineHeight: 14 },
   time: { fontWeight: '800' },
   note: { fontStyle: 'italic' },
   warning: {

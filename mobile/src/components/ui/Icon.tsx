@@ -1,5 +1,5 @@
 import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { usePalette, type InkRole } from '../../theme';
 
 export type IconName = IoniconsIconName;
@@ -11,6 +11,10 @@ interface IconProps {
 }
 
 /** Decoration: the control or the text beside it carries the meaning. */
-export function Icon({ name, size = 22, color = 'ink' }: IconProps): ReactElement {
+export const Icon = memo(function IconView({
+  name,
+  size = 22,
+  color = 'ink',
+}: IconProps): ReactElement {
   return <Ionicons name={name} size={size} color={usePalette()[color]} aria-hidden />;
-}
+});

@@ -1,5 +1,5 @@
 import { cityIdsOf, countWarnings } from '@trip-planner/rules';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PlanEditor } from '../../editing/usePlanEditor';
 import { useSaveAndShow } from '../../editing/useSaveAndShow';
@@ -7,7 +7,7 @@ import { colors, ToneContext } from '../../theme';
 import { DayStrip } from './DayStrip';
 import { StayList } from './list/StayList';
 import { MapBehind } from './MapBehind';
-import { PlannerToolsContext, PlannerViewContext } from './plannerContext';
+import { PlannerToolsContext } from './plannerContext';
 import { PlannerPanel } from './PlannerPanel';
 import { RestingSheet } from './RestingSheet';
 import { OpenSheetView } from './sheets/OpenSheetView';
@@ -16,6 +16,8 @@ import { TopBar } from './TopBar';
 import { TripHeading } from './TripHeading';
 import { usePlannerLayout } from './usePlannerLayout';
 import { usePlannerState } from './usePlannerState';
+
+const HEADING = <TripHeading />;
 
 interface PlannerProps {
   editor: PlanEditor;
@@ -31,70 +33,71 @@ export function Planner({ editor, onBack }: PlannerProps): ReactElement {
   const { id, history } = editor.draft;
   const save = useCallback(() => saveAndShow(id), [saveAndShow, id]);
   const toggleWholeTrip = useCallback(() => setWholeTrip(shown => !shown), []);
-  const view = useMemo(() => ({ editor, dayInView }), [editor, dayInView]);
   const severalCities = cityIdsOf(editor.plan).length > 1;
   const adding = panel?.type === 'add';
+  // The Add list hides the days, so they can follow when there is time.
+  const settledEditor = useDeferredValue(adding ? editor : null);
+  const listed = adding && settledEditor ? settledEditor : editor;
 
   return (
     <PlannerToolsContext value={tools}>
-      <PlannerViewContext value={view}>
-        <View testID="planner" style={styles.screen}>
-          <MapBehind
-            days={editor.days}
-            dayInView={dayInView}
-            wholeTrip={wholeTrip && severalCities}
-            selectedId={selectedId}
-            insets={layout.mapInsets}
-            onSelect={select}
-            onLeaveWholeTrip={toggleWholeTrip}
+      <View testID="planner" style={styles.screen}>
+        <MapBehind
+          days={editor.days}
+          dayInView={dayInView}
+          wholeTrip={wholeTrip && severalCities}
+          selectedId={selectedId}
+          insets={layout.mapInsets}
+          onSelect={select}
+          onLeaveWholeTrip={toggleWholeTrip}
+        />
+        <ToneContext value="light">
+          <TopBar
+            warningCount={countWarnings(editor.days)}
+            wholeTrip={severalCities ? wholeTrip : undefined}
+            onToggleWholeTrip={toggleWholeTrip}
+            onBack={onBack}
           />
-          <ToneContext value="light">
-            <TopBar
-              warningCount={countWarnings(editor.days)}
-              wholeTrip={severalCities ? wholeTrip : undefined}
-              onToggleWholeTrip={toggleWholeTrip}
-              onBack={onBack}
-            />
-            <View style={[styles.column, { width: layout.columnWidth ?? '100%' }]}>
-              <View
-                testID="sheet-host"
-                aria-hidden={panel !== null}
-                style={[styles.column, styles.days, panel?.type === 'preview' && styles.putAway]}>
-                <RestingSheet
-                  heights={layout.heights}
-                  index={layout.restIndex}
-                  toolbarHeight={layout.toolbarHeight}
-                  onIndexChange={layout.setRestIndex}
-                  heading={<TripHeading editor={editor} />}>
-                  <DayStrip editor={editor} dayInView={dayInView} />
-                  <StayList
-                    key={editor.days[dayInView]?.stayId}
-                    {...{ editor, dayInView, selectedId, wanted }}
-                    onDayInView={setDayInView}
-                  />
-                </RestingSheet>
-              </View>
-              {panel && (
-                <PlannerPanel
-                  panel={panel}
-                  editor={editor}
-                  dayInView={dayInView}
-                  layout={layout}
-                  onClose={closePanel}
+          <View style={[styles.column, { width: layout.columnWidth ?? '100%' }]}>
+            <View
+              testID="sheet-host"
+              aria-hidden={panel !== null}
+              style={[styles.column, styles.days, panel?.type === 'preview' && styles.putAway]}>
+              <RestingSheet
+                heights={layout.heights}
+                index={layout.restIndex}
+                toolbarHeight={layout.toolbarHeight}
+                onIndexChange={layout.setRestIndex}
+                heading={HEADING}>
+                <DayStrip editor={listed} dayInView={dayInView} />
+                <StayList
+                  key={editor.days[dayInView]?.stayId}
+                  editor={listed}
+                  {...{ dayInView, selectedId, wanted }}
+                  onDayInView={setDayInView}
                 />
-              )}
-              <Toolbar
-                undoName={history.past[0]?.name}
-                redoName={history.future[0]?.name}
-                adding={adding}
-                onDoneAdding={closePanel}
-                onSave={save}
-              />
+              </RestingSheet>
             </View>
-            {sheet && <OpenSheetView sheet={sheet} editor={editor} onLeave={onBack} />}
-          </ToneContext>
-        </View>
-      </PlannerViewContext>
+            {panel && (
+              <PlannerPanel
+                panel={panel}
+                editor={editor}
+                dayInView={dayInView}
+                layout={layout}
+                onClose={closePanel}
+              />
+            )}
+            <Toolbar
+              undoName={history.past[0]?.name}
+              redoName={history.future[0]?.name}
+              adding={adding}
+              onDoneAdding={closePanel}
+              onSave={save}
+            />
+          </View>
+          {sheet && <OpenSheetView sheet={sheet} editor={editor} onLeave={onBack} />}
+        </ToneContext>
+      </View>
     </PlannerToolsContext>
   );
 }

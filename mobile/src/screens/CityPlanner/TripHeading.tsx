@@ -4,16 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { RunningTotal } from '../../components/trip/RunningTotal';
 import { SaveStatus } from '../../components/trip/SaveStatus';
 import { Icon, Text, Touchable } from '../../components/ui';
-import type { PlanEditor } from '../../editing/usePlanEditor';
+import { useDraft } from '../../context';
 import { space } from '../../theme';
 import { usePlannerTools } from './plannerContext';
 
-interface TripHeadingProps {
-  editor: PlanEditor;
-}
-
-export function TripHeading({ editor: { plan, days, draft } }: TripHeadingProps): ReactElement {
-  const { money, openSheet } = usePlannerTools();
+/** It follows the draft by itself, so that an edit does not redraw the sheet's handle around it. */
+export function TripHeading(): ReactElement | null {
+  const { draftId, latest, money, openSheet } = usePlannerTools();
+  const draft = useDraft(draftId);
+  if (!draft) {
+    return null;
+  }
+  const { plan, days } = latest();
   const facts = plan.startDate
     ? [
         formatTripDates(plan.startDate, days.length),

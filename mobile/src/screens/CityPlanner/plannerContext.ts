@@ -2,7 +2,7 @@ import type { Booking, Catalog, Point, Stop } from '@trip-planner/rules';
 import { createContext, useContext } from 'react';
 import type { Money } from '../../context';
 import type { PlanActions } from '../../editing/planActions';
-import type { PlanEditor, TimedPlan } from '../../editing/usePlanEditor';
+import type { TimedPlan } from '../../editing/usePlanEditor';
 import type { ListGeometry } from './drag/ListGeometry';
 import type { StopDrag } from './drag/StopDrag';
 
@@ -15,12 +15,15 @@ export type OpenSheet =
 
 /** What rows need. It stays the same from edit to edit, so that an edit redraws only its days. */
 export interface PlannerTools {
+  draftId: string;
   actions: PlanActions;
   catalog: Catalog;
   money: Money;
   bookings: readonly Booking[];
   list: ListGeometry;
   drag: StopDrag;
+  /** Each is called with the day in view, once an edit or a scroll is on screen. */
+  settleListeners: Set<(dayInView: number) => void>;
   /** The plan as it is at the moment of a tap. */
   latest(): TimedPlan;
   openSheet(sheet: OpenSheet | null): void;
@@ -40,11 +43,3 @@ export function usePlannerTools(): PlannerTools {
   }
   return tools;
 }
-
-export interface PlannerView {
-  editor: PlanEditor;
-  dayInView: number;
-}
-
-/** Changes with every edit, so only small parts read it. */
-export const PlannerViewContext = createContext<PlannerView | null>(null);

@@ -9,6 +9,8 @@ import { ListGeometry, type BlockId } from './drag/ListGeometry';
 import { StopDrag } from './drag/StopDrag';
 import type { OpenSheet, PlannerTools } from './plannerContext';
 
+const SETTLES_MS = 250;
+
 /** What lies over the list of days while the map stays live. */
 export type Panel = { type: 'add'; dayIndex?: number } | { type: 'preview'; id: string };
 
@@ -36,6 +38,7 @@ export function usePlannerState(editor: PlanEditor): PlannerState {
   const [panel, setPanel] = useState<Panel | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [list] = useState(() => new ListGeometry());
+  const [settleListeners] = useState<PlannerTools['settleListeners']>(() => new Set());
   const [drag] = useState(() => new StopDrag(list));
   const { actions, bookings, scheduler, draft } = editor;
   const draftId = draft.id;
@@ -58,6 +61,8 @@ export function usePlannerState(editor: PlanEditor): PlannerState {
       }
     };
     const tools: PlannerTools = {
+      draftId,
+      settleListeners,
       actions,
       catalog: scheduler.catalog,
       money,
@@ -90,8 +95,26 @@ export function usePlannerState(editor: PlanEditor): PlannerState {
       setSelectedId(id => (id && findStop(latest().plan, id) ? id : null));
     };
     return { tools, select, closePanel };
-  }, [actions, scheduler, money, bookings, list, drag, navigation, store, draftId]);
+  }, [
+    actions,
+    scheduler,
+    money,
+    bookings,
+    list,
+    drag,
+    navigation,
+    store,
+    draftId,
+    settleListeners,
+  ]);
 
   const dayInView = Math.min(chosenDay, editor.days.length - 1);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => settleListeners.forEach(listener => listener(dayInView)),
+      SETTLES_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [settleListeners, dayInView, editor.days]);
   return { ...commands, dayInView, setDayInView, wanted, sheet, panel, selectedId };
 }

@@ -11,6 +11,7 @@ import { DayHeading } from '../../components/trip/DayHeading';
 import { LegLine } from '../../components/trip/LegLine';
 import { PlaceRow } from '../../components/trip/PlaceRow';
 import { StopCard } from '../../components/trip/StopCard';
+import { TimedStops } from '../../components/trip/TimedStops';
 import { Section, Text } from '../../components/ui';
 import { useMoney } from '../../context';
 import type { TripAddress, TripView } from '../../editing/useTripView';
@@ -44,15 +45,16 @@ const DayPlan = memo(function DayPlanView({
     <View testID={`day-${day.dayIndex + 1}`}>
       <DayHeading day={day} catalog={catalog} money={money} />
       {day.steps.length === 0 && <Text>A free day.</Text>}
-      {day.steps.map((step, position) => (
-        <View key={step.visit.stop.id}>
-          <LegLine step={step} first={position === 0} />
-          <StopCard
-            {...{ day, step, catalog, money, bookings }}
-            onPress={openerOf(step.visit.stop)}
-          />
-        </View>
-      ))}
+      <TimedStops
+        day={day}
+        money={money}
+        renderStop={stop => (
+          <>
+            <LegLine />
+            <StopCard {...{ stop, catalog, bookings }} onPress={openerOf(stop)} />
+          </>
+        )}
+      />
     </View>
   );
 });

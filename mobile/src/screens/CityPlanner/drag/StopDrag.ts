@@ -1,5 +1,6 @@
 import { makeMutable } from 'react-native-reanimated';
 import { haptics } from '../../../lib/haptics';
+import { Observable } from '../../../lib/Observable';
 import { autoScrollSpeed, findDrop, shiftOf, type Drop, type Frame } from './dropTarget';
 import type { BlockId, ListGeometry } from './ListGeometry';
 
@@ -23,7 +24,7 @@ interface Session {
 }
 
 /** One drag at a time: follows the finger, scrolls at the edges, and says which blocks make way. */
-export class StopDrag {
+export class StopDrag extends Observable {
   /** The finger's distance from where it started. The gesture writes it on the UI thread. */
   readonly travel = makeMutable(0);
   /** Where the finger came down. A gesture's own translation leaves out its first move. */
@@ -32,14 +33,10 @@ export class StopDrag {
   private session: Session | null = null;
   private nextFrame = 0;
   private readonly moved = new Set<BlockId>();
-  private readonly listeners = new Set<() => void>();
 
-  constructor(private readonly list: ListGeometry) {}
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  constructor(private readonly list: ListGeometry) {
+    super();
+  }
 
   readonly carried = (): Carried | null => this.session?.carried ?? null;
 
@@ -121,9 +118,5 @@ export class StopDrag {
       this.notify();
     }
     this.nextFrame = requestAnimationFrame(() => this.follow(now));
-  }
-
-  private notify(): void {
-    this.listeners.forEach(listener => listener());
   }
 }

@@ -1,9 +1,10 @@
-import { dayNumber, stopName, type RouteStep, type TimedDay } from '@trip-planner/rules';
+import { dayNumber, stopName, type Stop, type TimedDay } from '@trip-planner/rules';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DayHeading } from '../../../components/trip/DayHeading';
 import { LegLine } from '../../../components/trip/LegLine';
 import { StopCard } from '../../../components/trip/StopCard';
+import { TimedStops } from '../../../components/trip/TimedStops';
 import { Chip, ChipRow, IconButton } from '../../../components/ui';
 import { clockFormat } from '../../../lib/clockFormat';
 import { space } from '../../../theme';
@@ -16,29 +17,30 @@ import { SwipeToRemove } from './SwipeToRemove';
 import { useStopControls } from './useStopControls';
 
 interface StopRowProps {
-  day: TimedDay;
-  step: RouteStep;
+  stop: Stop;
+  dayIndex: number;
   selected: boolean;
 }
 
-function StopRow({ day, step, selected }: StopRowProps): ReactElement {
-  const { catalog, money, bookings } = usePlannerTools();
-  const { stop } = step.visit;
+const StopRow = memo(function StopRowView({
+  stop,
+  dayIndex,
+  selected,
+}: StopRowProps): ReactElement {
+  const { catalog, bookings } = usePlannerTools();
   const { row, remove } = useStopControls(stop);
   return (
-    <Block zone={day.dayIndex} stopId={stop.id}>
-      <LegLine step={step} first={step === day.steps[0]} />
+    <Block zone={dayIndex} stopId={stop.id}>
+      <LegLine />
       <SwipeToRemove onRemove={remove}>
         <StopCard
-          {...{ ...row, day, step, catalog, money, bookings, selected }}
-          fix={
-            <FixButton stopId={stop.id} name={stopName(stop, catalog)} dayIndex={day.dayIndex} />
-          }
+          {...{ ...row, stop, catalog, bookings, selected }}
+          fix={<FixButton stopId={stop.id} name={stopName(stop, catalog)} dayIndex={dayIndex} />}
         />
       </SwipeToRemove>
     </Block>
   );
-}
+});
 
 interface DaySectionProps {
   day: TimedDay;
@@ -65,14 +67,13 @@ function DaySectionView({ day, selectedId }: DaySectionProps): ReactElement {
           <IconButton icon="ellipsis-vertical" label={`Options for ${number}`} onPress={openDay} />
         </DayHeading>
       </Block>
-      {steps.map(step => (
-        <StopRow
-          key={step.visit.stop.id}
-          day={day}
-          step={step}
-          selected={step.visit.stop.id === selectedId}
-        />
-      ))}
+      <TimedStops
+        day={day}
+        money={tools.money}
+        renderStop={stop => (
+          <StopRow stop={stop} dayIndex={dayIndex} selected={stop.id === selectedId} />
+        )}
+      />
       <Block zone={dayIndex}>
         {steps.length === 0 && (
           <DropHint message="A free day. Drag a stop here, add one, or let us fill it." />

@@ -1,10 +1,8 @@
 import { findFix } from '@trip-planner/rules';
-import { useContext, useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '../../../components/ui';
 import { clockFormat } from '../../../lib/clockFormat';
-import { PlannerViewContext, usePlannerTools } from '../plannerContext';
-
-const AFTER_THE_EDIT_MS = 120;
+import { usePlannerTools } from '../plannerContext';
 
 interface FixButtonProps {
   stopId: string;
@@ -13,21 +11,22 @@ interface FixButtonProps {
 }
 
 export function FixButton({ stopId, name, dayIndex }: FixButtonProps): ReactElement {
-  const { actions, latest } = usePlannerTools();
-  const view = useContext(PlannerViewContext);
-  const editor = view && Math.abs(view.dayInView - dayIndex) <= 2 ? view.editor : undefined;
+  const { actions, latest, settleListeners } = usePlannerTools();
   const [label, setLabel] = useState('Fix');
 
   // Finding a fix tries many plans, so it waits until the edit is on screen, and for days in view.
   useEffect(() => {
-    const timer =
-      editor &&
-      setTimeout(
-        () => setLabel(findFix(editor.plan, stopId, editor.scheduler, clockFormat).label),
-        AFTER_THE_EDIT_MS,
-      );
-    return () => clearTimeout(timer);
-  }, [editor, stopId]);
+    const nameTheFix = (dayInView: number): void => {
+      if (Math.abs(dayInView - dayIndex) <= 1) {
+        const { plan, scheduler } = latest();
+        setLabel(findFix(plan, stopId, scheduler, clockFormat).label);
+      }
+    };
+    settleListeners.add(nameTheFix);
+    return () => {
+      settleListeners.delete(nameTheFix);
+    };
+  }, [settleListeners, latest, stopId, dayIndex]);
 
   const fix = (): void => {
     const { plan, scheduler } = latest();

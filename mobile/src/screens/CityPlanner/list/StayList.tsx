@@ -1,11 +1,5 @@
 import { cityName, type TimedDay } from '@trip-planner/rules';
-import {
-  useDeferredValue,
-  useEffect,
-  useRef,
-  useSyncExternalStore,
-  type ReactElement,
-} from 'react';
+import { memo, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui';
 import type { PlanEditor } from '../../../editing/usePlanEditor';
@@ -34,19 +28,18 @@ interface StayListProps {
 }
 
 /** The days of one city, which is as far as a stop can be dragged. */
-export function StayList({
+function StayListView({
   editor,
   dayInView,
   selectedId,
   wanted,
   onDayInView,
 }: StayListProps): ReactElement {
-  const { list, drag, catalog, showDay } = usePlannerTools();
+  const { list, catalog, showDay } = usePlannerTools();
   const stayId = editor.days[dayInView]?.stayId;
   const days = editor.days.filter(day => day.stayId === stayId);
   const nextDay = editor.days[(days[days.length - 1]?.dayIndex ?? 0) + 1];
   const settledDays = useDeferredValue(editor.days, NO_DAYS);
-  const dragging = useSyncExternalStore(drag.subscribe, () => drag.carried() !== null);
   const reached = useRef<BlockId | null>(null);
   const scrollTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const drawn = settledDays !== NO_DAYS;
@@ -88,7 +81,6 @@ export function StayList({
       <ScrollView
         ref={list.scroller}
         testID="planner-list"
-        scrollEnabled={!dragging}
         scrollEventThrottle={16}
         onScroll={event => followScroll(event.nativeEvent.contentOffset.y)}>
         <View ref={list.content} collapsable={false} style={styles.content}>
@@ -122,6 +114,8 @@ export function StayList({
     </View>
   );
 }
+
+export const StayList = memo(StayListView);
 
 const styles = StyleSheet.create({
   window: { flex: 1 },
