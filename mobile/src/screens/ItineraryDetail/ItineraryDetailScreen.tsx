@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { EmptyState, LoadState, Screen } from '../../components/ui';
 import { useIsOnline } from '../../context';
+import { useSaveAndShow } from '../../editing/useSaveAndShow';
 import { useTripView } from '../../editing/useTripView';
 import type { StackScreenProps } from '../../navigation/routes';
 import { TripDays } from './TripDays';
@@ -14,6 +15,8 @@ export function ItineraryDetailScreen({
   const address = route.params;
   const online = useIsOnline();
   const { view, draft, unavailable, query } = useTripView(address);
+  // Kept here because signing in reloads the trip, which unmounts the footer for a moment.
+  const saveAndShow = useSaveAndShow();
 
   if (!view) {
     return (
@@ -39,7 +42,7 @@ export function ItineraryDetailScreen({
       title={view.plan.title}
       onBack={navigation.goBack}
       scrolls={false}
-      footer={<TripFooter view={view} online={online} />}>
+      footer={<TripFooter view={view} online={online} saveAndShow={saveAndShow} />}>
       <TripDays
         view={view}
         address={address}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui';
-import { useSaveAndShow } from '../../editing/useSaveAndShow';
 import { useStartEditing } from '../../editing/useStartEditing';
 import type { TripView } from '../../editing/useTripView';
 import { space } from '../../theme';
@@ -9,11 +8,11 @@ import { space } from '../../theme';
 interface TripFooterProps {
   view: TripView;
   online: boolean;
+  saveAndShow: (draftId: string) => void;
 }
 
-export function TripFooter({ view, online }: TripFooterProps): ReactElement {
+export function TripFooter({ view, online, saveAndShow }: TripFooterProps): ReactElement {
   const { edit, draftFor } = useStartEditing();
-  const saveAndShow = useSaveAndShow();
   return (
     <View style={styles.buttons}>
       {!view.own && online && (

@@ -9,7 +9,7 @@ import {
   type Category,
 } from '@trip-planner/rules';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { useCityAttractions } from '../../../api/catalog';
 import {
   ActionRow,
@@ -25,6 +25,9 @@ import { space } from '../../../theme';
 import { usePlannerTools } from '../plannerContext';
 import { CandidateRow } from './CandidateRow';
 import { outlooksFor } from './outlook';
+
+// A browser would also dismiss it when typing makes the list scroll.
+const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 interface AddPanelProps {
   editor: PlanEditor;
@@ -116,6 +119,7 @@ export function AddPanel({ editor, cityId, initialDay }: AddPanelProps): ReactEl
         initialNumToRender={7}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={DISMISS_KEYBOARD}
         contentContainerStyle={styles.list}
         renderItem={({ item }) => (
           <CandidateRow attraction={item} dayIndex={dayIndex} {...outlookOf(item)} />

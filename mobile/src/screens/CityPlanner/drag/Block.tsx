@@ -11,7 +11,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { usePlannerTools } from '../plannerContext';
 import type { BlockId } from './ListGeometry';
 
-const MAKE_WAY = { transitionProperty: 'transform', transitionDuration: 160 } as const;
+const MAKE_WAY_MS = 160;
 
 interface BlockProps extends BlockId {
   children: ReactNode;
@@ -31,7 +31,12 @@ export function Block({ zone, stopId, children }: BlockProps): ReactElement {
   const glides = !useReducedMotion() && shift !== null;
   return (
     <View ref={view} collapsable={false} style={lifted && styles.lifted}>
-      <Animated.View style={[{ transform: [{ translateY: shift ?? 0 }] }, glides && MAKE_WAY]}>
+      <Animated.View
+        style={{
+          transform: [{ translateY: shift ?? 0 }],
+          transitionProperty: 'transform',
+          transitionDuration: glides ? MAKE_WAY_MS : 0,
+        }}>
         {children}
       </Animated.View>
     </View>
