@@ -47,7 +47,7 @@ async function openPlanner() {
     app,
   );
   await screen.findByTestId('day-4');
-  await screen.findByText(/^Tickets/);
+  await screen.findAllByText(/€0$/);
 }
 
 async function doByScreenReader(dayNumber, name, actionName) {
