@@ -3,7 +3,7 @@ import { settle } from '../../testing/memoryDevice';
 import { MemoryServer } from '../../testing/MemoryServer';
 import { ROME, ROME_ATTRACTIONS, samplePlan, sampleTraveller } from '../../testing/samples';
 import { editDraft, TestPhone } from '../../testing/TestPhone';
-import { useDraft } from '../context';
+import { useAccount, useDraft, useDrafts } from '../context';
 import { AccountSync } from '../context/AccountSync';
 import { ServicesProvider } from '../context/ServicesProvider';
 import { useAttraction, useTripCatalog } from './catalog';
@@ -115,6 +115,15 @@ it('takes a trip off the screen and the disk when its owner signs out', async ()
   expect(result.current.data).toBeUndefined();
   expect(result.current.list).toMatchObject({ data: undefined, error: null });
   expect(JSON.stringify([...phone.storage.entries])).not.toContain(id);
+});
+
+it('never draws an account’s drafts once it has signed out', async () => {
+  const { app, id } = await phoneWithTrip();
+  editDraft(app, id, { title: 'Edited' });
+  const drawn = new Set();
+  use(() => drawn.add(`${useAccount().user ? 'owner' : 'guest'} ${useDrafts().length}`), app);
+  await act(() => app.signOut());
+  expect([...drawn]).toEqual(['owner 1', 'guest 0']);
 });
 
 it('forgets a kept trip that the server no longer has', async () => {

@@ -1,4 +1,5 @@
 import { startTransition, useEffect, useState, useSyncExternalStore } from 'react';
+import { useUser } from '../api/client';
 import type { Draft, DraftStore } from '../drafts';
 import { useServices } from './services';
 
@@ -16,12 +17,15 @@ export function useDraft(id: string | null | undefined): Draft | undefined {
 /** The drafts that hold something which the server lacks, the latest first. */
 export function useDrafts(): Draft[] {
   const store = useDraftStore();
-  const [drafts, setDrafts] = useState(() => store.list());
+  const accountId = useUser()?.id;
+  const [listed, setListed] = useState(() => ({ accountId, drafts: store.list() }));
   useEffect(() => {
     // Lists stay mounted under the planner, and must not take its frame from an edit.
-    const update = (): void => startTransition(() => setDrafts(store.list()));
+    const update = (): void =>
+      startTransition(() => setListed({ accountId, drafts: store.list() }));
     update();
     return store.subscribe(update);
-  }, [store]);
-  return drafts;
+  }, [store, accountId]);
+  // The list may lag behind an edit, but never behind a change of account.
+  return listed.accountId === accountId ? listed.drafts : store.list();
 }

@@ -7,12 +7,14 @@ import { usePosts } from '../../api/posts';
 import { PostCard } from '../../components/blog/PostCard';
 import { TripCard } from '../../components/trip/TripCard';
 import { ActionRow, Button, Screen, Text } from '../../components/ui';
+import { useAccount } from '../../context';
 import type { TabScreenProps } from '../../navigation/routes';
 import { space } from '../../theme';
 import { DraftCards } from './DraftCards';
 import { Strip } from './Strip';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
+  const { user } = useAccount();
   const { data: cities } = useCities();
   const readyMade = useExplore({ kind: 'curated' }, { kept: true });
   const community = useExplore({ kind: 'user' }, { kept: true });
@@ -40,7 +42,8 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
         icon="sparkles-outline"
         onPress={() => navigation.navigate('Preferences')}
       />
-      <DraftCards />
+      {/* Out of view the cards are not updated, so another account must get new ones. */}
+      <DraftCards key={user?.id} />
       <Strip
         title="Trending trips"
         query={readyMade}
