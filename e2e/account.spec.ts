@@ -57,12 +57,12 @@ test('sign-in names what is wrong and keeps what was typed', async ({ page }) =>
   await expect(shown(page, /Enter an e-mail address/)).toBeVisible();
   await expect(shown(page, 'Enter your password.')).toBeVisible();
 
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
   await page.getByRole('textbox', { name: 'Password' }).fill(password);
   await button(page, 'Sign in').tap();
   await expect(shown(page, 'The e-mail address or the password is wrong.')).toBeVisible();
   await button(page, 'Create an account').tap();
-  await expect(page.getByRole('textbox', { name: 'Email' })).toHaveValue(email);
+  await expect(page.getByRole('textbox', { name: 'E-mail' })).toHaveValue(email);
 });
 
 test('Profile changes the currency and the password, and deletes the account', async ({

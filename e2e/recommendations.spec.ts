@@ -15,7 +15,8 @@ async function answer(page: Page, days: string, budget: string, interests = ['Be
 }
 
 async function askFor(page: Page, days: string, budget: string) {
-  await page.goto('/app/preferences');
+  await page.goto('/app/');
+  await button(page, 'Plan a trip').tap();
   await answer(page, days, budget);
   await begin(page);
   await expect(page.getByTestId('option').first()).toBeVisible();

@@ -14,6 +14,6 @@
   </head>
   <body>
     <noscript>Trip Planner needs JavaScript.</noscript>
-    <div id="root"></div>
+    <main id="root"></main>
   </body>
 </html>

@@ -50,3 +50,10 @@ noscript {
 [data-testid='planner-list'] {
   contain: strict;
 }
+
+/* The calendar's arrows are 40 wide. Paper widens their reach on a phone, but not in a browser. */
+[data-testid$='-month-container'] {
+  width: 44px !important;
+  height: 44px !important;
+  margin: 4px !important;
+}

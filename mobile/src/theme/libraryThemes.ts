@@ -1,6 +1,7 @@
 import { DarkTheme, type Theme } from '@react-navigation/native';
 import { MD3LightTheme, type MD3Theme } from 'react-native-paper';
 import { colors } from './colors';
+import { typeScale } from './type';
 
 export const navigationTheme: Theme = {
   ...DarkTheme,
@@ -17,6 +18,12 @@ export const navigationTheme: Theme = {
 // Every role is set, so that none of Paper's purple can show.
 export const paperTheme: MD3Theme = {
   ...MD3LightTheme,
+  // The calendar writes its days and its month in these.
+  fonts: {
+    ...MD3LightTheme.fonts,
+    bodySmall: { ...MD3LightTheme.fonts.bodySmall, ...typeScale.body },
+    titleSmall: { ...MD3LightTheme.fonts.titleSmall, ...typeScale.body, fontWeight: '700' },
+  },
   colors: {
     primary: colors.black,
     onPrimary: colors.white,

@@ -1,3 +1,4 @@
+import { createContext } from 'react';
 import type { TextStyle } from 'react-native';
 
 export const typeScale = {
@@ -18,3 +19,14 @@ export const typeScale = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TypeVariant = keyof typeof typeScale;
+
+/** How far the phone's text size setting enlarges text. As in the system, big type grows less. */
+export const textGrowth = {
+  full: 2,
+  headline: 1.5,
+  /** In bars that stay on screen, so that they leave room for the content. */
+  bar: 1.3,
+} as const;
+
+/** Limits the growth of all the text inside it. */
+export const TextGrowthContext = createContext<number>(textGrowth.full);

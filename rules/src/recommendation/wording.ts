@@ -27,7 +27,7 @@ export function describeMatches({ matches }: Pick<Recommendation, 'matches'>): s
   if (found.length === 0) {
     return 'Matches none of your interests';
   }
-  const has = capitalise(listOf(found.map(({ interest, count }) => `${interest} (${count})`)));
+  const has = `Places for ${listOf(found.map(({ interest, count }) => `${interest} (${count})`))}`;
   return missing.length > 0 ? `${has}, but nothing for ${listOf(missing, 'or')}` : has;
 }
 

@@ -1,9 +1,14 @@
 import { dateOnDevice } from '@trip-planner/rules';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
-import { DatePickerModal, enGB, registerTranslation } from 'react-native-paper-dates';
+import { StyleSheet, View } from 'react-native';
+import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
+import { space } from '../../theme';
+import { Sheet } from './Sheet';
 
-registerTranslation('en-GB', enGB);
+registerTranslation('en-GB', { ...enGB, previous: 'Previous month', next: 'Next month' });
+
+const SIX_WEEKS_HEIGHT = 424;
 
 export interface DatePickerProps {
   label: string;
@@ -15,7 +20,7 @@ export interface DatePickerProps {
   onClose: () => void;
 }
 
-/** A full-screen calendar in which one tap picks the day. */
+/** A calendar in which one tap picks the day. */
 export function DatePicker({
   label,
   value,
@@ -32,19 +37,21 @@ export function DatePicker({
     }
   };
   return (
-    <DatePickerModal
-      visible
-      mode="single"
-      locale="en-GB"
-      label={label}
-      saveLabel="Done"
-      startWeekOnMonday
-      allowEditing={false}
-      date={toDate(value)}
-      validRange={{ startDate: toDate(earliest), endDate: toDate(latest) }}
-      onChange={pick}
-      onConfirm={pick}
-      onDismiss={onClose}
-    />
+    <Sheet title={label} onClose={onClose} scrolls={false}>
+      <View style={styles.calendar}>
+        <Calendar
+          mode="single"
+          locale="en-GB"
+          startWeekOnMonday
+          date={toDate(value)}
+          validRange={{ startDate: toDate(earliest), endDate: toDate(latest) }}
+          onChange={pick}
+        />
+      </View>
+    </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  calendar: { height: SIX_WEEKS_HEIGHT, flexShrink: 1, marginTop: -space.sm },
+});

@@ -1,7 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radius, size, space, ToneContext } from '../../theme';
+import {
+  colors,
+  radius,
+  size,
+  space,
+  textGrowth,
+  TextGrowthContext,
+  ToneContext,
+} from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -43,25 +51,28 @@ export function Screen({
     <KeyboardAvoidingView behavior="padding" style={styles.ground}>
       <View style={[styles.column, { paddingTop: insets.top }]}>
         <ToneContext value="dark">
-          {(title !== undefined || onBack) && (
-            <View style={[styles.heading, onBack && styles.pushedHeading]}>
-              {onBack && <IconButton icon="arrow-back-outline" label="Back" onPress={onBack} />}
-              <View style={styles.titles}>
-                {title ? (
-                  <Text variant={onBack ? 'heading' : 'title'} role="heading" numberOfLines={2}>
-                    {title}
-                  </Text>
-                ) : null}
-                {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+          <TextGrowthContext value={textGrowth.bar}>
+            {(title !== undefined || onBack) && (
+              <View style={[styles.heading, onBack && styles.pushedHeading]}>
+                {onBack && <IconButton icon="arrow-back-outline" label="Back" onPress={onBack} />}
+                <View style={styles.titles}>
+                  {title ? (
+                    <Text variant={onBack ? 'heading' : 'title'} role="heading" numberOfLines={2}>
+                      {title}
+                    </Text>
+                  ) : null}
+                  {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+                </View>
+                {actions}
               </View>
-              {actions}
-            </View>
-          )}
+            )}
+          </TextGrowthContext>
         </ToneContext>
         <ToneContext value={tone}>
           <View style={[styles.body, tone === 'light' && styles.sheet]}>
             {scrolls ? (
               <ScrollView
+                tabIndex={0}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[styles.content, !footer && { paddingBottom: clearance }]}>
                 {children}
@@ -70,7 +81,14 @@ export function Screen({
               <View style={styles.body}>{children}</View>
             )}
             {footer ? (
-              <View style={[styles.footer, { paddingBottom: clearance }]}>{footer}</View>
+              <View
+                style={[
+                  styles.footer,
+                  tone === 'light' && styles.ruled,
+                  { paddingBottom: clearance },
+                ]}>
+                {footer}
+              </View>
             ) : null}
           </View>
         </ToneContext>
@@ -105,4 +123,5 @@ const styles = StyleSheet.create({
   },
   content: { flexGrow: 1, gap: space.xl, padding: space.xl },
   footer: { gap: space.sm, paddingHorizontal: space.xl, paddingTop: space.md },
+  ruled: { borderTopWidth: 1, borderTopColor: colors.line },
 });

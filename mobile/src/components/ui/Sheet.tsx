@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTurnToShow } from '../../lib/presentation';
-import { colors, radius, size, space, ToneContext } from '../../theme';
+import { colors, radius, size, space, textGrowth, ToneContext } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { ToastOutlet } from './ToastOutlet';
@@ -20,10 +20,14 @@ export function SheetHeading({ title, subtitle, onClose }: SheetHeadingProps): R
   return (
     <View style={styles.heading}>
       <View style={styles.titles}>
-        <Text variant="heading" role="heading" numberOfLines={2}>
+        <Text variant="heading" role="heading" numberOfLines={3}>
           {title}
         </Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="caption" maxFontSizeMultiplier={textGrowth.headline}>
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
       <IconButton icon="close-outline" label="Close" variant="soft" onPress={onClose} />
     </View>
@@ -34,10 +38,12 @@ interface SheetProps extends SheetHeadingProps {
   children?: ReactNode;
   /** Stays in view under the scrolling content. */
   footer?: ReactNode;
+  /** False where the content scrolls by itself, and then gets no padding. */
+  scrolls?: boolean;
 }
 
 /** A white sheet that rises over the screen for as long as it is rendered. */
-export function Sheet({ children, footer, ...heading }: SheetProps): ReactElement {
+export function Sheet({ children, footer, scrolls = true, ...heading }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const shown = useTurnToShow();
   const offset = useSharedValue(RISE.distance);
@@ -67,9 +73,16 @@ export function Sheet({ children, footer, ...heading }: SheetProps): ReactElemen
           <Animated.View
             style={[styles.sheet, { paddingBottom: insets.bottom + space.sm }, rising]}>
             <SheetHeading {...heading} />
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            {scrolls ? (
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </Animated.View>
         </KeyboardAvoidingView>

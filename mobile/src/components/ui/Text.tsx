@@ -1,12 +1,21 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { typeScale, usePalette, type InkRole, type TypeVariant } from '../../theme';
+import {
+  textGrowth,
+  TextGrowthContext,
+  typeScale,
+  usePalette,
+  type InkRole,
+  type TypeVariant,
+} from '../../theme';
 
 const USUAL_INK: Partial<Record<TypeVariant, InkRole>> = {
   body: 'body',
   caption: 'muted',
   label: 'muted',
 };
+
+const HEADLINES: readonly TypeVariant[] = ['display', 'title', 'heading'];
 
 interface TextProps extends NativeTextProps {
   variant?: TypeVariant;
@@ -15,9 +24,12 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color, style, ...rest }: TextProps): ReactElement {
   const ink = usePalette()[color ?? USUAL_INK[variant] ?? 'ink'];
+  const limit = useContext(TextGrowthContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={
+        HEADLINES.includes(variant) ? Math.min(limit, textGrowth.headline) : limit
+      }
       {...rest}
       style={[typeScale[variant], { color: ink }, style]}
     />

@@ -1,8 +1,13 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
-import { colors, size, space } from '../../theme';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { colors, radius, size, softSpring, space } from '../../theme';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const THUMB = 24;
+const TRAVEL = 20;
+const RIM = 3;
 
 interface ToggleProps {
   label: string;
@@ -12,25 +17,44 @@ interface ToggleProps {
   onChange: (value: boolean) => void;
 }
 
+/** The whole row is the switch, so its words can be tapped too. */
 export function Toggle({ label, detail, value, disabled, onChange }: ToggleProps): ReactElement {
+  const offset = useSharedValue(value ? TRAVEL : 0);
+  const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: offset.value }] }));
+  useEffect(() => {
+    offset.value = withSpring(value ? TRAVEL : 0, softSpring);
+  }, [offset, value]);
+
   return (
-    <View style={styles.row}>
-      <View style={styles.words}>
-        <Text variant="strong">{label}</Text>
-        {detail ? <Text variant="caption">{detail}</Text> : null}
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.target}>
+      <View style={styles.row}>
+        <Text variant="strong" style={styles.label}>
+          {label}
+        </Text>
+        <View style={[styles.track, value && styles.on]}>
+          <Animated.View style={[styles.thumb, sliding]} />
+        </View>
       </View>
-      <Switch
-        accessibilityLabel={label}
-        color={colors.black}
-        value={value}
-        disabled={disabled}
-        onValueChange={onChange}
-      />
-    </View>
+      {detail ? <Text variant="caption">{detail}</Text> : null}
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.lg },
-  words: { flex: 1 },
+  target: { minHeight: size.touch, justifyContent: 'center', gap: space.xxs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  label: { flex: 1 },
+  track: {
+    width: THUMB + TRAVEL + 2 * RIM,
+    padding: RIM,
+    borderRadius: radius.pill,
+    backgroundColor: colors.inputBorder,
+  },
+  on: { backgroundColor: colors.ink },
+  thumb: { width: THUMB, height: THUMB, borderRadius: radius.pill, backgroundColor: colors.white },
 });

@@ -5,10 +5,10 @@ import { useMyBookings } from '../../api/bookings';
 import { useMyItineraries } from '../../api/itineraries';
 import { BookingCard, describeChange } from '../../components/booking/BookingCard';
 import { SampleNotice } from '../../components/booking/SampleNotice';
-import { Button, EmptyState, LoadState, Screen, Section, Text } from '../../components/ui';
+import { Button, EmptyState, Icon, LoadState, Screen, Section, Text } from '../../components/ui';
 import { useAccount, useIsOnline } from '../../context';
 import type { StackScreenProps } from '../../navigation/routes';
-import { space } from '../../theme';
+import { colors, radius, size, space } from '../../theme';
 
 const HEADLINES: Record<BookingStatus, string> = {
   pending: 'Not paid yet',
@@ -26,6 +26,11 @@ function BookingFacts({ booking }: BookingFactsProps): ReactElement {
   return (
     <>
       <View aria-live="polite" style={styles.headline}>
+        {booking.status === 'confirmed' && (
+          <View style={styles.seal}>
+            <Icon name="checkmark-outline" size={30} color="inverse" />
+          </View>
+        )}
         <Text variant="title" role="heading">
           {HEADLINES[booking.status]}
         </Text>
@@ -86,4 +91,13 @@ export function BookingConfirmationScreen({
 
 const styles = StyleSheet.create({
   headline: { gap: space.xs },
+  seal: {
+    width: size.control,
+    height: size.control,
+    marginBottom: space.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.ink,
+  },
 });

@@ -76,7 +76,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
   );
 
   const footer = (
-    <View style={styles.stack}>
+    <View style={[styles.stack, trips.length > 0 && styles.afterTrips]}>
       {!isLoaded && <LoadState query={saved} online={online} />}
       {isLoaded && trips.length === 0 && !bookings.data?.length && (
         <EmptyState
@@ -131,5 +131,6 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
 
 const styles = StyleSheet.create({
   list: { padding: space.xl, gap: space.md },
+  afterTrips: { marginTop: space.md },
   stack: { gap: space.lg },
 });

@@ -8,12 +8,16 @@ import {
   type ShownMoney,
 } from '@trip-planner/rules';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge, Card, Text } from '../../components/ui';
-import { space } from '../../theme';
+import { colors, radius, space } from '../../theme';
+
+const RANK_SIZE = 28;
 
 interface HotelCardProps {
   hotel: RankedHotel;
+  /** Its number in the list and on the map. */
+  rank: number;
   /** What its distance is measured from. */
   from: string;
   travellers: number;
@@ -23,6 +27,7 @@ interface HotelCardProps {
 
 export function HotelCard({
   hotel,
+  rank,
   from,
   travellers,
   money,
@@ -31,19 +36,35 @@ export function HotelCard({
   const cheapest = Math.min(...hotel.rooms.map(room => nightlyShare(room, travellers)));
   return (
     <Card testID="hotel" onPress={onPress} style={styles.card}>
-      <Text variant="strong">{hotel.name}</Text>
-      <Text variant="caption">
-        {countOf(hotel.stars, 'star')} · {capitalise(hotel.style)} · {hotel.district}
-      </Text>
-      <Text variant="caption">
-        <Text variant="strong">{formatPriceIn(cheapest, hotel.currency, money)}</Text>
-        {travellers > 1 ? ' per person, per night' : ' per night'}
-      </Text>
-      <Badge label={`${formatDistance(hotel.distanceMeters)} from ${from}`} />
+      <View style={styles.rank}>
+        <Text variant="small" color="inverse" maxFontSizeMultiplier={1}>
+          {rank}
+        </Text>
+      </View>
+      <View style={styles.words}>
+        <Text variant="strong">{hotel.name}</Text>
+        <Text variant="caption">
+          {countOf(hotel.stars, 'star')} · {capitalise(hotel.style)} · {hotel.district}
+        </Text>
+        <Text variant="caption">
+          <Text variant="strong">{formatPriceIn(cheapest, hotel.currency, money)}</Text>
+          {travellers > 1 ? ' per person, per night' : ' per night'}
+        </Text>
+        <Badge label={`${formatDistance(hotel.distanceMeters)} from ${from}`} />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.xs },
+  card: { flexDirection: 'row', gap: space.md },
+  rank: {
+    width: RANK_SIZE,
+    height: RANK_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.ink,
+  },
+  words: { flex: 1, gap: space.xs },
 });

@@ -7,13 +7,17 @@ import {
   type Stay,
 } from '@trip-planner/rules';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTripCatalog } from '../../api/catalog';
 import { useHotels } from '../../api/hotels';
 import { useRates } from '../../api/rates';
 import { SampleNotice } from '../../components/booking/SampleNotice';
+import { HotelMap } from '../../components/map/HotelMap';
 import { LoadState, Section, Text } from '../../components/ui';
 import { useIsOnline, useMoney } from '../../context';
 import type { BookableTrip } from '../../editing/useBookableTrip';
 import type { RoomOrderParams } from '../../navigation/routes';
+import { radius, size } from '../../theme';
 import { HotelCard } from './HotelCard';
 import { HotelFilterChips, NoHotels } from './HotelFilterChips';
 import { RoomSheet } from './RoomSheet';
@@ -41,6 +45,7 @@ export function HotelResults({ trip, stay, today, onBook }: HotelResultsProps): 
   const money = useMoney();
   const ratesQuery = useRates();
   const query = useHotels(stay.cityId, trip.itinerary);
+  const { catalog } = useTripCatalog([stay.cityId]);
   const [lifted, setLifted] = useState<LiftedFilters>({});
   const [openId, setOpenId] = useState<string>();
   const { rates } = money;
@@ -53,6 +58,9 @@ export function HotelResults({ trip, stay, today, onBook }: HotelResultsProps): 
   const hotelsWith = (lift: LiftedFilters): typeof items =>
     filterHotels(items, liftFilters(filters, lift), rates);
   const hotels = hotelsWith(lifted);
+  const stops = stay.days.flatMap(day =>
+    day.stops.flatMap(stop => catalog?.attraction(stop.attractionId ?? '') ?? []),
+  );
   const opened = hotels.find(({ id }) => id === openId);
 
   return (
@@ -67,10 +75,15 @@ export function HotelResults({ trip, stay, today, onBook }: HotelResultsProps): 
         />
       ) : (
         <Section label="Suggested stays">
-          <Text variant="caption">{describeAnchor(anchor)}</Text>
-          {hotels.map(hotel => (
+          <HotelMap hotels={hotels} stops={stops} anchor={anchor} style={styles.map} />
+          <Text variant="caption">
+            {describeAnchor(anchor)}
+            {stops.length > 0 && ' The dots are your stops.'}
+          </Text>
+          {hotels.map((hotel, at) => (
             <HotelCard
               key={hotel.id}
+              rank={at + 1}
               hotel={hotel}
               from={anchor.basis === 'centre' ? 'the centre' : 'your stops'}
               travellers={filters.travellers}
@@ -98,3 +111,7 @@ export function HotelResults({ trip, stay, today, onBook }: HotelResultsProps): 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  map: { height: size.picture, borderRadius: radius.card },
+});

@@ -6,13 +6,25 @@ import {
   stayDates,
   type Catalog,
   type Plan,
+  type Stay,
 } from '@trip-planner/rules';
-import { Fragment, useMemo, type ReactElement } from 'react';
+import { Fragment, useMemo, useState, type ReactElement } from 'react';
 import { BookingCard } from '../../components/booking/BookingCard';
 import { SampleNotice } from '../../components/booking/SampleNotice';
-import { ActionRow, Button, Notice, Section, Text } from '../../components/ui';
+import { Button, Chip, ChipRow, Notice, Section, Text } from '../../components/ui';
 import { useTripBookings } from '../../editing/useTripBookings';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
+
+/** More would push the days out of sight. One that clashes with the plan always shows. */
+const FIRST_SHOWN = 2;
+
+function describeHotelSearch(stay: Stay, plan: Plan, catalog: Catalog): string {
+  const search = `Find a hotel in ${cityName(stay.cityId, catalog)}`;
+  const visitedTwice = plan.stays.some(other => other !== stay && other.cityId === stay.cityId);
+  return visitedTwice && hasDates(plan)
+    ? `${search}, ${describeNights(stayDates(plan, stay))}`
+    : search;
+}
 
 interface BookingsSectionProps {
   itineraryId: string;
@@ -34,13 +46,17 @@ export function BookingsSection({
     () => findBookingClashes(plan, bookings, catalog),
     [plan, bookings, catalog],
   );
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = bookings.filter(
+    (booking, at) => showsAll || at < FIRST_SHOWN || clashes.some(each => each.booking === booking),
+  );
   if (readOnly && bookings.length === 0) {
     return null;
   }
 
   return (
     <Section label="Bookings">
-      {bookings.map(booking => {
+      {shown.map(booking => {
         const clash = clashes.find(each => each.booking === booking);
         return (
           <Fragment key={booking.id}>
@@ -63,27 +79,36 @@ export function BookingsSection({
           </Fragment>
         );
       })}
-      {bookings.length > 0 ? (
-        <SampleNotice about="bookings" />
-      ) : (
-        <Text variant="caption">Nothing booked yet. Open a paid stop to buy its tickets.</Text>
+      {shown.length < bookings.length && (
+        <Button
+          compact
+          variant="plain"
+          label={`Show all ${bookings.length} bookings`}
+          onPress={() => setShowsAll(true)}
+        />
       )}
-      {!readOnly &&
-        plan.stays.map(stay => (
-          <ActionRow
-            key={stay.id}
-            icon="bed-outline"
-            label={`Find a hotel in ${cityName(stay.cityId, catalog)}`}
-            detail={hasDates(plan) ? describeNights(stayDates(plan, stay)) : undefined}
-            onPress={() =>
-              navigation.navigate('HotelSuggestions', {
-                itineraryId,
-                cityId: stay.cityId,
-                stayId: stay.id,
-              })
-            }
-          />
-        ))}
+      {bookings.length > 0 && <SampleNotice about="bookings" />}
+      {!readOnly && (
+        <>
+          <ChipRow scrolls>
+            {plan.stays.map(stay => (
+              <Chip
+                key={stay.id}
+                icon="bed-outline"
+                label={describeHotelSearch(stay, plan, catalog)}
+                onPress={() =>
+                  navigation.navigate('HotelSuggestions', {
+                    itineraryId,
+                    cityId: stay.cityId,
+                    stayId: stay.id,
+                  })
+                }
+              />
+            ))}
+          </ChipRow>
+          <Text variant="caption">For tickets, open a paid stop below.</Text>
+        </>
+      )}
     </Section>
   );
 }

@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { SaveStatus } from '../../components/trip/SaveStatus';
 import { EmptyState, LoadState, Screen } from '../../components/ui';
 import { useIsOnline } from '../../context';
 import { useSaveAndShow } from '../../editing/useSaveAndShow';
@@ -41,6 +43,13 @@ export function ItineraryDetailScreen({
     <Screen
       title={view.plan.title}
       onBack={navigation.goBack}
+      actions={
+        view.own && (
+          <View role="status">
+            <SaveStatus status={draft?.status ?? 'saved'} />
+          </View>
+        )
+      }
       scrolls={false}
       footer={<TripFooter view={view} online={online} saveAndShow={saveAndShow} />}>
       <TripDays

@@ -110,6 +110,6 @@ export function TripDays({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space.xxl, padding: space.lg },
+  content: { gap: space.xxl, padding: space.xl },
   ending: { gap: space.xl },
 });

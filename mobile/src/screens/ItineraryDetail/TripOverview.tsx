@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { TripMap } from '../../components/map/TripMap';
 import { CityPicture } from '../../components/place/CityPicture';
 import { RunningTotal } from '../../components/trip/RunningTotal';
-import { SaveStatus } from '../../components/trip/SaveStatus';
 import { Notice, Text } from '../../components/ui';
 import { useMoney } from '../../context';
 import type { Draft } from '../../drafts';
@@ -70,16 +69,11 @@ export function TripOverview({ view, draft, online }: TripOverviewProps): ReactE
       {own && <SaveProblemNotice itineraryId={id} onCopied={showTrip} />}
       <TripPictures view={view} />
       <View style={styles.summary}>
-        <View style={styles.words}>
-          <Text variant="strong">{route.map(stay => stay.replace(/ /g, NO_BREAK_SPACE)).join(' → ')}</Text>
-          <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
-          <RunningTotal plan={plan} days={days} money={money} />
-        </View>
-        {own && (
-          <View role="status">
-            <SaveStatus status={draft?.status ?? 'saved'} />
-          </View>
-        )}
+        <Text variant="strong">
+          {route.map(stay => stay.replace(/ /g, NO_BREAK_SPACE)).join(' → ')}
+        </Text>
+        <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
+        <RunningTotal plan={plan} days={days} money={money} />
       </View>
       {plan.summary ? <Text>{plan.summary}</Text> : null}
       {own && draft?.status === 'waiting' && (
@@ -108,6 +102,5 @@ const styles = StyleSheet.create({
   pictures: { flexDirection: 'row', gap: space.sm },
   picture: { flex: 2, height: PICTURE_HEIGHT, borderRadius: radius.card },
   map: { flex: 3 },
-  summary: { flexDirection: 'row', gap: space.sm },
-  words: { flex: 1, gap: space.xxs },
+  summary: { gap: space.xxs },
 });

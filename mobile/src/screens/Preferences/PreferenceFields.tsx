@@ -46,7 +46,7 @@ export function PreferenceFields({ form, today, currencies }: PreferenceFieldsPr
             onBlur={() => form.setFieldTouched('budgetPerPerson')}
           />
         </View>
-        <View style={styles.narrow}>
+        <View style={styles.fitted}>
           <CurrencyField
             value={values.currency}
             currencies={currencies}
@@ -102,4 +102,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   wide: { flexGrow: 3, flexBasis: 160 },
   narrow: { flexGrow: 1, flexBasis: 100 },
+  fitted: { flexGrow: 1, minWidth: 100 },
 });

@@ -71,7 +71,12 @@ export function RecommendationsScreen({
           label="Pick countries yourself"
           onPress={() => setPicking(true)}
         />
-        <Toggle label="Start with empty days" value={empty} onChange={setEmpty} />
+        <Toggle
+          label="Start with empty days"
+          detail="Get only the cities, and pick each stop yourself."
+          value={empty}
+          onChange={setEmpty}
+        />
       </View>
       {list.items.length === 0 ? (
         <EmptyState
@@ -104,5 +109,5 @@ export function RecommendationsScreen({
 }
 
 const styles = StyleSheet.create({
-  choices: { gap: space.xs, marginBottom: -space.md },
+  choices: { gap: space.sm, marginBottom: -space.sm },
 });

@@ -36,7 +36,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
   );
 
   return (
-    <Screen title={isNew ? 'Create your account' : 'Welcome back'} onBack={navigation.goBack}>
+    <Screen title={isNew ? 'Create your account' : 'Your account'} onBack={navigation.goBack}>
       <Text>{reasonToSignIn(expired, waitingTitle)}</Text>
       {isNew && (
         <Field
@@ -51,7 +51,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
       )}
       <Field
         ref={emailInput}
-        label="Email"
+        label="E-mail"
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

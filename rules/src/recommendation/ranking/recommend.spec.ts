@@ -177,7 +177,7 @@ describe('what an option says', () => {
       { code: 'AA', has: ['food'] },
       { code: 'BB', has: ['museums'], room: 140 },
     );
-    expect(describeMatches(some)).toBe('Food (2), but nothing for beaches');
+    expect(describeMatches(some)).toBe('Places for food (2), but nothing for beaches');
     expect(describeMatches(none)).toBe('Matches none of your interests');
     expect(describeBudgetGap(some, 400)).toBe('€13 under your budget');
     expect(describeBudgetGap(none, 400)).toBe('€17 over your budget');
