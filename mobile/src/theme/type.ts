@@ -1,5 +1,5 @@
 import { createContext } from 'react';
-import type { TextStyle } from 'react-native';
+import { PixelRatio, type TextStyle } from 'react-native';
 
 export const typeScale = {
   display: { fontSize: 40, lineHeight: 44, fontWeight: '900', letterSpacing: -1 },
@@ -30,3 +30,8 @@ export const textGrowth = {
 
 /** Limits the growth of all the text inside it. */
 export const TextGrowthContext = createContext<number>(textGrowth.full);
+
+/** From this text size on, controls that stand beside words make way for them. */
+export function isTextLarge(): boolean {
+  return PixelRatio.getFontScale() > textGrowth.bar;
+}

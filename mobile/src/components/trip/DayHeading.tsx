@@ -12,7 +12,7 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Money } from '../../context';
-import { colors, radius, space } from '../../theme';
+import { colors, isTextLarge, radius, space } from '../../theme';
 import { Notice, Text } from '../ui';
 import { describeDayCost, describeFullness } from './dayWording';
 
@@ -33,11 +33,11 @@ export function DayHeading({ day, catalog, money, children }: DayHeadingProps): 
   const overLimit = describeOverLimit(day);
   const theme =
     day.day.theme === FREE_DAY_THEME && day.steps.length > 0 ? undefined : day.day.theme;
-  const above = date ? [dayNumber(dayIndex), theme] : [cityName(day.cityId, catalog), theme];
+  const above = [date && dayNumber(dayIndex), cityName(day.cityId, catalog), theme];
   return (
     <View style={styles.heading}>
       <View style={styles.row}>
-        <View style={styles.titles}>
+        <View style={isTextLarge() ? styles.ownLine : styles.titles}>
           <Text variant="heading" role="heading">
             {date ? formatDate(date, 'EEEE d MMM') : dayNumber(dayIndex)}
           </Text>
@@ -68,7 +68,8 @@ export function DayHeading({ day, catalog, money, children }: DayHeadingProps): 
 
 const styles = StyleSheet.create({
   heading: { gap: space.xs, paddingBottom: space.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  ownLine: { width: '100%' },
   titles: { flex: 1 },
   load: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
   meter: {

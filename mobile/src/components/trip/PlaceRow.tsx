@@ -1,7 +1,7 @@
 import type { Attraction } from '@trip-planner/rules';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
-import { colors, radius, space } from '../../theme';
+import { colors, isTextLarge, radius, space } from '../../theme';
 import { rememberPictureOrigin } from '../place/pictureOrigin';
 import { PlacePicture } from '../place/PlacePicture';
 import { Icon, Text, Touchable } from '../ui';
@@ -57,7 +57,7 @@ export function PlaceRow({
         {badge}
       </View>
       <View style={styles.words}>
-        <Text variant="strong" numberOfLines={3} testID="place-name">
+        <Text variant="strong" testID="place-name">
           {name}
         </Text>
         {children}
@@ -78,7 +78,7 @@ export function PlaceRow({
         ) : (
           <View style={styles.body}>{content}</View>
         )}
-        {controls}
+        {isTextLarge() ? <View>{controls}</View> : controls}
       </View>
       {footer}
     </View>

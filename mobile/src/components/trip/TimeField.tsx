@@ -2,7 +2,7 @@ import { MINUTES_PER_DAY } from '@trip-planner/rules';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clockFormat } from '../../lib/clockFormat';
-import { space } from '../../theme';
+import { isTextLarge, space } from '../../theme';
 import { Chip, Text } from '../ui';
 
 const EARLIER = [
@@ -34,7 +34,10 @@ export function TimeField({ label, value, onChange }: TimeFieldProps): ReactElem
   return (
     <View style={styles.row}>
       {EARLIER.map(nudge)}
-      <Text variant="heading" aria-live="polite" style={styles.time}>
+      <Text
+        variant="heading"
+        aria-live="polite"
+        style={[styles.time, isTextLarge() && styles.ownLine]}>
         {clockFormat(value)}
       </Text>
       {LATER.map(nudge)}
@@ -43,6 +46,13 @@ export function TimeField({ label, value, onChange }: TimeFieldProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+  },
+  ownLine: { width: '100%' },
   time: { flexGrow: 1, textAlign: 'center' },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { LIMITS } from '@trip-planner/rules';
-import { colors, radius, size, space, ToneContext } from '../../theme';
+import { colors, radius, size, space, textGrowth, ToneContext } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -25,6 +25,7 @@ export function SearchPill({ label, value, onChange }: SearchPillProps): ReactEl
           onChangeText={onChange}
           maxLength={LIMITS.titleLength}
           autoCapitalize="none"
+          maxFontSizeMultiplier={textGrowth.bar}
           autoCorrect={false}
           returnKeyType="search"
           style={styles.input}

@@ -35,12 +35,8 @@ function NeighbourRow({ attraction, leg, plan, onOpen }: NeighbourRowProps): Rea
         <Text variant="caption">
           {formatDuration(leg.minutes)} {leg.mode} · {capitalise(attraction.category)}
         </Text>
+        {typeof dayIndex === 'number' && <Badge label={dayNumber(dayIndex)} />}
       </View>
-      {typeof dayIndex === 'number' && (
-        <View>
-          <Badge label={dayNumber(dayIndex)} />
-        </View>
-      )}
       <Icon name="chevron-forward-outline" size={18} color="muted" />
     </Touchable>
   );
@@ -63,5 +59,5 @@ export function NearbySection({ neighbours, ...rest }: NearbySectionProps): Reac
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   thumbnail: { width: size.control, height: size.control, borderRadius: radius.control },
-  words: { flex: 1 },
+  words: { flex: 1, gap: space.xxs },
 });

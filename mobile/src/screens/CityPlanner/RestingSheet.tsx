@@ -3,7 +3,7 @@ import { createContext, useContext, useMemo, type ReactElement, type ReactNode }
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { Touchable } from '../../components/ui';
-import { colors, radius, softSpring, space } from '../../theme';
+import { colors, radius, softSpring, space, textGrowth, TextGrowthContext } from '../../theme';
 
 interface Grip {
   heading: ReactNode;
@@ -25,7 +25,7 @@ function Handle(): ReactElement {
         style={styles.grip}>
         <View style={styles.bar} />
       </Touchable>
-      {grip?.heading}
+      <TextGrowthContext value={textGrowth.bar}>{grip?.heading}</TextGrowthContext>
     </View>
   );
 }

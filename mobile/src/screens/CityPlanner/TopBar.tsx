@@ -1,12 +1,13 @@
 import { countOf } from '@trip-planner/rules';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, IconButton, Text, Touchable } from '../../components/ui';
-import { colors, radius, size, space } from '../../theme';
+import { colors, isTextLarge, radius, size, space, textGrowth } from '../../theme';
 import { usePlannerTools } from './plannerContext';
 
 export const TOP_BAR_HEIGHT = size.touch + 2 * space.sm;
+const ROOM_FOR_WORDS = 375;
 
 interface TopBarProps {
   warningCount: number;
@@ -24,23 +25,30 @@ export const TopBar = memo(function TopBarView({
   onBack,
 }: TopBarProps): ReactElement {
   const { openSheet } = usePlannerTools();
+  const warnings = countOf(warningCount, 'warning');
+  const cramped = useWindowDimensions().width < ROOM_FOR_WORDS || isTextLarge();
   return (
     <View style={[styles.bar, { top: useSafeAreaInsets().top }]}>
       <IconButton variant="soft" icon="arrow-back-outline" label="Back" onPress={onBack} />
       <View style={styles.middle}>
         {warningCount > 0 && (
-          <Touchable onPress={() => openSheet({ type: 'fixAll' })} style={styles.warnings}>
+          <Touchable
+            aria-label={`Fix all · ${warnings}`}
+            onPress={() => openSheet({ type: 'fixAll' })}
+            style={styles.warnings}>
             <Icon name="warning-outline" size={18} color="warning" />
             <Text
               variant="small"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={textGrowth.bar}
               style={styles.words}>
               Fix all
               <Text
                 variant="small"
                 color="warning"
-                maxFontSizeMultiplier={1.3}>{` · ${countOf(warningCount, 'warning')}`}</Text>
+                maxFontSizeMultiplier={
+                  textGrowth.bar
+                }>{` · ${cramped ? warningCount : warnings}`}</Text>
             </Text>
           </Touchable>
         )}

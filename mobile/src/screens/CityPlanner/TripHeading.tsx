@@ -23,38 +23,32 @@ export function TripHeading(): ReactElement | null {
       ]
     : [countOf(days.length, 'day')];
   return (
-    <View style={styles.heading}>
-      <Touchable
-        accessibilityHint="Changes the title, dates, travellers, style and budget"
-        testID="trip-heading"
-        onPress={() => openSheet({ type: 'settings' })}
-        style={styles.words}>
-        <View style={styles.titleLine}>
-          <Text variant="heading" numberOfLines={1} style={styles.title}>
-            {plan.title}
-          </Text>
-          <Icon name="create-outline" size={18} color="muted" />
-        </View>
-        <Text variant="caption" numberOfLines={1}>
-          {facts.join(' · ')}
+    <Touchable
+      accessibilityHint="Changes the title, dates, travellers, style and budget"
+      testID="trip-heading"
+      onPress={() => openSheet({ type: 'settings' })}
+      style={styles.heading}>
+      <View style={styles.titleLine}>
+        <Text variant="heading" numberOfLines={1} style={styles.title}>
+          {plan.title}
         </Text>
-        <RunningTotal plan={plan} days={days} money={money} />
-      </Touchable>
-      <View role="status">
-        <SaveStatus status={draft.status} />
+        <Icon name="create-outline" size={18} color="muted" />
+        <View role="status" style={styles.status}>
+          <SaveStatus status={draft.status} />
+        </View>
       </View>
-    </View>
+      <Text variant="caption">{facts.join(' · ')}</Text>
+      <RunningTotal plan={plan} days={days} money={money} />
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   heading: {
-    flexDirection: 'row',
-    gap: space.sm,
     paddingHorizontal: space.lg,
     paddingBottom: space.xs,
   },
-  words: { flex: 1 },
+  status: { marginLeft: 'auto' },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1 },
 });

@@ -40,8 +40,8 @@ export function surroundingPins(
     .flatMap(({ visits, dayIndex }) =>
       visits.flatMap(({ stop, point }): Pin[] => {
         const name = stopName(stop, catalog);
-        const label = `${dayNumber(dayIndex)} on the map: ${name}`;
         const text = `D${dayIndex + 1}`;
+        const label = `${dayNumber(dayIndex)} on the map: ${name}, pin ${text}`;
         return point ? [{ id: stop.id, kind: 'otherDay', point, text, name, label }] : [];
       }),
     );
