@@ -20,7 +20,7 @@ async function refusal(order: object, status = 422) {
   return (await owner.post('/bookings').send(order).expect(status)).body.message;
 }
 
-test('prices tickets itself, whatever the client claims', async () => {
+it('prices tickets itself, whatever the client claims', async () => {
   const booking = await book(owner, ticketOrder(trip, { amount: 1, status: 'confirmed' }));
   expect(bookingSchema.parse(booking)).toMatchObject({
     status: 'pending',
@@ -31,19 +31,19 @@ test('prices tickets itself, whatever the client claims', async () => {
   });
 });
 
-test('charges the discounted price of an offer', async () => {
+it('charges the discounted price of an offer', async () => {
   const booking = await book(owner, ticketOrder(trip, { refId: 'rome-colosseum:tour' }));
   expect(booking.amount).toBe(76.5);
 });
 
-test('prices rooms by the night at the listed price', async () => {
+it('prices rooms by the night at the listed price', async () => {
   const { body } = await owner.get('/hotels?cityId=rome');
   const hotel: Hotel = body.items.find(({ id }: Hotel) => id === 'rome-monti-comfort');
   const booking = await book(owner, roomOrder(trip, { quantity: 3 }));
   expect(booking).toMatchObject({ amount: hotel.nightlyPrice * 6, placeName: hotel.name });
 });
 
-test.each([
+it.each([
   [{ date: '2027-05-02' }, 'Choose a day within the trip, 3 – 4 May 2027.'],
   [{ date: '2027-05-05' }, 'Choose a day within the trip, 3 – 4 May 2027.'],
   [{ refId: 'rome-borghese-gallery:entry', date: '2027-05-03' }, 'is closed on Mon 3 May.'],
@@ -53,7 +53,7 @@ test.each([
   expect(await refusal(ticketOrder(trip, changes))).toContain(message);
 });
 
-test.each([
+it.each([
   [{ checkOut: '2027-05-03' }, 'Check-out must be after check-in.'],
   [{ checkIn: '2027-05-05', checkOut: '2027-05-06' }, 'Choose nights during the trip'],
   [{ checkOut: '2027-07-01' }, 'at most 30 nights'],
@@ -63,7 +63,7 @@ test.each([
   expect(await refusal(roomOrder(trip, changes))).toContain(message);
 });
 
-test.each([
+it.each([
   [{ quantity: 0 }, 'quantity'],
   [{ quantity: 1.5 }, 'quantity'],
   [{ quantity: 21 }, 'quantity'],
@@ -76,7 +76,7 @@ test.each([
   expect(await refusal(ticketOrder(trip, changes), 400)).toMatch(new RegExp(`^${field}: `));
 });
 
-test('refuses a day that has passed and a trip with no dates', async () => {
+it('refuses a day that has passed and a trip with no dates', async () => {
   const past = await createTrip(owner, { startDate: '2027-02-28' });
   expect(await refusal(ticketOrder(past, { date: '2027-02-28' }))).toContain('has passed');
   await book(owner, ticketOrder(past, { date: '2027-03-01' }));
@@ -85,7 +85,7 @@ test('refuses a day that has passed and a trip with no dates', async () => {
   expect(await refusal(ticketOrder(undated))).toContain('start date');
 });
 
-test('makes one booking of a request that is sent many times, and guards its id', async () => {
+it('makes one booking of a request that is sent many times, and guards its id', async () => {
   const order = ticketOrder(trip, { id: randomUUID() });
   const [first, ...rest] = await Promise.all([1, 2, 3].map(() => book(owner, order)));
   expect(rest).toEqual([first, first]);
@@ -99,7 +99,7 @@ test('makes one booking of a request that is sent many times, and guards its id'
     .expect(409);
 });
 
-test('keeps bookings and trips to their owner', async () => {
+it('keeps bookings and trips to their owner', async () => {
   const other = await server.signUp();
   const booking = await book(owner, ticketOrder(trip));
   const shown = await publishTrip(owner);
@@ -111,7 +111,7 @@ test('keeps bookings and trips to their owner', async () => {
   expect(await listedIds(other, '/bookings')).toEqual([]);
 });
 
-test('lists newest first across pages', async () => {
+it('lists newest first across pages', async () => {
   const account = await server.signUp();
   const own = await createTrip(account);
   const made = [];
@@ -121,7 +121,7 @@ test('lists newest first across pages', async () => {
   expect(await listedIds(account, '/bookings')).toEqual(made);
 });
 
-test('a booking outlives changes to its trip and the trip itself, but not its account', async () => {
+it('a booking outlives changes to its trip and the trip itself, but not its account', async () => {
   const account = await server.signUp();
   const own = await createTrip(account);
   const booking = await pay(account, await book(account, ticketOrder(own)));

@@ -3,11 +3,12 @@ import {
   attractionSchema,
   citySchema,
   countrySchema,
+  findTicketOffer,
   type Attraction,
   type City,
 } from '@trip-planner/rules';
 import { millisecondsInDay } from 'date-fns/constants';
-import { CatalogService, findTicketOffer, readBundledTrips } from '../src/catalog';
+import { CatalogService, readBundledTrips } from '../src/catalog';
 import { ON_POSTGRES } from './support/storage';
 import { startTestApp, type TestApp } from './support/test-app';
 

@@ -20,7 +20,7 @@ async function hotels(caller: Caller, query: object) {
 
 const stylesOf = ({ items }: HotelList) => [...new Set(items.map(hotel => hotel.style))].sort();
 
-test('ranks from the majority of the stops, whatever lies far out', async () => {
+it('ranks from the majority of the stops, whatever lies far out', async () => {
   const stops = ['colosseum', 'san-clemente', 'monti', 'ostia-antica'].map((name, order) => ({
     id: randomUUID(),
     attractionId: `rome-${name}`,
@@ -38,7 +38,7 @@ test('ranks from the majority of the stops, whatever lies far out', async () => 
   expect(distances).toEqual([...distances].sort((a, b) => a - b));
 });
 
-test('filters by the style and budget of the trip, and lifts each', async () => {
+it('filters by the style and budget of the trip, and lifts each', async () => {
   const { id } = await createTrip(owner, { style: 'luxury', budgetPerPerson: 200 });
 
   expect((await hotels(owner, { itineraryId: id })).items).toEqual([]);
@@ -48,13 +48,13 @@ test('filters by the style and budget of the trip, and lifts each', async () => 
   ]);
 });
 
-test('lists every style from the city centre when no trip is named', async () => {
+it('lists every style from the city centre when no trip is named', async () => {
   const list = await hotels(server.guest, {});
   expect(list.anchor.basis).toBe('centre');
   expect(stylesOf(list)).toEqual(['backpacker', 'comfort', 'luxury']);
 });
 
-test('gives away neither a private trip nor the budget and style of a public one', async () => {
+it('gives away neither a private trip nor the budget and style of a public one', async () => {
   const hidden = await createTrip(owner);
   const shown = await publishTrip(owner, { style: 'luxury', budgetPerPerson: 200 });
 
@@ -62,12 +62,12 @@ test('gives away neither a private trip nor the budget and style of a public one
   expect(stylesOf(await hotels(server.guest, { itineraryId: shown.id }))).toEqual(['comfort']);
 });
 
-test('refuses a missing or unknown city', async () => {
+it('refuses a missing or unknown city', async () => {
   await server.guest.get('/hotels').expect(400);
   await server.guest.get('/hotels?cityId=atlantis').expect(404);
 });
 
-test('every bundled city has hotels, each with an id of its own', async () => {
+it('every bundled city has hotels, each with an id of its own', async () => {
   const ids = [];
   for (const cityId of await listedIds(server.guest, '/cities')) {
     const { items } = hotelListSchema.parse(await hotels(server.guest, { cityId }));

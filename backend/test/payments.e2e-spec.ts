@@ -1,5 +1,6 @@
 import { Logger } from '@nestjs/common';
 import type { Booking, Itinerary } from '@trip-planner/rules';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { PaymentGateway } from '../src/bookings/payment/payment-gateway';
 import { SOLD_OUT_EMAIL } from '../src/bookings/supplier/local-supplier';
 import { Supplier } from '../src/bookings/supplier/supplier';
@@ -8,8 +9,6 @@ import { book, pay, reread, ticketOrder } from './support/bookings';
 import { accountAt } from './support/callers';
 import { startTestApp, type Account, type TestApp } from './support/test-app';
 import { createTrip } from './support/trips';
-
-const MINUTE = 60_000;
 
 let server: TestApp;
 let owner: Account;
@@ -47,7 +46,7 @@ async function wait(milliseconds: number) {
   owner = await server.renew(owner);
 }
 
-test('an approved payment is paid and then confirmed, each at its time', async () => {
+it('an approved payment is paid and then confirmed, each at its time', async () => {
   const paid = await pay(owner, await order());
   expect(paid).toMatchObject({ status: 'paid', paymentRef: expect.any(String) });
 
@@ -59,7 +58,7 @@ test('an approved payment is paid and then confirmed, each at its time', async (
   expect(await moneyFor(paid)).toEqual({ charged: 3600, refunded: 0 });
 });
 
-test.each([
+it.each([
   ['decline', 'declined'],
   ['cancel', 'abandoned'],
 ])('a %s fails the booking for good, with no charge', async (card, endedBecause) => {
@@ -69,13 +68,13 @@ test.each([
   expect((await moneyFor(failed)).charged).toBe(0);
 });
 
-test('a time-out leaves the booking pending, and it can still be paid', async () => {
+it('a time-out leaves the booking pending, and it can still be paid', async () => {
   const booking = await pay(owner, await order(), 'timeout');
   expect(booking.status).toBe('pending');
   expect((await pay(owner, booking)).status).toBe('paid');
 });
 
-test('case 19: the amount and its refund stay EUR 36.00 when the rates change', async () => {
+it('case 19: the amount and its refund stay EUR 36.00 when the rates change', async () => {
   await owner.patch('/me').send({ currency: 'NOK' }).expect(200);
   const booking = await order({ contact: { name: 'A', email: SOLD_OUT_EMAIL } });
   const changed = { base: 'EUR', date: '2027-03-02', rates: { NOK: 99 } };
@@ -88,9 +87,9 @@ test('case 19: the amount and its refund stay EUR 36.00 when the rates change', 
   expect(await moneyFor(booking)).toEqual({ charged: 3600, refunded: 3600 });
 });
 
-test('a pending booking fails at 15 minutes, before any sweep, and takes no payment', async () => {
+it('a pending booking fails at 15 minutes, before any sweep, and takes no payment', async () => {
   const booking = await order();
-  await wait(15 * MINUTE - 1000);
+  await wait(15 * millisecondsInMinute - 1000);
   expect((await settled(booking)).status).toBe('pending');
 
   await wait(1000);
@@ -98,7 +97,7 @@ test('a pending booking fails at 15 minutes, before any sweep, and takes no paym
   expect((await moneyFor(booking)).charged).toBe(0);
 });
 
-test('racing payments and cancels on two servers agree with what was charged', async () => {
+it('racing payments and cancels on two servers agree with what was charged', async () => {
   const second = await startAnotherServer();
   const callers = [owner, accountAt(second.url, owner)];
   for (const cards of [
@@ -121,7 +120,7 @@ test('racing payments and cancels on two servers agree with what was charged', a
   await second.close();
 });
 
-test('a server that starts later finishes whatever was cut short', async () => {
+it('a server that starts later finishes whatever was cut short', async () => {
   const logged = jest.spyOn(Logger.prototype, 'error').mockImplementation();
   jest.spyOn(server.app.get(Supplier), 'confirm').mockRejectedValue(new Error('Supplier is down'));
   const unconfirmed = await settled(await pay(owner, await order()));
@@ -130,7 +129,7 @@ test('a server that starts later finishes whatever was cut short', async () => {
   const unpaid = await order();
   const unrecorded = await order();
   await server.app.get(PaymentGateway).pay(unrecorded.id, unrecorded, 'approve');
-  await wait(15 * MINUTE);
+  await wait(15 * millisecondsInMinute);
 
   const restarted = await startAnotherServer();
   await restarted.runChores();

@@ -86,11 +86,10 @@ it('agrees on share links', async () => {
 });
 
 it('charges a payment once, and agrees that a booking has expired', async () => {
-  const trip = await createTrip(owner);
-  const [paid, forgotten] = [
-    await book(owner, ticketOrder(trip)),
-    await book(owner, ticketOrder(trip)),
-  ];
+  // These servers run on the real clock, and sell no ticket for a day that has passed.
+  const date = `${new Date().getFullYear() + 1}-05-04`;
+  const order = ticketOrder(await createTrip(owner, { startDate: date }), { date });
+  const [paid, forgotten] = [await book(owner, order), await book(owner, order)];
   await Promise.all([pay(owner, paid), pay(owner, paid), pay(owner, paid)]);
   const charges = await db
     .selectFrom('localPayments')

@@ -34,10 +34,8 @@ export class AccountService {
     if (!displayName && !currency) {
       return user;
     }
-    if (currency && currency !== user.currency && !(await this.rates.current()).rates[currency]) {
-      throw ApiError.breaksRule(
-        `There is no exchange rate for ${currency}. Choose another currency.`,
-      );
+    if (currency && currency !== user.currency) {
+      await this.rates.requireRate(currency);
     }
     const row = await this.db
       .updateTable('users')

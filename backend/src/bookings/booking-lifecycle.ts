@@ -1,12 +1,13 @@
 import { Injectable, Logger, type BeforeApplicationShutdown } from '@nestjs/common';
 import { PENDING_MINUTES, type Booking, type BookingEnd, type TestCard } from '@trip-planner/rules';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { Chores } from '../common/chores';
 import { Clock } from '../common/clock';
-import { BookingStore } from './booking-store';
+import { BookingStore } from './booking.store';
 import { GatewayTimeout, PaymentGateway, type PaymentOutcome } from './payment/payment-gateway';
 import { Supplier } from './supplier/supplier';
 
-const PENDING_MS = PENDING_MINUTES * 60_000;
+const PENDING_MS = PENDING_MINUTES * millisecondsInMinute;
 const SWEEP_MS = 30_000;
 
 /**

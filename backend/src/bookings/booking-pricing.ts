@@ -3,6 +3,7 @@ import {
   cityIdsOf,
   findHotelDatesProblem,
   findTicketDateProblem,
+  findTicketOffer,
   hasDates,
   localTimeIn,
   quoteRooms,
@@ -14,7 +15,7 @@ import {
   type Plan,
   type Purchase,
 } from '@trip-planner/rules';
-import { CatalogService, findTicketOffer } from '../catalog';
+import { CatalogService } from '../catalog';
 import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { HotelsService } from '../hotels/hotels.service';

@@ -4,7 +4,7 @@ import { HotelsModule } from '../hotels/hotels.module';
 import { ItinerariesModule } from '../itineraries/itineraries.module';
 import { BookingLifecycle } from './booking-lifecycle';
 import { BookingPricing } from './booking-pricing';
-import { BookingStore } from './booking-store';
+import { BookingStore } from './booking.store';
 import { BookingsController } from './bookings.controller';
 import { BookingsService } from './bookings.service';
 import { LocalPaymentGateway } from './payment/local-payment-gateway';

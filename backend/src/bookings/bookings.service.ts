@@ -16,7 +16,7 @@ import { readCursor } from '../common/paging';
 import { ItinerariesService } from '../itineraries/itineraries.service';
 import { BookingLifecycle } from './booking-lifecycle';
 import { BookingPricing } from './booking-pricing';
-import { BookingStore } from './booking-store';
+import { BookingStore } from './booking.store';
 
 function isSameOrder(a: Booking, b: Booking): boolean {
   return (

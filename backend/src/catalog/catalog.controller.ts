@@ -21,7 +21,7 @@ import type { CatalogSnapshot } from './snapshot';
 export class CatalogController {
   private readonly prepared = new WeakMap<CatalogSnapshot, Map<string, PreparedJson>>();
 
-  constructor(private readonly catalog: CatalogService) {}
+  constructor(private readonly catalogs: CatalogService) {}
 
   @Get('countries')
   @ApiOkResponse({ type: CountryPageDto })
@@ -52,7 +52,7 @@ export class CatalogController {
     @Param('id') id: string,
     @Query() query: AttractionQueryDto,
   ): Promise<AttractionDetail> {
-    return this.catalog.attraction(id, query.date);
+    return this.catalogs.attraction(id, query.date);
   }
 
   private async sendList(
@@ -60,7 +60,7 @@ export class CatalogController {
     key: string,
     itemsOf: (snapshot: CatalogSnapshot) => readonly unknown[],
   ): Promise<void> {
-    const snapshot = await this.catalog.current();
+    const snapshot = await this.catalogs.current();
     const lists = this.prepared.get(snapshot) ?? new Map<string, PreparedJson>();
     const list = lists.get(key) ?? new PreparedJson(wholePage([...itemsOf(snapshot)]));
     this.prepared.set(snapshot, lists.set(key, list));

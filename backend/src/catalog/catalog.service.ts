@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { localTimeIn, type AttractionDetail } from '@trip-planner/rules';
+import { localTimeIn, ticketOffersFor, type AttractionDetail } from '@trip-planner/rules';
 import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
@@ -9,7 +9,6 @@ import { readPrebuiltTables } from './hours/prebuilt-tables';
 import { PlaceStore } from './place.store';
 import { readRevision } from './revision';
 import { createSnapshot, type CatalogSnapshot } from './snapshot';
-import { ticketOffersFor } from './ticket-offers';
 
 @Injectable()
 export class CatalogService {

@@ -2,4 +2,3 @@ export { readBundledTrips, type BundledTrip } from './bundled/bundled-trips';
 export { CatalogModule } from './catalog.module';
 export { CatalogService } from './catalog.service';
 export type { CatalogSnapshot } from './snapshot';
-export { findTicketOffer, ticketOffersFor } from './ticket-offers';

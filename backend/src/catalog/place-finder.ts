@@ -1,8 +1,5 @@
-import { distanceMeters, foldText, type City, type Point } from '@trip-planner/rules';
+import { foldText } from '@trip-planner/rules';
 import type { Place } from './place';
-
-/** No attraction lies farther than this from its city's point. */
-export const CITY_REACH_METERS = 40_000;
 
 const FILLER_WORDS = new Set(['the', 'of', 'and', 'de', 'di', 'del', 'la', 'le']);
 
@@ -17,18 +14,6 @@ export function nameKey(name: string): string {
       .sort()
       .join(' ') || name
   );
-}
-
-export function nearestCity(cities: readonly City[], point: Point): City | undefined {
-  return cities
-    .map(city => ({ city, meters: distanceMeters(city, point) }))
-    .filter(({ meters }) => meters <= CITY_REACH_METERS)
-    .sort((a, b) => a.meters - b.meters)[0]?.city;
-}
-
-export function cityCalled(cities: readonly City[], idOrName: string): City | undefined {
-  const folded = foldText(idOrName);
-  return cities.find(city => foldText(city.id) === folded || foldText(city.name) === folded);
 }
 
 /** Looks places up by their ids in public data, and by any of their names. */

@@ -43,12 +43,12 @@ export class PlaceStore {
       attractionId: id,
       patch: JSON.stringify({ ...base.patches.get(id), ...patch }),
     }));
-    return this.db.transaction().execute(async transaction => {
-      if ((await lockRevision(transaction)) !== base.revision) {
+    return this.db.transaction().execute(async tx => {
+      if ((await lockRevision(tx)) !== base.revision) {
         return false;
       }
       for (const batch of batches(rows)) {
-        await transaction
+        await tx
           .insertInto('placePatches')
           .values(batch)
           .onConflict(conflict =>
@@ -58,7 +58,7 @@ export class PlaceStore {
           )
           .execute();
       }
-      await advanceRevision(transaction);
+      await advanceRevision(tx);
       return true;
     });
   }

@@ -11,10 +11,10 @@ export async function readRevision(db: Queries): Promise<string> {
 }
 
 /** Like `readRevision`, and other writers wait until the transaction ends. */
-export function lockRevision(transaction: Queries): Promise<string> {
-  return settleFact(transaction, REVISION, UNCHANGED);
+export function lockRevision(tx: Queries): Promise<string> {
+  return settleFact(tx, REVISION, UNCHANGED);
 }
 
-export function advanceRevision(transaction: Queries): Promise<void> {
-  return writeFact(transaction, REVISION, randomUUID());
+export function advanceRevision(tx: Queries): Promise<void> {
+  return writeFact(tx, REVISION, randomUUID());
 }

@@ -22,7 +22,8 @@ const COMMANDS: ((program: Command) => void)[] = [
 ];
 
 export function createProgram(): Command {
-  const { version } = JSON.parse(readFileSync(join(PRODUCT_ROOT, 'package.json'), 'utf8'));
+  const manifest = readFileSync(join(PRODUCT_ROOT, 'package.json'), 'utf8');
+  const { version } = JSON.parse(manifest) as { version: string };
   const program = new Command('trip-planner')
     .description('The server of Automated Trip Planner. With no command, it serves.')
     .version(version)

@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { ApiError } from './api-error';
 
 /** A 400 that names the first field at fault. */
-export function malformedInput(error: z.ZodError): ApiError {
+function malformedInput(error: z.ZodError): ApiError {
   const [issue] = error.issues;
   return ApiError.malformed(
     issue?.path.length

@@ -19,10 +19,10 @@ export const MIGRATIONS: Record<string, Migration> = {
   '002-auth': authMigration,
   '003-itineraries': itinerariesMigration,
   '004-explore': exploreMigration,
-  '030-preferences': preferencesMigration,
-  '050-map': mapMigration,
   '020-catalog': catalogMigration,
   '021-media': mediaMigration,
+  '030-preferences': preferencesMigration,
   '040-bookings': bookingsMigration,
+  '050-map': mapMigration,
   '060-blog': blogMigration,
 };

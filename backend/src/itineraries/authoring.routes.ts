@@ -11,7 +11,7 @@ import {
   SummaryPageDto,
   UpdateItineraryDto,
   VisibilityChangeDto,
-} from './dto/itinerary.dto';
+} from './dto/itineraries.dto';
 import { ItinerariesService } from './itineraries.service';
 import { SaveKey } from './receipts';
 import { SavingService } from './saving.service';

@@ -5,7 +5,7 @@ import type { Request } from 'express';
 import { CurrentUser, GuestsToo, SignedIn } from '../common/access';
 import { IdParam } from '../common/validation';
 import { AuthoringRoutes } from './authoring.routes';
-import { ItineraryDto } from './dto/itinerary.dto';
+import { ItineraryDto } from './dto/itineraries.dto';
 
 @SignedIn()
 @Controller('itineraries')

@@ -39,6 +39,10 @@ export function toStored(
   return { outline: JSON.stringify(outline), content: JSON.stringify(content) };
 }
 
+function outlineOf(head: ItineraryHead): Outline {
+  return JSON.parse(head.outline) as Outline;
+}
+
 /** Everything, as its owner sees it. Anyone else gets it through `toPublicItinerary`. */
 export function toItinerary(head: ItineraryHead, content: ItineraryContent): Itinerary {
   return {
@@ -51,16 +55,14 @@ export function toItinerary(head: ItineraryHead, content: ItineraryContent): Iti
     sourceItineraryId: head.sourceItineraryId,
     version: head.version,
     updatedAt: head.updatedAt,
-    countryCodes: (JSON.parse(head.outline) as Outline).countryCodes,
+    countryCodes: outlineOf(head).countryCodes,
     ...content,
   };
 }
 
 /** An allow-list, like `toPublicItinerary`. */
 export function toPublicSummary(head: ItineraryHead): ItinerarySummary {
-  const { title, summary, days, cityIds, countryCodes, stopCount }: Outline = JSON.parse(
-    head.outline,
-  );
+  const { title, summary, days, cityIds, countryCodes, stopCount } = outlineOf(head);
   return {
     id: head.id,
     kind: head.kind,
@@ -80,5 +82,5 @@ export function toPublicSummary(head: ItineraryHead): ItinerarySummary {
 
 export function toOwnSummary(head: ItineraryHead): ItinerarySummary {
   const { id, kind, visibility, version, updatedAt } = head;
-  return { id, kind, visibility, version, updatedAt, ...(JSON.parse(head.outline) as Outline) };
+  return { id, kind, visibility, version, updatedAt, ...outlineOf(head) };
 }

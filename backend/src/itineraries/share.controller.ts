@@ -2,7 +2,7 @@ import { Controller, Get, Param, Res } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import type { Response } from 'express';
 import { Public } from '../common/access';
-import { ItineraryDto } from './dto/itinerary.dto';
+import { ItineraryDto } from './dto/itineraries.dto';
 import { ItinerariesService } from './itineraries.service';
 
 @Public()

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Credits, Photo } from '@trip-planner/rules';
 import { isDeepStrictEqual } from 'node:util';
-import { CatalogService } from '../catalog/catalog.service';
+import { CatalogService } from '../catalog';
 import { PlaceStore } from '../catalog/place.store';
 import { ApiError } from '../common/api-error';
 import { DataFaults } from '../tables/data-faults';
@@ -21,11 +21,11 @@ export class MediaService {
   constructor(
     private readonly photos: PhotoStore,
     private readonly places: PlaceStore,
-    private readonly catalog: CatalogService,
+    private readonly catalogs: CatalogService,
   ) {}
 
   async upload(original: Buffer, attractionId: string | null, credits: Credits): Promise<Photo> {
-    if (attractionId && !(await this.catalog.current()).catalog.attraction(attractionId)) {
+    if (attractionId && !(await this.catalogs.current()).catalog.attraction(attractionId)) {
       throw ApiError.breaksRule(`There is no attraction "${attractionId}".`);
     }
     const photo = await preparePhoto(original, attractionId, credits).catch(error => {

@@ -2,7 +2,8 @@ import { creditsSchema, LIMITS } from '@trip-planner/rules';
 import { readdirSync } from 'node:fs';
 import { join, relative, resolve } from 'node:path';
 import type { Places } from '../catalog/bundled/bundled-places';
-import { cityCalled, PlaceFinder } from '../catalog/place-finder';
+import { cityCalled } from '../catalog/cities';
+import { PlaceFinder } from '../catalog/place-finder';
 import { FaultList, refuse, validated } from '../tables/data-faults';
 import { readInputFile, readTextFile } from '../tables/input-files';
 import { readTable, type TableRow } from '../tables/table';
@@ -34,8 +35,7 @@ function attractionIdOf(
   { cities }: Places,
   finder: PlaceFinder,
 ): string {
-  const city =
-    cityName && (cityCalled(cities, cityName) ?? refuse(`There is no city "${cityName}".`));
+  const city = cityName && cityCalled(cities, cityName);
   const named = finder.byNames([attraction]).filter(place => !city || place.cityId === city.id);
   const known = finder.byId(attraction.toLowerCase());
   const [place, other] = known ? [known] : named;

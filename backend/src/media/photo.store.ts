@@ -23,11 +23,8 @@ export class PhotoStore {
 
   async byAttraction(): Promise<Map<string, Photo[]>> {
     const galleries = new Map<string, Photo[]>();
-    for (const row of await this.db
-      .selectFrom('photos')
-      .selectAll()
-      .orderBy('position')
-      .execute()) {
+    const rows = await this.db.selectFrom('photos').selectAll().orderBy('position').execute();
+    for (const row of rows) {
       if (row.attractionId) {
         galleries.set(row.attractionId, [...(galleries.get(row.attractionId) ?? []), toPhoto(row)]);
       }
@@ -47,9 +44,9 @@ export class PhotoStore {
 
   /** Stores all or none. One that is there already keeps its position and takes the new credits. */
   add(photos: readonly NewPhoto[]): Promise<void> {
-    return this.db.transaction().execute(async transaction => {
-      await lockRevision(transaction);
-      const { last } = await transaction
+    return this.db.transaction().execute(async tx => {
+      await lockRevision(tx);
+      const { last } = await tx
         .selectFrom('photos')
         .select(({ fn }) => fn.max<number | null>('position').as('last'))
         .executeTakeFirstOrThrow();
@@ -59,12 +56,12 @@ export class PhotoStore {
           licence: photo.licence,
           source: photo.source || null,
         };
-        await transaction
+        await tx
           .insertInto('photos')
           .values({ ...photo, ...credits, position: (last ?? 0) + at + 1 })
           .onConflict(conflict => conflict.column('id').doUpdateSet(credits))
           .execute();
-        await transaction
+        await tx
           .insertInto('photoFiles')
           .values(
             Object.entries(files).map(([size, bytes]) => ({ photoId: photo.id, size, bytes })),
@@ -73,19 +70,16 @@ export class PhotoStore {
           .execute();
       }
       if (photos.some(photo => photo.attractionId)) {
-        await advanceRevision(transaction);
+        await advanceRevision(tx);
       }
     });
   }
 
   /** False if there is no such photo. */
   remove(id: string): Promise<boolean> {
-    return this.db.transaction().execute(async transaction => {
-      await advanceRevision(transaction);
-      const result = await transaction
-        .deleteFrom('photos')
-        .where('id', '=', id)
-        .executeTakeFirstOrThrow();
+    return this.db.transaction().execute(async tx => {
+      await advanceRevision(tx);
+      const result = await tx.deleteFrom('photos').where('id', '=', id).executeTakeFirstOrThrow();
       return result.numDeletedRows > 0;
     });
   }

@@ -2,7 +2,7 @@ import { Body, Controller, Post } from '@nestjs/common';
 import { ApiCreatedResponse } from '@nestjs/swagger';
 import type { Preference, User } from '@trip-planner/rules';
 import { CurrentUser, GuestsToo } from '../common/access';
-import { PreferenceDto, PreferenceRequestDto } from './dto/preference.dto';
+import { PreferenceDto, PreferenceRequestDto } from './dto/preferences.dto';
 import { PreferencesService } from './preferences.service';
 
 @GuestsToo()

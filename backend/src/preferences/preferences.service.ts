@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { convertToMinor, type Preference, type PreferenceRequest } from '@trip-planner/rules';
+import type { Preference, PreferenceRequest } from '@trip-planner/rules';
+import { millisecondsInHour, millisecondsInWeek } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '../common/api-error';
 import { Chores } from '../common/chores';
@@ -7,8 +8,7 @@ import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { RatesService } from '../rates/rates.service';
 
-const HOUR_MS = 3_600_000;
-export const GUEST_PREFERENCE_LIFE_MS = 7 * 24 * HOUR_MS;
+export const GUEST_PREFERENCE_LIFE_MS = millisecondsInWeek;
 export const PREFERENCES_PER_ACCOUNT = 50;
 
 @Injectable()
@@ -19,16 +19,11 @@ export class PreferencesService {
     private readonly rates: RatesService,
     chores: Chores,
   ) {
-    chores.add(HOUR_MS, () => this.forgetOldGuests());
+    chores.add(millisecondsInHour, () => this.forgetOldGuests());
   }
 
   async create(answers: PreferenceRequest, userId: string | null): Promise<Preference> {
-    const rates = await this.rates.current();
-    if (convertToMinor(1, rates.base, answers.currency, rates) === null) {
-      throw ApiError.breaksRule(
-        `There is no exchange rate for ${answers.currency}. Choose another currency.`,
-      );
-    }
+    await this.rates.requireRate(answers.currency);
     const id = randomUUID();
     await this.db
       .insertInto('preferences')

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { dateOnDevice, type RateTable } from '@trip-planner/rules';
 import { readBundledPlaces } from '../catalog/bundled/bundled-places';
+import { ApiError } from '../common/api-error';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { readFact, writeFact } from '../database/facts';
@@ -28,9 +29,19 @@ export class RatesService {
   async current(): Promise<RateTable> {
     const stored = await readFact(this.db, RATES);
     if (!this.latest || this.latest.stored !== stored) {
-      this.latest = { stored, table: stored ? JSON.parse(stored) : readBundledRates() };
+      const table = stored ? (JSON.parse(stored) as RateTable) : readBundledRates();
+      this.latest = { stored, table };
     }
     return this.latest.table;
+  }
+
+  async requireRate(currency: string): Promise<void> {
+    const { base, rates } = await this.current();
+    if (currency !== base && !rates[currency]) {
+      throw ApiError.breaksRule(
+        `There is no exchange rate for ${currency}. Choose another currency.`,
+      );
+    }
   }
 
   /** Replaces the whole table with a CSV's. */

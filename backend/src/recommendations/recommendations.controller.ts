@@ -7,7 +7,7 @@ import {
   FirstPlanQueryDto,
   RecommendationListDto,
   RecommendationQueryDto,
-} from './dto/recommendation.dto';
+} from './dto/recommendations.dto';
 import { RecommendationsService } from './recommendations.service';
 
 @GuestsToo()

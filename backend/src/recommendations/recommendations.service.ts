@@ -23,7 +23,7 @@ export class RecommendationsService {
 
   constructor(
     private readonly preferences: PreferencesService,
-    private readonly catalog: CatalogService,
+    private readonly catalogs: CatalogService,
     private readonly rates: RatesService,
   ) {}
 
@@ -56,7 +56,7 @@ export class RecommendationsService {
   }
 
   private async destinations(): Promise<Destinations> {
-    const snapshot = await this.catalog.current();
+    const snapshot = await this.catalogs.current();
     const destinations =
       this.destinationsBySnapshot.get(snapshot) ??
       createDestinations(snapshot.countries, snapshot.cities, snapshot.catalog);

@@ -58,8 +58,6 @@ export async function startServerProcess(storage: TestStorage, overrides: object
   };
 }
 
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
-
 /** For `afterAll`, so that a failed test leaves nothing running. */
 export async function killProcesses() {
   await Promise.all([...running].map(child => child.kill('SIGKILL') && once(child, 'close')));

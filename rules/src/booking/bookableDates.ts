@@ -1,7 +1,7 @@
 import { addDays, daysBetween, formatDate, formatTripDates } from '../calendar';
 import { LIMITS, type Attraction } from '../contract';
 import { daysOf, type Plan, type Stay } from '../itinerary';
-import { hoursOn } from '../schedule';
+import { isClosedOn } from '../schedule';
 import type { HotelDates } from './quotes';
 
 // `today` is the date in the city where the booking is used.
@@ -34,7 +34,7 @@ export function findTicketDateProblem(
   if (date < today) {
     return `${formatDate(date)} has passed. Choose a later day.`;
   }
-  return hoursOn(attraction.openingTable, date)?.length === 0
+  return isClosedOn(attraction.openingTable, date)
     ? `${attraction.name} is closed on ${formatDate(date)}.`
     : null;
 }

@@ -71,12 +71,12 @@ const startingOn = (startDate: string) => edited({ type: 'changeTrip', changes: 
 const clashes = (changed: Plan, ...bookings: Booking[]) =>
   findBookingClashes(changed, bookings, catalog);
 
-test('a plan that matches its bookings has no clash, and a dead booking never clashes', () => {
+it('a plan that matches its bookings has no clash, and a dead booking never clashes', () => {
   expect(clashes(plan, ticket, hotel)).toEqual([]);
   expect(clashes(startingOn('2027-06-01'), { ...ticket, status: 'failed' })).toEqual([]);
 });
 
-test('case 3: moving the start leaves the ticket on its day and offers to move the stop', () => {
+it('case 3: moving the start leaves the ticket on its day and offers to move the stop', () => {
   const moved = startingOn('2027-05-09');
   const [clash] = clashes(moved, ticket);
 
@@ -89,7 +89,7 @@ test('case 3: moving the start leaves the ticket on its day and offers to move t
   expect(clashes(mended, ticket)).toEqual([]);
 });
 
-test('where the day is no longer in that city, the fix moves the trip back', () => {
+it('where the day is no longer in that city, the fix moves the trip back', () => {
   for (const startDate of ['2027-05-08', '2027-06-01']) {
     expect(clashes(startingOn(startDate), ticket, hotel).map(({ fix }) => fix?.label)).toEqual([
       'Start the trip on Mon 10 May',
@@ -98,12 +98,12 @@ test('where the day is no longer in that city, the fix moves the trip back', () 
   }
 });
 
-test('no fix is offered that would break another booking', () => {
+it('no fix is offered that would break another booking', () => {
   const nextDay = { ...ticket, id: id(12), date: '2027-05-12' };
   expect(clashes(plan, ticket, nextDay)).toMatchObject([{ booking: nextDay, fix: undefined }]);
 });
 
-test('case 20: a stop shows both its bookings, and removing it warns of both', () => {
+it('case 20: a stop shows both its bookings, and removing it warns of both', () => {
   const tour = { ...ticket, id: id(12), itemName: 'Guided tour' };
   expect(bookingsForStop([ticket, hotel, tour], colosseum.id)).toEqual([ticket, tour]);
 
@@ -114,7 +114,7 @@ test('case 20: a stop shows both its bookings, and removing it warns of both', (
   expect(clashes(edited(found[0]!.fix!.edit, removed), ticket, tour)).toEqual([]);
 });
 
-test('a stop that is set aside can go back to its day', () => {
+it('a stop that is set aside can go back to its day', () => {
   expect(clashes(edited({ type: 'setAside', stopId: STOP }), ticket)).toMatchObject([
     { message: expect.stringContaining('set aside'), fix: { label: 'Move it to Tue 11 May' } },
   ]);
@@ -133,11 +133,11 @@ describe('a stay split between two hotels', () => {
   const first = { ...hotel, checkOut: '2027-05-11' };
   const second = { ...hotel, id: id(12), placeName: 'Second', checkIn: '2027-05-11' };
 
-  test('is no clash', () => {
+  it('is no clash', () => {
     expect(clashes(plan, first, second)).toEqual([]);
   });
 
-  test('starts each day where the night before was spent', () => {
+  it('starts each day where the night before was spent', () => {
     const originOf = createHotelFinder([second, first]);
     const names = ['09', '10', '11', '12'].map(day => originOf('rome', `2027-05-${day}`)?.name);
     expect(names).toEqual([undefined, hotel.placeName, hotel.placeName, 'Second']);
@@ -146,7 +146,7 @@ describe('a stay split between two hotels', () => {
   });
 });
 
-test('tickets are offered for the open days in the city that are still ahead', () => {
+it('tickets are offered for the open days in the city that are still ahead', () => {
   expect(ticketDays(colosseum, plan, '2027-03-01')).toEqual([
     { date: '2027-05-11', planned: true },
     { date: '2027-05-12', planned: false },

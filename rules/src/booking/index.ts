@@ -2,5 +2,6 @@ export * from './bookableDates';
 export * from './clashes';
 export * from './quotes';
 export * from './status';
+export * from './ticketOffers';
 export * from './tripBookings';
 export * from './wording';

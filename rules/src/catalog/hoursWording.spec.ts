@@ -34,7 +34,7 @@ const CLOSED_IN_WINTER = {
 };
 
 describe('describeDoors', () => {
-  test("case 13: open now follows the city's clock, not the phone's", () => {
+  it("case 13: open now follows the city's clock, not the phone's", () => {
     const inRome = localTimeIn('Europe/Rome', new Date('2027-05-11T15:00Z'));
     expect(describeDoors(tableOf(daily(9, 19)), inRome, formatClock)).toEqual({
       state: 'open',
@@ -42,7 +42,7 @@ describe('describeDoors', () => {
     });
   });
 
-  test('case 14: a midday break reads right on both clocks, and is closed', () => {
+  it('case 14: a midday break reads right on both clocks, and is closed', () => {
     const ranges = [hours(13, 15), hours(17, 20)];
     expect(dayHoursLines(ranges, formatClock)).toEqual(['13:00 – 15:00', '17:00 – 20:00']);
     expect(dayHoursLines(ranges, formatClock12)).toEqual([
@@ -55,7 +55,7 @@ describe('describeDoors', () => {
     });
   });
 
-  test("case 14: Friday's night is still open early on Saturday", () => {
+  it("case 14: Friday's night is still open early on Saturday", () => {
     const table = tableOf(onlyOn(4, hours(22, 28)));
     expect(dayHoursLines([hours(22, 28)], formatClock)).toEqual(['22:00 – 04:00']);
     expect(doorsAt(table, '2027-05-15', 1)).toEqual({ state: 'open', next: 'Open until 04:00' });
@@ -65,7 +65,7 @@ describe('describeDoors', () => {
     });
   });
 
-  test.each([
+  it.each([
     [tableOf(daily(0, 24)), '2027-05-11', 'Open 24 hours'],
     [tableOf(daily(18, 24)), '2027-05-11', 'Open until midnight'],
     [tableOf(daily(9, 19)), '2027-05-11', 'Opens tomorrow at 09:00'],
@@ -79,7 +79,7 @@ describe('describeDoors', () => {
 });
 
 describe('describeHoursYear', () => {
-  test('folds a week that never changes into one row', () => {
+  it('folds a week that never changes into one row', () => {
     expect(describeHoursYear(tableOf(daily(9, 19)), '2027-05-11', formatClock)).toEqual({
       seasons: [
         { dates: null, rows: [{ days: 'Every day', hours: ['09:00 – 19:00'], applies: true }] },
@@ -88,7 +88,7 @@ describe('describeHoursYear', () => {
     });
   });
 
-  test("lists one year of seasons and special dates, and marks the date's own row", () => {
+  it("lists one year of seasons and special dates, and marks the date's own row", () => {
     const year = describeHoursYear(CLOSED_IN_WINTER, '2027-04-20', formatClock);
     expect(year.seasons.map(season => season.dates)).toEqual([
       'Until 31 Oct',
@@ -105,13 +105,13 @@ describe('describeHoursYear', () => {
     ]);
   });
 
-  test('marks a closing date instead of its weekday', () => {
+  it('marks a closing date instead of its weekday', () => {
     const year = describeHoursYear(CLOSED_IN_WINTER, '2027-05-01', formatClock);
     expect(year.seasons[0].rows.some(row => row.applies)).toBe(false);
     expect(year.specialDates[0]).toMatchObject({ hours: ['Closed'], applies: true });
   });
 
-  test('says nothing of dates beyond the table', () => {
+  it('says nothing of dates beyond the table', () => {
     expect(describeHoursYear(CLOSED_IN_WINTER, '2028-11-01', formatClock)).toBeNull();
     expect(describeHoursYear(CLOSED_IN_WINTER, '2026-12-31', formatClock)).toBeNull();
   });

@@ -6,10 +6,15 @@ import {
   type LocalTime,
 } from '../calendar';
 import type { DayHours, OpeningTable } from '../contract';
-import { describeDayHours, hoursOn, openStateAt, type OpenState } from '../schedule/openingHours';
+import {
+  describeDayHours,
+  hoursOn,
+  LONGEST_CLOSURE_DAYS,
+  openStateAt,
+  type OpenState,
+} from '../schedule/openingHours';
 
 const DAYS_IN_WEEK = 7;
-const LONGEST_CLOSURE_DAYS = 366;
 
 function closingTime(minutes: number, clock: ClockFormat): string {
   return minutes === MINUTES_PER_DAY ? 'midnight' : clock(minutes);

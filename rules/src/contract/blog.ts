@@ -1,6 +1,13 @@
 import * as z from 'zod';
 import { photoSchema } from './catalog';
-import { idSchema, instantSchema, requiredTextSchema, slugSchema, textSchema } from './fields';
+import {
+  idSchema,
+  instantSchema,
+  requiredTextSchema,
+  slugSchema,
+  textSchema,
+  versionSchema,
+} from './fields';
 import { LIMITS } from './limits';
 
 /** What an editor writes. The body is markdown. */
@@ -26,7 +33,7 @@ export type CreatePostRequest = z.infer<typeof createPostSchema>;
 
 /** With a `version`, the save is refused if the post has changed since it was read. */
 export const updatePostSchema = savePostSchema.extend({
-  version: z.int().min(1).max(2_000_000_000).optional(),
+  version: versionSchema.optional(),
 });
 export type UpdatePostRequest = z.infer<typeof updatePostSchema>;
 

@@ -24,7 +24,7 @@ export const CATEGORIES = [
 export const categorySchema = z.enum(CATEGORIES);
 export type Category = z.infer<typeof categorySchema>;
 
-export const PLACE_KINDS = [
+const PLACE_KINDS = [
   'church',
   'temple',
   'shrine',

@@ -2,7 +2,6 @@ import * as z from 'zod';
 
 /** Every refusal of the API. The message is fit to show a traveller. */
 export const apiErrorSchema = z.object({ code: z.string(), message: z.string() });
-export type ApiErrorBody = z.infer<typeof apiErrorSchema>;
 
 /** The codes that the app acts on; for any other it shows the message. */
 export const ERROR_CODES = {

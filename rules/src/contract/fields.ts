@@ -25,6 +25,9 @@ export const dateSchema = z.iso
   .date('Use a real date, written YYYY-MM-DD.')
   .refine(date => date >= '1970' && date < '3000', 'Use a year from 1970 to 2999.');
 export const instantSchema = z.iso.datetime();
+/** Bounded, so that the next one still fits PostgreSQL's `integer`. */
+export const versionSchema = z.int().min(1).max(2_000_000_000);
+
 export const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Use HH:MM.');
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/, 'Use a three-letter currency code.');
 export const countryCodeSchema = z.string().regex(/^[A-Z]{2}$/, 'Use a two-letter country code.');

@@ -12,6 +12,7 @@ import {
   slugSchema,
   textSchema,
   travelStyleSchema,
+  versionSchema,
 } from './fields';
 import { LIMITS } from './limits';
 import { cursorQuerySchema } from './list';
@@ -84,7 +85,7 @@ export const createItinerarySchema = itineraryContentSchema.extend({
 export type CreateItineraryRequest = z.infer<typeof createItinerarySchema>;
 
 export const updateItinerarySchema = itineraryContentSchema.extend({
-  version: z.int().min(1).max(2_000_000_000),
+  version: versionSchema,
 });
 export type UpdateItineraryRequest = z.infer<typeof updateItinerarySchema>;
 

@@ -15,7 +15,7 @@ const city = {
 } as City;
 
 describe('the point that hotels are ranked from', () => {
-  test.each([
+  it.each([
     ['no stop', [], 'centre', 100],
     ['one stop', [5], 'centre', 100],
     ['a majority, ignoring the far stops', [0, 0.5, 1, 30, 60], 'cluster', 0.5],
@@ -28,7 +28,7 @@ describe('the point that hotels are ranked from', () => {
     expect(distanceMeters(anchor, at(kilometres))).toBeLessThan(5);
   });
 
-  test('exactly half is no majority', () => {
+  it('exactly half is no majority', () => {
     expect(findHotelAnchor([0, 1, 10, 30].map(at), city).basis).toBe('medoid');
   });
 });
@@ -36,7 +36,7 @@ describe('the point that hotels are ranked from', () => {
 describe('sample hotels', () => {
   const hotels = sampleHotels(city);
 
-  test('are valid, named as samples, and offer every style in every district', () => {
+  it('are valid, named as samples, and offer every style in every district', () => {
     expect(hotels.map(hotel => hotelSchema.parse(hotel).id).slice(0, 4)).toEqual([
       'town-krakow-old-town-backpacker',
       'town-krakow-old-town-comfort',
@@ -47,7 +47,7 @@ describe('sample hotels', () => {
     expect(hotels.every(hotel => hotel.sample && hotel.name.startsWith('Sample '))).toBe(true);
   });
 
-  test('stay as they are when another district goes', () => {
+  it('stay as they are when another district goes', () => {
     expect(sampleHotels({ ...city, districts: city.districts.slice(1) })).toEqual(hotels.slice(3));
   });
 });
@@ -68,18 +68,18 @@ describe('filters', () => {
     return filterHotels([hotel], filters, rates).flatMap(kept => kept.rooms.map(room => room.id));
   }
 
-  test('keep a room whose share is at most 60% of the daily budget', () => {
+  it('keep a room whose share is at most 60% of the daily budget', () => {
     expect(roomsFor({ budgetPerPerson: 1000 })).toEqual(['double']);
     expect(roomsFor({ budgetPerPerson: 999 })).toEqual([]);
     expect(roomsFor({ budgetPerPerson: 10_000, currency: 'NOK' })).toEqual(['double']);
   });
 
-  test('share whole rooms among the party', () => {
+  it('share whole rooms among the party', () => {
     expect(roomsFor({ budgetPerPerson: 1000, travellers: 3 })).toEqual(['family']);
     expect(roomsFor({ travellers: 1 })).toEqual(['single', 'double', 'family']);
   });
 
-  test('can each be lifted', () => {
+  it('can each be lifted', () => {
     const picky = { style: 'luxury', budgetPerPerson: 1000 } as const;
     expect(roomsFor(picky, { anyPrice: true })).toEqual([]);
     expect(roomsFor(picky, { anyStyle: true })).toEqual(['double']);

@@ -3,7 +3,7 @@ import type { City, Hotel, HotelAnchor, Point, RankedHotel } from '../contract';
 import { distanceMeters } from '../geo';
 import { daysOf, type Plan } from '../itinerary';
 
-export const CLUSTER_METERS = 2000;
+const CLUSTER_METERS = 2000;
 
 interface Cluster {
   centre: Point;

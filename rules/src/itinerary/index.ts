@@ -6,4 +6,5 @@ export * from './edit';
 export * from './history';
 export * from './limits';
 export * from './plan';
+export * from './publicShape';
 export * from './ruleBreak';

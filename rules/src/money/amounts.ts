@@ -9,7 +9,7 @@ const DECIMALS = new Map<string, number>([
 ]);
 const SYMBOLS: Record<string, string> = { EUR: '€', GBP: '£', USD: '$' };
 
-export function decimalsOf(currency: string): number {
+function decimalsOf(currency: string): number {
   return DECIMALS.get(currency) ?? 2;
 }
 

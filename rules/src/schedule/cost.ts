@@ -4,11 +4,7 @@ import { convertToMinor, formatMoney, toMinor } from '../money';
 import type { TimedDay } from './timeline';
 
 /** One ticket in minor units of `currency`: 0 when free, and null when the price is unknown. */
-export function ticketCost(
-  attraction: Attraction,
-  currency: string,
-  rates: RateTable,
-): number | null {
+function ticketCost(attraction: Attraction, currency: string, rates: RateTable): number | null {
   if (!attraction.paid) {
     return 0;
   }

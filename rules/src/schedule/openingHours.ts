@@ -1,6 +1,9 @@
 import { addDays, MINUTES_PER_DAY, weekdayOf, type ClockFormat } from '../calendar';
 import type { DayHours, OpeningTable, TimeRange } from '../contract';
 
+/** How far ahead to look for the next open day. */
+export const LONGEST_CLOSURE_DAYS = 366;
+
 interface CalendarDay {
   weekday: number;
   previous: string;
@@ -44,6 +47,11 @@ export function hoursOn(table: OpeningTable | null, date: string): DayHours {
   return exception === undefined
     ? (weekOn(table, date)?.[calendarDay(date).weekday] ?? null)
     : exception;
+}
+
+/** False where the hours are unknown. */
+export function isClosedOn(table: OpeningTable | null, date: string): boolean {
+  return hoursOn(table, date)?.length === 0;
 }
 
 /** A day's ranges for planning: one that is open at midnight runs on into the next day. */

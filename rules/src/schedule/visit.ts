@@ -12,7 +12,7 @@ const LUNCH_BEGINS_BY = hour(14.5);
 const EVENING_BEGINS = hour(17);
 const EVENING_VISITS_BEGIN = hour(18.5);
 /** So short a wait for the doors is no cause for a warning. */
-export const SHORT_WAIT = 15;
+const SHORT_WAIT = 15;
 /** Past this the rest of the day is timed as if the doors were open, so one fault is one warning. */
 const LONGEST_WAIT = 90;
 

@@ -6,9 +6,9 @@ import {
   type RateTable,
 } from '@trip-planner/rules';
 import type { Places } from '../bundled/bundled-places';
+import { CITY_REACH_METERS } from '../cities';
 import type { OpeningTables } from '../hours/opening-tables';
 import type { Place } from '../place';
-import { CITY_REACH_METERS } from '../place-finder';
 
 const LEAST_DESCRIPTION_WORDS = 50;
 

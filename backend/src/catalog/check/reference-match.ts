@@ -3,9 +3,10 @@ import { FaultList } from '../../tables/data-faults';
 import { readDegrees } from '../../tables/numbers';
 import { readTable } from '../../tables/table';
 import type { Places } from '../bundled/bundled-places';
+import { CITY_REACH_METERS } from '../cities';
 import { POINT_HEADINGS } from '../import/catalog-csv';
 import type { Place } from '../place';
-import { CITY_REACH_METERS, PlaceFinder } from '../place-finder';
+import { PlaceFinder } from '../place-finder';
 
 const SHAPE = {
   columns: { ...POINT_HEADINGS, name: [], city: [], nameEn: [], wikidata: [] },

@@ -11,7 +11,7 @@ export interface PrebuiltTables extends DateSpan {
 }
 
 /** The same table, for fewer dates. */
-export function trimTable(table: OpeningTable, { from, until }: DateSpan): OpeningTable {
+function trimTable(table: OpeningTable, { from, until }: DateSpan): OpeningTable {
   const seasons = table.seasons.filter(
     (season, at) => season.from <= until && (table.seasons[at + 1]?.from ?? '9999') > from,
   );

@@ -2,8 +2,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { distanceMeters, formatDistance, type City } from '@trip-planner/rules';
 import { refuse, validated } from '../../tables/data-faults';
 import { attractionEntrySchema } from '../bundled/file-schemas';
+import { CITY_REACH_METERS } from '../cities';
 import { applyPatch, type Place, type PlacePatch } from '../place';
-import { CITY_REACH_METERS } from '../place-finder';
 import type { ImportRow, RowFields } from './import-row';
 
 export type Source = NonNullable<NonNullable<Place['sources']>['hours']>;

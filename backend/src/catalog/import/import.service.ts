@@ -1,11 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { dateOnDevice } from '@trip-planner/rules';
 import { Clock } from '../../common/clock';
-import { FaultList, refuse } from '../../tables/data-faults';
+import { FaultList } from '../../tables/data-faults';
 import { readDate } from '../../tables/dates';
+import { cityCalled } from '../cities';
 import { OpeningTables, tableSpan } from '../hours/opening-tables';
 import { PlaceStore } from '../place.store';
-import { cityCalled } from '../place-finder';
 import { readCatalogCsv, writeCatalogCsv } from './catalog-csv';
 import { readOsmJson } from './osm-json';
 import { planImport, type ImportPlan, type ImportSettings } from './plan-import';
@@ -57,8 +57,7 @@ export class ImportService {
 
   async export(cityName?: string): Promise<string> {
     const { places, cities } = await this.store.read();
-    const city =
-      cityName && (cityCalled(cities, cityName) ?? refuse(`There is no city "${cityName}".`));
+    const city = cityName && cityCalled(cities, cityName);
     return writeCatalogCsv(
       city ? places.filter(place => place.cityId === city.id) : places,
       cities,

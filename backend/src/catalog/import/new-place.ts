@@ -6,8 +6,9 @@ import {
   type City,
   type PlaceKind,
 } from '@trip-planner/rules';
+import { nearestCity } from '../cities';
 import type { Place } from '../place';
-import { nearestCity, type PlaceFinder } from '../place-finder';
+import type { PlaceFinder } from '../place-finder';
 import type { ImportRow } from './import-row';
 import { pointOf } from './match-row';
 

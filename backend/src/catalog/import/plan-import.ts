@@ -1,9 +1,10 @@
 import { withoutUnset, type City } from '@trip-planner/rules';
 import { refuse, type FaultList } from '../../tables/data-faults';
 import type { Places } from '../bundled/bundled-places';
+import { cityCalled } from '../cities';
 import type { OpeningTables } from '../hours/opening-tables';
 import { applyPatch, type Place, type PlacePatch } from '../place';
-import { cityCalled, PlaceFinder } from '../place-finder';
+import { PlaceFinder } from '../place-finder';
 import { changesTo, type Source } from './change-place';
 import type { ImportRow, RowFields } from './import-row';
 import { matchRow, surerFirst, type Match } from './match-row';
@@ -43,7 +44,7 @@ class ImportPlanner {
   readonly plan: ImportPlan = { changes: [], unchanged: 0, skipped: [], notes: [] };
   private readonly finder: PlaceFinder;
   private readonly rowByPlace = new Map<string, ImportRow>();
-  private readonly citiesByName = new Map<string, City | undefined>();
+  private readonly citiesByName = new Map<string, City>();
 
   constructor(
     private readonly current: Places,
@@ -90,7 +91,7 @@ class ImportPlanner {
   private city(idOrName: string): City {
     const city = this.citiesByName.get(idOrName) ?? cityCalled(this.current.cities, idOrName);
     this.citiesByName.set(idOrName, city);
-    return city ?? refuse(`There is no city "${idOrName}".`);
+    return city;
   }
 
   private changes(row: ImportRow, place: Place, given: RowFields): PlacePatch {

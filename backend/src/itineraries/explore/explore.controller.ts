@@ -2,7 +2,7 @@ import { Controller, Get, Query } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import type { ItinerarySummary, Page } from '@trip-planner/rules';
 import { Public } from '../../common/access';
-import { ExploreQueryDto, SummaryPageDto } from '../dto/itinerary.dto';
+import { ExploreQueryDto, SummaryPageDto } from '../dto/itineraries.dto';
 import { ExploreService } from './explore.service';
 
 @Public()

@@ -7,6 +7,7 @@ import {
   type StreetPack,
 } from '@trip-planner/rules';
 import { open, type FileHandle } from 'node:fs/promises';
+import { CITY_REACH_METERS, cityCalled } from '../../catalog/cities';
 import { OperatorError } from '../../common/operator-error';
 import { PackBuilder, type PackShapes } from './pack-builder';
 import { plainText } from './plain-text';
@@ -14,8 +15,7 @@ import { readGeoJson } from './read-geojson';
 import { readPmtiles } from './read-pmtiles';
 import type { Bounds, Level, StreetFile } from './street-file';
 
-/** As far from its city as an attraction may be. */
-const REACH_KM = 40;
+const REACH_KM = CITY_REACH_METERS / 1000;
 const KM_PER_DEGREE = 111.2;
 const MAX_CREDIT_LENGTH = 160;
 const USUAL_CREDIT = '© OpenStreetMap contributors';
@@ -42,21 +42,12 @@ async function readStreetFile(file: FileHandle): Promise<StreetFile> {
   return (buffer.toString() === PMTILES_MAGIC ? readPmtiles : readGeoJson)(file, stats.size);
 }
 
-function namedCity(cities: readonly City[], wanted: string): City {
-  const key = wanted.trim().toLowerCase();
-  const city = cities.find(({ id, name }) => id === key || name.toLowerCase() === key);
-  if (!city) {
-    throw new OperatorError(`The catalogue has no city "${wanted}".`);
-  }
-  return city;
-}
-
-function nearestCity(cities: readonly City[], middle: Point): City {
+function cityAround(cities: readonly City[], middle: Point): City {
   const city = cities.reduce((a, b) =>
     distanceMeters(a, middle) <= distanceMeters(b, middle) ? a : b,
   );
   const meters = distanceMeters(city, middle);
-  if (meters > REACH_KM * 1000) {
+  if (meters > CITY_REACH_METERS) {
     throw new OperatorError(
       `Its middle (longitude ${middle.lon.toFixed(2)}, latitude ${middle.lat.toFixed(2)}) is ` +
         `${formatDistance(meters)} from the nearest city, ${city.name}. ` +
@@ -85,7 +76,7 @@ async function gather(level: Level, area: Bounds): Promise<PackShapes | undefine
 }
 
 async function cut(source: StreetFile, cities: readonly City[], options: CutOptions): Promise<Cut> {
-  const city = options.city ? namedCity(cities, options.city) : nearestCity(cities, source.middle);
+  const city = options.city ? cityCalled(cities, options.city) : cityAround(cities, source.middle);
   const credit = plainText(options.attribution ?? source.attribution, MAX_CREDIT_LENGTH);
   const notes = credit ? [] : ['The file names no source. Give another credit with --attribution.'];
   const area = areaAround(city);

@@ -5,7 +5,7 @@ import { followRoute } from '../../schedule/route';
 import { lacksLunch, LUNCH, lunchPositions, missesMealtime, OWN_LUNCH_COST } from './meals';
 
 /** Short of a day's limits, so that the traveller can still add something. */
-export const FULL_DAY = { stops: 7, minutes: 510 };
+const FULL_DAY = { stops: 7, minutes: 510 };
 const ENDS_BY = { beach: 18.5 * 60, sight: 19.5 * 60, evening: 23.5 * 60 };
 const LONGEST_LIE_IN = 180;
 // What each drawback is worth in minutes of travel.

@@ -24,7 +24,7 @@ function gapMeters(these: readonly City[], those: readonly City[]): number {
   return Math.min(...these.map(from => Math.min(...those.map(to => distanceMeters(from, to)))));
 }
 
-function findNeighbours(countries: CitiesByCountry): Map<string, string[]> {
+function neighbouringCountries(countries: CitiesByCountry): Map<string, string[]> {
   return new Map(
     [...countries].map(([code, cities]) => [
       code,
@@ -53,7 +53,7 @@ function toGroup(codes: readonly string[], countries: CitiesByCountry): Group {
 
 /** Every set of 2 to 4 countries that can be travelled as a chain, each a short hop from the last. */
 export function findGroups(countries: CitiesByCountry): Group[] {
-  const neighbours = findNeighbours(countries);
+  const neighbours = neighbouringCountries(countries);
   const groups = new Map<string, Group>();
   function extend(chain: readonly string[], last: string): void {
     const key = [...chain].sort().join();

@@ -1,12 +1,8 @@
-import {
-  addDays,
-  hoursOn,
-  toMajor,
-  toMinor,
-  type Attraction,
-  type Catalog,
-  type TicketOffer,
-} from '@trip-planner/rules';
+import { addDays } from '../calendar';
+import type { Catalog } from '../catalog';
+import type { Attraction, TicketOffer } from '../contract';
+import { toMajor, toMinor } from '../money';
+import { isClosedOn, LONGEST_CLOSURE_DAYS } from '../schedule';
 
 interface TicketKind {
   key: string;
@@ -32,12 +28,6 @@ const TICKET_KINDS: readonly TicketKind[] = [
   },
 ];
 
-const LONGEST_CLOSURE_DAYS = 366;
-
-function isClosedOn(attraction: Attraction, date: string): boolean {
-  return hoursOn(attraction.openingTable, date)?.length === 0;
-}
-
 function offersOn(attraction: Attraction, validDate: string): TicketOffer[] {
   const { id, price, currency, withdrawn } = attraction;
   if (price === null || withdrawn) {
@@ -62,7 +52,7 @@ function offersOn(attraction: Attraction, validDate: string): TicketOffer[] {
 export function ticketOffersFor(attraction: Attraction, date: string): TicketOffer[] {
   for (let ahead = 0; ahead <= LONGEST_CLOSURE_DAYS; ahead++) {
     const day = addDays(date, ahead);
-    if (!isClosedOn(attraction, day)) {
+    if (!isClosedOn(attraction.openingTable, day)) {
       return offersOn(attraction, day);
     }
   }

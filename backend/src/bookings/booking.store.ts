@@ -7,7 +7,7 @@ import {
   type Page,
 } from '@trip-planner/rules';
 import { Clock } from '../common/clock';
-import { PAGE_SIZE, toPage, type Position } from '../common/paging';
+import { beforePosition, PAGE_SIZE, toPage, type Position } from '../common/paging';
 import { Database } from '../database/database';
 import type { BookingRow } from './bookings.tables';
 
@@ -50,16 +50,11 @@ export class BookingStore {
 
   /** Newest first. */
   async pageOf(userId: string, after: Position | undefined): Promise<Page<Booking>> {
-    let query = this.db
+    const rows = await this.db
       .selectFrom('bookings')
       .select(['id', 'createdAt', 'document'])
-      .where('userId', '=', userId);
-    if (after) {
-      query = query.where(({ eb, refTuple, tuple }) =>
-        eb(refTuple('createdAt', 'id'), '<', tuple(...after)),
-      );
-    }
-    const rows = await query
+      .where('userId', '=', userId)
+      .where(beforePosition('createdAt', 'id', after))
       .orderBy('createdAt', 'desc')
       .orderBy('id', 'desc')
       .limit(PAGE_SIZE + 1)

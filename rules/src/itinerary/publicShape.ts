@@ -1,0 +1,43 @@
+import type { Itinerary } from '../contract';
+import { withoutUnset } from './content';
+
+/**
+ * What anyone but the owner may see. It is an allow-list, so a new field stays private until it is
+ * named here. Dates say when a home is empty, and show only through the share link.
+ */
+export function toPublicItinerary(itinerary: Itinerary, showDates: boolean): Itinerary {
+  const curated = itinerary.kind === 'curated';
+  return withoutUnset({
+    id: itinerary.id,
+    kind: itinerary.kind,
+    visibility: itinerary.visibility,
+    version: itinerary.version,
+    updatedAt: itinerary.updatedAt,
+    countryCodes: itinerary.countryCodes,
+    authorName: itinerary.authorName,
+    title: itinerary.title,
+    summary: curated ? itinerary.summary : undefined,
+    startDate: showDates ? itinerary.startDate : null,
+    days: itinerary.days,
+    dayDetails: itinerary.dayDetails?.map(({ dayIndex, startTime, theme }) =>
+      withoutUnset({ dayIndex, startTime, theme: curated ? theme : undefined }),
+    ),
+    cities: itinerary.cities.map(({ id, cityId, order, nights, stops }) => ({
+      id,
+      cityId,
+      order,
+      nights,
+      stops: stops.map(stop =>
+        withoutUnset({
+          id: stop.id,
+          attractionId: stop.attractionId,
+          own: stop.own && { name: stop.own.name },
+          dayIndex: stop.dayIndex,
+          order: stop.order,
+          visitMinutes: stop.visitMinutes,
+          fixedTime: stop.fixedTime,
+        }),
+      ),
+    })),
+  });
+}
