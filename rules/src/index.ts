@@ -8,3 +8,4 @@ export * from './itinerary';
 export * from './money';
 export * from './recommendation';
 export * from './schedule';
+export * from './wording';

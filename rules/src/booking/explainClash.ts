@@ -1,7 +1,8 @@
 import { addDays, daysBetween, formatDate } from '../calendar';
-import { cityName, countOf, type Catalog } from '../catalog';
+import { cityName, type Catalog } from '../catalog';
 import type { HotelBooking, TicketBooking } from '../contract';
 import { stopsOf, type Edit } from '../itinerary';
+import { countOf } from '../wording';
 import { stayDates, type DatedPlan } from './bookableDates';
 import type { NightGaps } from './matching';
 

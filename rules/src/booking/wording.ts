@@ -1,7 +1,7 @@
 import { daysBetween, formatDate, formatTripDates } from '../calendar';
-import { countOf } from '../catalog';
 import type { Booking, BookingEnd, Purchase, RateTable } from '../contract';
-import { convertToMinor, formatMoney, toMinor } from '../money';
+import { convertToMinor, formatAmount, formatMoney } from '../money';
+import { countOf } from '../wording';
 import type { HotelDates } from './quotes';
 import { PENDING_MINUTES } from './status';
 
@@ -19,7 +19,7 @@ export function describeBooking(booking: Purchase): string {
 
 /** "€36.00": what is charged, which no change of rates moves. */
 export function formatCharge({ amount, currency }: Pick<Purchase, 'amount' | 'currency'>): string {
-  return formatMoney(toMinor(amount, currency), currency, true);
+  return formatAmount(amount, currency, true);
 }
 
 export interface ShownMoney {
@@ -31,7 +31,7 @@ export interface ShownMoney {
 export function formatPriceIn(amount: number, currency: string, shown: ShownMoney): string {
   const converted = shown.rates && convertToMinor(amount, currency, shown.currency, shown.rates);
   return converted == null
-    ? formatMoney(toMinor(amount, currency), currency)
+    ? formatAmount(amount, currency)
     : formatMoney(converted, shown.currency);
 }
 

@@ -4,4 +4,3 @@ export * from './hoursYear';
 export * from './nearby';
 export * from './placeInPlan';
 export * from './search';
-export * from './wording';

@@ -1,5 +1,6 @@
-import { cityName, countOf, type Catalog } from '../catalog';
+import { cityName, type Catalog } from '../catalog';
 import { LIMITS } from '../contract';
+import { countOf } from '../wording';
 import type { EditResult, StayEdit } from './edit';
 import { daysOf, emptyDays, type Plan, type Stay } from './plan';
 import { applied, inserted, refuse } from './results';

@@ -45,3 +45,8 @@ export function formatMoney(minor: number, currency: string, exact = false): str
   const digits = whole.replace(/\B(?=(\d{3})+$)/g, ',') + (fraction ? `.${fraction}` : '');
   return `${SYMBOLS[currency] ?? `${currency} `}${digits}`;
 }
+
+/** `formatMoney` for major units, in which the API gives prices and budgets. */
+export function formatAmount(amount: number, currency: string, exact = false): string {
+  return formatMoney(toMinor(amount, currency), currency, exact);
+}

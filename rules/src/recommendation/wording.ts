@@ -1,6 +1,6 @@
-import { capitalise, countOf } from '../catalog';
 import type { PreferenceRequest, Recommendation } from '../contract';
-import { formatMoney, toMinor } from '../money';
+import { formatAmount } from '../money';
+import { capitalise, countOf, listOf } from '../wording';
 
 const SEASONS = [
   { least: 0.85, words: 'One of the best times of year to go', isPoor: false },
@@ -9,15 +9,9 @@ const SEASONS = [
 ];
 const POOR_SEASON = { words: 'A poor time of year to go', isPoor: true };
 
-/** "Italy", "Italy and France", "Italy, France and Spain" */
-export function listOf(words: readonly string[], conjunction = 'and'): string {
-  const last = words[words.length - 1] ?? '';
-  return words.length > 1 ? `${words.slice(0, -1).join(', ')} ${conjunction} ${last}` : last;
-}
-
 /** In whole units, since cents would make an estimate look exact. */
 export function formatEstimate(amount: number, currency: string): string {
-  return formatMoney(toMinor(Math.round(amount), currency), currency);
+  return formatAmount(Math.round(amount), currency);
 }
 
 /** "Beaches (9) and food (12), but nothing for museums" */
@@ -62,7 +56,7 @@ export function describeSuggestedDays(suggested: number, daysAsked: number): str
 /** "10 days, €1,500 each, comfort" */
 export function describePreference(preference: PreferenceRequest): string {
   const { days, budgetPerPerson, currency, style } = preference;
-  const budget = formatMoney(toMinor(budgetPerPerson, currency), currency);
+  const budget = formatAmount(budgetPerPerson, currency);
   return `${countOf(days, 'day')}, ${budget} each, ${style}`;
 }
 

@@ -1,6 +1,6 @@
 import type { Attraction, RateTable } from '../contract';
 import type { Plan } from '../itinerary';
-import { convertToMinor, formatMoney, toMinor } from '../money';
+import { convertToMinor, formatAmount, formatMoney } from '../money';
 import type { TimedDay } from './timeline';
 
 /** One ticket in minor units of `currency`: 0 when free, and null when the price is unknown. */
@@ -71,5 +71,5 @@ export function describePrice(
     return formatMoney(converted, currency);
   }
   const { price, currency: local } = attraction;
-  return price === null ? 'Paid' : formatMoney(toMinor(price, local), local);
+  return price === null ? 'Paid' : formatAmount(price, local);
 }

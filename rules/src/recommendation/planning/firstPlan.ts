@@ -1,12 +1,12 @@
-import { countOf, type Catalog } from '../../catalog';
+import type { Catalog } from '../../catalog';
 import { LIMITS, type City, type PreferenceRequest, type RateTable } from '../../contract';
 import { applyEdit, daysOf, emptyDays, type Edit, type Plan } from '../../itinerary';
 import { createScheduler } from '../../schedule';
+import { countOf, listOf } from '../../wording';
 import { wishesFor } from '../fill/appeal';
 import { fillDays, FREE_DAY_THEME } from '../fill/fillDays';
 import type { Destinations } from '../ranking/destinations';
 import { LEAST_DAYS_PER_COUNTRY } from '../ranking/groups';
-import { listOf } from '../wording';
 import { chooseStays } from './chooseStays';
 
 const MOST_CITIES_IN_A_TITLE = 3;

@@ -1,7 +1,7 @@
 import type { City, PreferenceRequest, RateTable, Recommendation } from '../../contract';
 import { toMajor } from '../../money';
+import { listOf } from '../../wording';
 import { isBeachSeason } from '../fill/appeal';
-import { listOf } from '../wording';
 import type { Destination, Destinations } from './destinations';
 import { budgetFitOf, estimateCost, matchScore, monthsOf, suggestDays } from './formulas';
 import { mean, sum } from './statistics';
