@@ -82,7 +82,7 @@ export type RecommendationList = z.infer<typeof recommendationListSchema>;
 export const firstPlanQuerySchema = z.object({
   preferenceId: idSchema,
   countries: z
-    .string()
+    .string('Name them by their two-letter codes, such as IT,FR.')
     .transform(list => [...new Set(list.toUpperCase().split(/\s*,\s*/))].sort())
     .pipe(
       z.array(countryCodeSchema).max(MOST_COUNTRIES, `Pick at most ${MOST_COUNTRIES} countries.`),
