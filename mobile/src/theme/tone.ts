@@ -7,7 +7,7 @@ export type Tone = 'light' | 'dark';
 export type InkRole = 'ink' | 'body' | 'muted' | 'accent' | 'warning' | 'danger' | 'inverse';
 export type Palette = Record<InkRole | 'ground' | 'card' | 'fill' | 'line', string>;
 
-export const palettes: Record<Tone, Palette> = {
+const palettes: Record<Tone, Palette> = {
   light: {
     ground: colors.white,
     card: colors.card,

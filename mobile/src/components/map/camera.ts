@@ -55,7 +55,7 @@ export function metersPerPixel({ center, zoom }: Camera): number {
 }
 
 /** Brings a longitude from a repeat of the world back between -180 and 180. */
-export function wrapLongitude(lon: number): number {
+function wrapLongitude(lon: number): number {
   return lon - 360 * Math.round(lon / 360);
 }
 

@@ -6,12 +6,10 @@ import { Picture } from './Picture';
 
 interface PlacePictureProps {
   attraction: Attraction;
-  /** Loads the full photo, for a picture wider than a thumbnail. */
-  large?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function PlacePicture({ attraction, large, style }: PlacePictureProps): ReactElement {
-  const photoPath = attraction.photos[0]?.[large ? 'url' : 'thumbnailUrl'];
+export function PlacePicture({ attraction, style }: PlacePictureProps): ReactElement {
+  const photoPath = attraction.photos[0]?.thumbnailUrl;
   return <Picture scene={sceneOfPlace(attraction)} photoPath={photoPath} style={style} />;
 }

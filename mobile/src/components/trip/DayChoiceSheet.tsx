@@ -1,8 +1,6 @@
 import {
   dayLabel,
-  describeSlotProblem,
-  describeSlotWithinDay,
-  findBestSlot,
+  daysInCity,
   stopName,
   type Catalog,
   type Edit,
@@ -12,41 +10,7 @@ import {
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ActionRow, Sheet } from '../ui';
-import { describeFullness } from './dayWording';
-
-interface DayChoicesProps {
-  stop: Stop;
-  days: readonly TimedDay[];
-  catalog: Catalog;
-  onChoose: (day: TimedDay, position: number) => void;
-}
-
-/** A row for each day, saying where the stop would go in it. */
-export function DayChoices({ stop, days, catalog, onChoose }: DayChoicesProps): ReactElement {
-  return (
-    <View>
-      {days.map(day => {
-        const slot = findBestSlot([day], stop, catalog);
-        const problem = slot && describeSlotProblem(slot);
-        return (
-          <ActionRow
-            key={day.dayIndex}
-            variant="menu"
-            icon={problem ? 'warning-outline' : 'calendar-outline'}
-            label={dayLabel(day)}
-            detail={
-              slot
-                ? [problem, describeSlotWithinDay(slot, catalog)].filter(Boolean).join(' · ')
-                : `No room: ${describeFullness(day)}`
-            }
-            disabled={!slot}
-            onPress={() => slot && onChoose(day, slot.position)}
-          />
-        );
-      })}
-    </View>
-  );
-}
+import { DayChoices } from './DayChoices';
 
 interface DayChoiceSheetProps {
   /** The stop to add, with its new id. */
@@ -76,7 +40,7 @@ export function DayChoiceSheet({
       <View>
         <DayChoices
           stop={stop}
-          days={days.filter(day => day.cityId === cityId)}
+          days={daysInCity(days, cityId)}
           catalog={catalog}
           onChoose={(day, position) =>
             choose(

@@ -1,5 +1,6 @@
 import {
   dayLabel,
+  daysInCity,
   stopName,
   type Catalog,
   type Edit,
@@ -9,7 +10,7 @@ import {
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ActionRow, Section, Sheet, Text, type IconName } from '../ui';
-import { DayChoices } from './DayChoiceSheet';
+import { DayChoices } from './DayChoices';
 
 interface MoveSheetProps {
   /** From `findStop`. */
@@ -25,7 +26,7 @@ export function MoveSheet({ place, days, catalog, onEdit, onClose }: MoveSheetPr
   const { stop, cityId, dayIndex, position } = place;
   const name = stopName(stop, catalog);
   const last = (days[dayIndex ?? -1]?.steps.length ?? 0) - 1;
-  const otherDays = days.filter(day => day.cityId === cityId && day.dayIndex !== dayIndex);
+  const otherDays = daysInCity(days, cityId).filter(day => day.dayIndex !== dayIndex);
   const withinDay: [label: string, icon: IconName, position: number][] = [
     ['To the top', 'push-outline', 0],
     ['One earlier', 'arrow-up-outline', position - 1],

@@ -1,16 +1,12 @@
-import { countOf, formatTripDates, type City, type ItinerarySummary } from '@trip-planner/rules';
+import { countOf, formatTripDates, type City } from '@trip-planner/rules';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../theme';
 import { CityPicture } from '../place/CityPicture';
 import { Card, Text } from '../ui';
+import type { TripOutline } from './tripOutline';
 
 const POSTER_WIDTH = 236;
-
-export type TripOutline = Pick<
-  ItinerarySummary,
-  'title' | 'startDate' | 'days' | 'cityIds' | 'stopCount' | 'authorName'
->;
 
 interface TripCardProps {
   trip: TripOutline;

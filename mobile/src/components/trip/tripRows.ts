@@ -1,12 +1,6 @@
-import {
-  cityIdsOf,
-  daysOf,
-  type ItineraryKind,
-  type ItinerarySummary,
-  type Plan,
-} from '@trip-planner/rules';
-import type { TripOutline } from './TripCard';
+import type { ItineraryKind, ItinerarySummary } from '@trip-planner/rules';
 import type { Draft } from '../../drafts';
+import { outlineOf, type TripOutline } from './tripOutline';
 
 export interface TripRow {
   id: string;
@@ -20,17 +14,6 @@ export interface TripRows {
   trips: TripRow[];
   /** Begun on this phone, and never saved. */
   unsaved: TripRow[];
-}
-
-function outlineOf(plan: Plan): TripOutline {
-  const days = daysOf(plan);
-  return {
-    title: plan.title,
-    startDate: plan.startDate,
-    days: days.length,
-    cityIds: cityIdsOf(plan),
-    stopCount: days.reduce((count, { day }) => count + day.stops.length, 0),
-  };
 }
 
 const ownOutlines = new WeakMap<ItinerarySummary, TripOutline>();

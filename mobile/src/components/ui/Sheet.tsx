@@ -16,7 +16,7 @@ interface SheetHeadingProps {
   onClose: () => void;
 }
 
-export function SheetHeading({ title, subtitle, onClose }: SheetHeadingProps): ReactElement {
+function SheetHeading({ title, subtitle, onClose }: SheetHeadingProps): ReactElement {
   return (
     <View style={styles.heading}>
       <View style={styles.titles}>

@@ -25,4 +25,4 @@ export * from './Text';
 export * from './Toggle';
 export * from './Touchable';
 export * from './UiProvider';
-export { hideToast, showToast, type Toast } from './toast';
+export { hideToast, showToast } from './toast';

@@ -1,7 +1,8 @@
-import { cityIdsOf, type City } from '@trip-planner/rules';
+import type { City } from '@trip-planner/rules';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMyItineraries } from '../../api/itineraries';
+import { outlineOf } from '../../components/trip/tripOutline';
 import { ActionRow, Button, Sheet } from '../../components/ui';
 import { useDrafts } from '../../context';
 import { ActionBar, barButton } from './ActionBar';
@@ -16,12 +17,7 @@ export function ChooseTrip({ city, onChoose }: ChooseTripProps): ReactElement | 
   const [choosing, setChoosing] = useState(false);
   const drafts = useDrafts()
     .filter(draft => draft.kind === 'user')
-    .map(({ id, history: { plan } }) => ({
-      id,
-      title: plan.title,
-      cityIds: cityIdsOf(plan),
-      detail: 'Draft',
-    }));
+    .map(({ id, history }) => ({ id, ...outlineOf(history.plan), detail: 'Draft' }));
   const saved = (useMyItineraries().data ?? [])
     .filter(({ id }) => !drafts.some(draft => draft.id === id))
     .map(trip => ({ ...trip, detail: 'Saved' }));

@@ -1,14 +1,7 @@
-import {
-  addDays,
-  adoptPlan,
-  cityIdsOf,
-  daysOf,
-  formatTripDates,
-  type City,
-  type Plan,
-} from '@trip-planner/rules';
+import { addDays, adoptPlan, formatTripDates, type City, type Plan } from '@trip-planner/rules';
 import { useState, type ReactElement } from 'react';
 import { useMyItineraries } from '../../api/itineraries';
+import { outlineOf } from '../../components/trip/tripOutline';
 import { ActionRow, Button, DateField, LoadState, Section, Text } from '../../components/ui';
 import { useDrafts, useDraftStore, useTravellerDefaults } from '../../context';
 import { newId } from '../../lib/newId';
@@ -46,12 +39,7 @@ export function TripChooser({
   const [startDate, setStartDate] = useState(addDays(today, 1));
   const drafts = useDrafts()
     .filter(draft => draft.isNew && draft.kind === 'user')
-    .map(({ id, history: { plan } }) => ({
-      ...plan,
-      id,
-      days: daysOf(plan).length,
-      cityIds: cityIdsOf(plan),
-    }));
+    .map(({ id, history }) => ({ id, ...outlineOf(history.plan) }));
   const trips = [...drafts, ...(saved.data ?? [])].flatMap(trip =>
     trip.cityIds.includes(city.id) && trip.startDate && addDays(trip.startDate, trip.days) > today
       ? { id: trip.id, title: trip.title, dates: formatTripDates(trip.startDate, trip.days) }
