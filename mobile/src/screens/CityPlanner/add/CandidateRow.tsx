@@ -1,51 +1,65 @@
 import { capitalise, describePrice, formatDuration, type Attraction } from '@trip-planner/rules';
-import { memo, type ReactElement } from 'react';
+import { createContext, memo, useContext, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { PlaceRow } from '../../../components/trip/PlaceRow';
 import { IconButton, Text } from '../../../components/ui';
-import { space, type InkRole } from '../../../theme';
+import { space } from '../../../theme';
 import { addAttraction } from '../addAttraction';
 import { usePlannerTools } from '../plannerContext';
+import type { Outlook } from './outlook';
 
-export interface Outlook {
-  words: string;
-  color: InkRole;
-  planned: boolean;
-}
+/** Each add changes where the others would fit. Only that line of a row reads this. */
+export const OutlookContext = createContext<((attraction: Attraction) => Outlook) | null>(null);
 
-interface CandidateRowProps extends Outlook {
+interface CandidateRowProps {
   attraction: Attraction;
   dayIndex: number | undefined;
+}
+
+function OutlookLine({ attraction }: Pick<CandidateRowProps, 'attraction'>): ReactElement {
+  const { words, color } = useContext(OutlookContext)?.(attraction) ?? {};
+  return useMemo(
+    () => (
+      <Text variant="caption" color={color} style={styles.outlook}>
+        {words}
+      </Text>
+    ),
+    [words, color],
+  );
+}
+
+function AddButton({ attraction, dayIndex }: CandidateRowProps): ReactElement {
+  const tools = usePlannerTools();
+  const planned = useContext(OutlookContext)?.(attraction).planned;
+  return useMemo(
+    () => (
+      <IconButton
+        variant={planned ? 'plain' : 'solid'}
+        icon={planned ? 'checkmark-outline' : 'add-outline'}
+        label={`Add ${attraction.name}${planned ? ' again' : ''}`}
+        onPress={() => addAttraction(tools, attraction, dayIndex)}
+        style={styles.add}
+      />
+    ),
+    [planned, tools, attraction, dayIndex],
+  );
 }
 
 export const CandidateRow = memo(function CandidateRowView({
   attraction,
   dayIndex,
-  words,
-  color,
-  planned,
 }: CandidateRowProps): ReactElement {
-  const tools = usePlannerTools();
-  const { name, category, visitMinutes } = attraction;
-  const price = describePrice(attraction, tools.money.currency, tools.money.rates);
+  const { money, openAttraction } = usePlannerTools();
+  const { id, name, category, visitMinutes } = attraction;
+  const price = describePrice(attraction, money.currency, money.rates);
   return (
     <PlaceRow
       name={name}
       attraction={attraction}
-      onPress={() => tools.openAttraction(attraction.id)}
-      controls={
-        <IconButton
-          variant={planned ? 'plain' : 'solid'}
-          icon={planned ? 'checkmark-outline' : 'add-outline'}
-          label={planned ? `Add ${name} again` : `Add ${name}`}
-          onPress={() => addAttraction(tools, attraction, dayIndex)}
-          style={styles.add}
-        />
-      }>
+      onPress={() => openAttraction(id)}
+      controls={<AddButton attraction={attraction} dayIndex={dayIndex} />}>
       <Text variant="caption">{`${capitalise(category)} · ${formatDuration(visitMinutes)} · ${price}`}</Text>
-      <Text variant="caption" color={color} style={styles.outlook}>
-        {words}
-      </Text>
+      <OutlookLine attraction={attraction} />
     </PlaceRow>
   );
 });

@@ -7,7 +7,13 @@ import {
   type Attraction,
 } from '@trip-planner/rules';
 import type { PlanEditor } from '../../../editing/usePlanEditor';
-import type { Outlook } from './CandidateRow';
+import type { InkRole } from '../../../theme';
+
+export interface Outlook {
+  words: string;
+  color: InkRole;
+  planned: boolean;
+}
 
 /** Says for any attraction where it is planned or would fit. Each is worked out once, when first shown. */
 export function outlooksFor(

@@ -1,5 +1,4 @@
 import {
-  dayNumber,
   daysInCity,
   DEFAULT_STOP_MINUTES,
   describeSlot,
@@ -8,8 +7,9 @@ import {
   placeStop,
 } from '@trip-planner/rules';
 import { useState, type ReactElement } from 'react';
-import { Button, Chip, ChipRow, Field, Section, Sheet, Stepper } from '../../../components/ui';
+import { Button, Chip, ChipRow, Field, Sheet, Stepper } from '../../../components/ui';
 import { newId } from '../../../lib/newId';
+import { DayChips } from '../add/DayChips';
 import { usePlannerTools, type OpenSheet } from '../plannerContext';
 import type { PlannerSheetProps } from './sheetProps';
 
@@ -87,23 +87,7 @@ export function OwnStopSheet({
         format={formatDuration}
         onChange={setVisitMinutes}
       />
-      <Section label="Day">
-        <ChipRow scrolls>
-          <Chip
-            label="Best day"
-            selected={dayIndex === undefined}
-            onPress={() => setDayIndex(undefined)}
-          />
-          {daysInCity(days, cityId).map(day => (
-            <Chip
-              key={day.dayIndex}
-              label={dayNumber(day.dayIndex)}
-              selected={day.dayIndex === dayIndex}
-              onPress={() => setDayIndex(day.dayIndex)}
-            />
-          ))}
-        </ChipRow>
-      </Section>
+      <DayChips days={daysInCity(days, cityId)} value={dayIndex} onChange={setDayIndex} />
     </Sheet>
   );
 }
