@@ -1,9 +1,19 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
-import { expect, test } from './harness';
-import { signUpEditor } from './harness/editors';
-import { chooseForStop, planFrom, shareTrip } from './harness/planner';
-import { button, openAs, openTab, shown } from './harness/saving';
+import {
+  button,
+  chooseForStop,
+  expect,
+  openAs,
+  openTab,
+  planFrom,
+  saveTripByApi,
+  shareByApi,
+  shown,
+  signUpByApi,
+  signUpEditor,
+  test,
+} from './harness';
 
 test.use({ viewport: { width: 320, height: 568 }, reducedMotion: 'reduce' });
 
@@ -70,7 +80,10 @@ test('a guest’s screens pass axe and fit a narrow phone', async ({ page }) => 
 });
 
 test('a traveller’s screens pass axe and fit a narrow phone', async ({ page }) => {
-  const { id, owner } = await shareTrip(page, planFrom({ rome: ['colosseum pantheon', ''] }));
+  const owner = await signUpByApi(page.request);
+  const plan = planFrom({ rome: ['colosseum pantheon', ''] });
+  const { id } = await saveTripByApi(page.request, owner, plan);
+  await shareByApi(page.request, owner, id);
   await openAs(page, owner, `/app/itineraries/${id}`);
   await check(page.getByRole('switch', { name: 'Public' }));
   await button(page, 'Find a hotel in Rome').tap();

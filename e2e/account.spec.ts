@@ -1,22 +1,22 @@
 import {
-  expect,
-  newTraveller,
-  openSignedIn,
-  signInOnScreen,
-  signUpByApi,
-  signUpOnScreen,
-  test,
-} from './harness';
-import {
   button,
+  expect,
+  field,
+  newTraveller,
   openAs,
+  openSignedIn,
   openTab,
   removeStop,
   ROME_IN_3_DAYS,
   saveTripByApi,
   shown,
+  signInOnScreen,
+  signUpByApi,
+  signUpOnScreen,
   stopsOnServer,
-} from './harness/saving';
+  test,
+  tripsOnServer,
+} from './harness';
 
 test('acceptance 5: a guest’s Save shows sign-in, and then reaches the Dashboard', async ({
   page,
@@ -35,7 +35,7 @@ test('acceptance 5: a guest’s Save shows sign-in, and then reaches the Dashboa
   await openTab(page, 'Dashboard');
   await expect(button(page, /Rome in 3 days/)).toBeVisible();
   await expect(shown(page, /Saving|Waiting/)).toBeHidden();
-  const { items } = await (await request.get('/itineraries', { headers: account.headers })).json();
+  const items = await tripsOnServer(request, account);
   expect(items).toHaveLength(1);
   expect(await stopsOnServer(request, account, items[0].id)).not.toContain('rome-colosseum');
 });
@@ -57,12 +57,12 @@ test('sign-in names what is wrong and keeps what was typed', async ({ page }) =>
   await expect(shown(page, /Enter an e-mail address/)).toBeVisible();
   await expect(shown(page, 'Enter your password.')).toBeVisible();
 
-  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+  await field(page, 'E-mail').fill(email);
   await page.getByRole('textbox', { name: 'Password' }).fill(password);
   await button(page, 'Sign in').tap();
   await expect(shown(page, 'The e-mail address or the password is wrong.')).toBeVisible();
   await button(page, 'Create an account').tap();
-  await expect(page.getByRole('textbox', { name: 'E-mail' })).toHaveValue(email);
+  await expect(field(page, 'E-mail')).toHaveValue(email);
 });
 
 test('Profile changes the currency and the password, and deletes the account', async ({

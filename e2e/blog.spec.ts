@@ -1,6 +1,14 @@
-import { expect, test } from './harness';
-import { signUpEditor } from './harness/editors';
-import { button, openAs, saveTripByApi, shown } from './harness/saving';
+import {
+  button,
+  expect,
+  openAs,
+  romanHoliday,
+  saveTripByApi,
+  shareByApi,
+  shown,
+  signUpEditor,
+  test,
+} from './harness';
 
 const SCRIPT = '<script>alert("hi")</script>';
 
@@ -29,16 +37,11 @@ test('a title or post that holds <script> stays text everywhere', async ({
   const { headers } = editor;
   const data = { title: `</title>${SCRIPT}`, summary: SCRIPT, body: SCRIPT, publishedAt: 'now' };
   const post = await (await request.post('/editor/posts', { headers, data })).json();
-  const trip = await saveTripByApi(request, editor);
-  await request.put(`/itineraries/${trip.id}`, { headers, data: { ...trip, title: SCRIPT } });
-  const shared = await request.put(`/itineraries/${trip.id}/visibility`, {
-    headers,
-    data: { visibility: 'public' },
-  });
+  const trip = await saveTripByApi(request, editor, romanHoliday(SCRIPT));
+  const shareUrl = await shareByApi(request, editor, trip.id);
 
   await openAs(page, editor, '/app/');
   await expect(shown(page, SCRIPT)).toHaveCount(3);
-  const { shareUrl } = await shared.json();
   for (const path of ['/app/blog', '/app/explore?kind=user', '/app/dashboard', shareUrl]) {
     await page.goto(path);
     await expect(shown(page, SCRIPT).first()).toBeVisible();

@@ -1,41 +1,40 @@
 import { randomUUID } from 'node:crypto';
 import type { APIRequestContext, Page } from '@playwright/test';
-import { formatDate, toContent, type Booking } from '@trip-planner/rules';
+import { addDays, formatDate, type Booking } from '@trip-planner/rules';
 import {
+  button,
   cutNetwork,
   expect,
+  field,
+  MONDAY,
   openSignedIn,
+  pickDate,
+  planFrom,
+  ROME_IN_3_DAYS,
+  saveTripByApi,
+  shown,
   signUpByApi,
   signUpOnScreen,
   test,
+  toast,
+  TUESDAY,
+  WEDNESDAY,
   type TestAccount,
 } from './harness';
 
-// Past days cannot be booked, so trips are always in next year's May.
-const YEAR = new Date().getFullYear() + 1;
-const may = (day: number) => `${YEAR}-05-${String(day).padStart(2, '0')}`;
-const dayName = (day: number) => formatDate(may(day));
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 const bookingCards = (page: Page) => page.getByTestId('booking').filter({ visible: true });
 
-/** Three days in Rome from 10 May, with these stops on the 11th. */
+/** Three days in Rome from Monday, with these stops on Tuesday. */
 async function openWithTrip(
   page: Page,
   request: APIRequestContext,
-  names = ['colosseum'],
+  stops = 'colosseum',
   settings = {},
 ) {
   const account = await signUpByApi(request);
-  const stops = names.map(name => ({ id: randomUUID(), attractionId: `rome-${name}` }));
-  const days = [{ stops: [] }, { stops }, { stops: [] }];
-  const stays = [{ id: randomUUID(), cityId: 'rome', days }];
-  const plan = { title: 'Spring in Rome', startDate: may(10), stays, setAside: [], ...settings };
-  const data = { id: randomUUID(), ...toContent(plan) };
-  await expect(await request.post('/itineraries', { data, headers: account.headers })).toBeOK();
+  const trip = await saveTripByApi(request, account, planFrom({ rome: ['', stops, ''] }, settings));
   await openSignedIn(page, account);
-  return { account, trip: data };
+  return { account, trip };
 }
 
 async function startBuying(page: Page, itineraryId: string) {
@@ -57,17 +56,17 @@ test('acceptance 7: two tickets are paid and then confirmed on the Dashboard', a
   page,
   request,
 }) => {
-  const { account, trip } = await openWithTrip(page, request, ['colosseum'], { travellers: 1 });
+  const { account, trip } = await openWithTrip(page, request, 'colosseum', { travellers: 1 });
   await startBuying(page, trip.id);
   await button(page, 'Increase Tickets').tap();
   await expect(page.getByTestId('order-summary')).toContainText(
-    `2 × Entry ticket · ${dayName(11)}`,
+    `2 × Entry ticket · ${formatDate(TUESDAY)}`,
   );
 
-  await page.getByRole('textbox', { name: 'E-mail' }).fill('nobody');
+  await field(page, 'E-mail').fill('nobody');
   await button(page, 'Continue to payment').tap();
   await expect(shown(page, /Enter an e-mail address/)).toBeVisible();
-  await page.getByRole('textbox', { name: 'E-mail' }).fill(account.email);
+  await field(page, 'E-mail').fill(account.email);
   await payInFull(page);
   await button(page, 'Go to Dashboard').tap();
 
@@ -125,13 +124,8 @@ test('acceptance 9: the hotel nearest five clustered stops ranks first, and can 
   page,
   request,
 }) => {
-  const aroundNavona = [
-    'pantheon',
-    'piazza-navona',
-    'campo-de-fiori',
-    'san-luigi-dei-francesi',
-    'largo-di-torre-argentina',
-  ];
+  const aroundNavona =
+    'pantheon piazza-navona campo-de-fiori san-luigi-dei-francesi largo-di-torre-argentina';
   const budget = { budgetPerPerson: 60, currency: 'EUR' };
   const { trip } = await openWithTrip(page, request, aroundNavona, budget);
   await page.goto(`/app/itineraries/${trip.id}`);
@@ -141,16 +135,16 @@ test('acceptance 9: the hotel nearest five clustered stops ranks first, and can 
   const first = page.getByTestId('hotel').first();
   await expect(first).toContainText('Sample Hotel Centro Storico');
   await first.tap();
-  await expect(button(page, /^Check-out/)).toContainText(dayName(13));
+  await expect(button(page, /^Check-out/)).toContainText(formatDate(addDays(MONDAY, 3)));
   await button(page, /^Check-out/).tap();
-  await page.getByTestId(`react-native-paper-dates-day-${YEAR}-4-12`).tap();
+  await pickDate(page, WEDNESDAY);
   await button(page, 'Go to checkout').tap();
   await expect(page.getByTestId('order-summary')).toContainText(/1 × Double room.*2 nights/);
   await payInFull(page);
 
   await button(page, 'View trip').tap();
   await expect(bookingCards(page)).toHaveText([/Sample Hotel Centro Storico.*Confirmed/]);
-  await page.getByRole('button', { name: 'Edit', exact: true }).tap();
+  await button(page, 'Edit').tap();
   await expect(page.getByLabel('Your hotel')).toBeVisible();
 });
 
@@ -160,7 +154,7 @@ test('case 17: a EUR 18 ticket reads NOK 207, and Checkout names the currency ch
 }) => {
   const rates = { base: 'EUR', date: '2027-03-01', rates: { EUR: 1, NOK: 11.5 } };
   await page.route('**/rates', route => route.fulfill({ json: rates }));
-  const { account, trip } = await openWithTrip(page, request, ['colosseum'], { travellers: 1 });
+  const { account, trip } = await openWithTrip(page, request, 'colosseum', { travellers: 1 });
   await request.patch('/me', { data: { currency: 'NOK' }, headers: account.headers });
 
   await page.goto(`/app/itineraries/${trip.id}`);
@@ -180,7 +174,7 @@ test('case 3 and case 20: tickets stay as booked while the plan moves', async ({
 }) => {
   const { account, trip } = await openWithTrip(page, request);
   const { headers } = account;
-  const order = { type: 'ticket', refId: 'rome-colosseum:entry', quantity: 2, date: may(11) };
+  const order = { type: 'ticket', refId: 'rome-colosseum:entry', quantity: 2, date: TUESDAY };
   const contact = { name: account.displayName, email: account.email };
   const id = randomUUID();
   await request.post('/bookings', {
@@ -190,14 +184,14 @@ test('case 3 and case 20: tickets stay as booked while the plan moves', async ({
   await request.post(`/bookings/${id}/pay`, { headers, data: { card: 'approve' } });
   await request.put(`/itineraries/${trip.id}`, {
     headers,
-    data: { ...trip, version: 1, startDate: may(9) },
+    data: { ...trip, startDate: addDays(MONDAY, -1) },
   });
   const stop = page.getByTestId('place-row').filter({ visible: true, hasText: 'Colosseum' });
 
   await page.goto(`/app/itineraries/${trip.id}`);
-  await expect(shown(page, `the stop now falls on ${dayName(10)}`)).toBeVisible();
+  await expect(shown(page, `the stop now falls on ${formatDate(MONDAY)}`)).toBeVisible();
   await button(page, 'Fix in the planner').tap();
-  await button(page, `Move it to ${dayName(11)}`).tap();
+  await button(page, `Move it to ${formatDate(TUESDAY)}`).tap();
   await expect(shown(page, 'the stop now falls on')).toHaveCount(0);
 
   await stop.getByTestId('place-name').tap();
@@ -208,11 +202,13 @@ test('case 3 and case 20: tickets stay as booked while the plan moves', async ({
   await button(page, 'Back').tap();
   await expect(page.getByRole('radio', { name: 'guided tour' })).toBeVisible();
   await button(page, 'Back').tap();
-  await expect(stop).toContainText(new RegExp(`Entry ticket.*guided tour · ${dayName(11)}`));
+  await expect(stop).toContainText(
+    new RegExp(`Entry ticket.*guided tour · ${formatDate(TUESDAY)}`),
+  );
 
   await stop.getByRole('button', { name: 'Options for Colosseum' }).tap();
-  await page.getByRole('button', { name: 'Remove', exact: true }).tap();
-  await expect(page.getByTestId('toast')).toContainText('is kept, but the stop is not in the plan');
+  await button(page, 'Remove').tap();
+  await expect(toast(page)).toContainText('is kept, but the stop is not in the plan');
   await page.goto('/app/dashboard');
   await expect(bookingCards(page)).toHaveText([/tour.*Confirmed/, /Entry ticket.*Confirmed/]);
 });
@@ -240,10 +236,8 @@ test('a guest signs in and saves a trip to book, and the booking outlives the tr
 test('tickets for a ready-made trip are booked on a copy of it', async ({ page, request }) => {
   const account = await signUpByApi(request);
   await openSignedIn(page, account);
-  const found = await request.get('/explore?kind=curated&q=Rome in 3 days');
-  const { id } = (await found.json()).items[0];
 
-  await startBuying(page, id);
+  await startBuying(page, ROME_IN_3_DAYS);
   await expect(shown(page, 'Or make “Rome in 3 days” your own')).toBeVisible();
   await button(page, 'Save as a new trip').tap();
   await payInFull(page);
@@ -252,5 +246,5 @@ test('tickets for a ready-made trip are booked on a copy of it', async ({ page, 
   const copy = await request.get(`/itineraries/${booking?.itineraryId}`, {
     headers: account.headers,
   });
-  expect(await copy.json()).toMatchObject({ sourceItineraryId: id, days: 3 });
+  expect(await copy.json()).toMatchObject({ sourceItineraryId: ROME_IN_3_DAYS, days: 3 });
 });

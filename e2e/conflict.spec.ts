@@ -1,5 +1,15 @@
-import { expect, signUpByApi, test } from './harness';
-import { button, openAs, removeStop, saveTripByApi, shown, stopsOnServer } from './harness/saving';
+import {
+  button,
+  expect,
+  openAs,
+  removeStop,
+  saveTripByApi,
+  shown,
+  signUpByApi,
+  stopsOnServer,
+  test,
+  tripsOnServer,
+} from './harness';
 
 /** Removes the Pantheon in the planner, and saves only after `elsewhere` has run. */
 async function saveTooLate(page, request, elsewhere) {
@@ -9,8 +19,7 @@ async function saveTooLate(page, request, elsewhere) {
   await removeStop(page, 'Pantheon');
   await elsewhere(`/itineraries/${trip.id}`, trip, account);
   await button(page, 'Save').tap();
-  const listTrips = async () =>
-    (await (await request.get('/itineraries', { headers: account.headers })).json()).items;
+  const listTrips = () => tripsOnServer(request, account);
   return { listTrips, stops: (id = trip.id) => stopsOnServer(request, account, id) };
 }
 

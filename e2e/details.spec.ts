@@ -1,22 +1,38 @@
-import { randomUUID } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import AxeBuilder from '@axe-core/playwright';
 import sharp from 'sharp';
-import { toContent } from '@trip-planner/rules';
-import { centreOf, cutNetwork, expect, Finger, openSignedIn, signUpByApi, test } from './harness';
+import { addDays, formatDate } from '@trip-planner/rules';
+import {
+  button,
+  centreOf,
+  cutNetwork,
+  expect,
+  field,
+  Finger,
+  MONDAY,
+  openSignedIn,
+  planFrom,
+  ROME_IN_3_DAYS,
+  saveTripByApi,
+  signUpByApi,
+  test,
+  toast,
+  TUESDAY,
+  WEDNESDAY,
+} from './harness';
 
-const READY_MADE_ROME = '/app/itineraries/b1832713-b310-439f-b221-b775d6d94e1f';
+const READY_MADE_ROME = `/app/itineraries/${ROME_IN_3_DAYS}`;
 const NINE_TO_SEVEN = [[540, 1140]];
 
 const details = page => page.getByTestId('attraction-detail').last();
 const status = page => details(page).getByTestId('place-status');
-const button = (scope, name) => scope.getByRole('button', { name, exact: true }).last();
 const row = (page, name) =>
   page.getByTestId('place-name').getByText(name, { exact: true }).filter({ visible: true });
 
 function weekly(hoursOn) {
   const weeks = [Array.from({ length: 7 }, (_, weekday) => hoursOn(weekday))];
-  return { weeks, seasons: [{ from: '2027-01-01', week: 0 }], exceptions: {}, until: '2028-12-31' };
+  const until = addDays(MONDAY, 365);
+  return { weeks, seasons: [{ from: '2027-01-01', week: 0 }], exceptions: {}, until };
 }
 
 /** Serves Rome with fixed hours, which the server would work out from today, and a changed Pantheon. */
@@ -32,28 +48,16 @@ async function servePantheon(page, changes) {
   });
 }
 
-/** Signs in with a saved trip that visits the Pantheon on Tuesday 4 May 2027. */
+/** Signs in with a saved trip that visits the Pantheon on a Tuesday. */
 async function signInWithTrip(page) {
   const account = await signUpByApi(page.request);
-  const day = (...ids) => ({
-    stops: ids.map(attractionId => ({ id: randomUUID(), attractionId })),
-  });
-  const stays = [
-    {
-      id: randomUUID(),
-      cityId: 'rome',
-      days: [day('rome-pantheon', 'rome-trevi-fountain'), day('rome-colosseum')],
-    },
-  ];
-  const data = {
-    id: randomUUID(),
-    ...toContent({ title: 'Roman spring', startDate: '2027-05-04', stays, setAside: [] }),
-  };
-  await expect(
-    await page.request.post('/itineraries', { data, headers: account.headers }),
-  ).toBeOK();
+  const plan = planFrom(
+    { rome: ['pantheon trevi-fountain', 'colosseum'] },
+    { title: 'Roman autumn', startDate: TUESDAY },
+  );
+  const { id } = await saveTripByApi(page.request, account, plan);
   await openSignedIn(page, account);
-  return data.id;
+  return id;
 }
 
 test('a link shows everything about a place, and leads on to its neighbours', async ({
@@ -82,7 +86,7 @@ test('a link shows everything about a place, and leads on to its neighbours', as
   await expect(screen.getByText(/^\d+ \w{3} – \d+ \w{3}$/).first()).toBeVisible();
 
   await screen.getByRole('button', { name: /Copy address/ }).tap();
-  await expect(page.getByTestId('toast')).toHaveText('Address copied');
+  await expect(toast(page)).toHaveText('Address copied');
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
     'Piazza del Colosseo, Rome',
   );
@@ -231,12 +235,16 @@ test('from the planner it leads with the visit, and fixes, notes, removes, adds 
   await button(page, 'Edit').tap();
   await expect(page).toHaveURL(/\/edit\b/);
   await row(page, 'Pantheon').tap();
-  await expect(status(page)).toContainText(/Tue 4 May, 09:00 – .*Closed on Tuesdays/);
+  await expect(status(page)).toContainText(
+    new RegExp(`${formatDate(TUESDAY)}, 09:00 – .*Closed on Tuesdays`),
+  );
   await button(details(page), 'Move to Wednesday').tap();
-  await expect(status(page)).toContainText(/Wed 5 May.*Open until 19:00/);
+  await expect(status(page)).toContainText(
+    new RegExp(`${formatDate(WEDNESDAY)}.*Open until 19:00`),
+  );
 
   await button(page, 'Note, length and time').tap();
-  await page.getByRole('textbox', { name: 'Note' }).fill('See the oculus');
+  await field(page, 'Note').fill('See the oculus');
   await button(page, 'Done').tap();
   await expect(status(page)).toContainText('See the oculus');
 
@@ -245,7 +253,7 @@ test('from the planner it leads with the visit, and fixes, notes, removes, adds 
   await expect(status(page)).toContainText('See the oculus');
   await button(details(page), 'Remove').tap();
   await button(page, 'Add to Day 2').tap();
-  await expect(status(page)).toContainText('Wed 5 May');
+  await expect(status(page)).toContainText(formatDate(WEDNESDAY));
 
   await button(details(page), 'Move').tap();
   await page
@@ -263,13 +271,13 @@ test('a place opened from a link can be added to a chosen day of a saved trip', 
   await button(page, 'Add to a trip').tap();
   await page
     .getByRole('dialog')
-    .getByRole('button', { name: /Roman spring/ })
+    .getByRole('button', { name: /Roman autumn/ })
     .tap();
   await button(page, 'Choose a day').tap();
   await page.getByRole('dialog').getByRole('button', { name: /Day 2/ }).tap();
   await expect(page).toHaveURL(`/app/itineraries/${id}/edit`);
   await row(page, 'Piazza Navona').tap();
-  await expect(status(page)).toContainText('Wed 5 May');
+  await expect(status(page)).toContainText(formatDate(WEDNESDAY));
 });
 
 test('photos swipe and open full screen with their credits, and artwork stands in for them', async ({

@@ -1,11 +1,18 @@
 import type { Page } from '@playwright/test';
 import { samplePhoto } from '../backend/test/support/sample-photo';
-import { expect, signUpByApi, test, type TestAccount } from './harness';
-import { signUpEditor } from './harness/editors';
-import { button, openAs, openTab, shown } from './harness/saving';
-
-const chip = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+import {
+  button,
+  chip,
+  expect,
+  field,
+  openAs,
+  openTab,
+  shown,
+  signUpByApi,
+  signUpEditor,
+  test,
+  type TestAccount,
+} from './harness';
 
 async function uploadPhoto(page: Page) {
   const chooser = page.waitForEvent('filechooser');

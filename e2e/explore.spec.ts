@@ -1,19 +1,31 @@
-import { cutNetwork, expect, restoreNetwork, signUpByApi, test } from './harness';
-import { button, openAs, openTab, saveTripByApi, shown } from './harness/saving';
+import {
+  button,
+  chip,
+  cutNetwork,
+  expect,
+  openAs,
+  openTab,
+  restoreNetwork,
+  romanHoliday,
+  saveTripByApi,
+  shareByApi,
+  shown,
+  signUpByApi,
+  test,
+} from './harness';
 
 test('a trip found by words, country and interest is copied to my trips', async ({
   page,
   request,
 }) => {
-  const chip = (name: string) => page.getByRole('checkbox', { name, exact: true });
   await openAs(page, await signUpByApi(request), '/app/explore');
   await page.getByLabel('Search a city, country or trip').fill('atlantis');
   await button(page, 'Show all trips').tap();
   await expect(button(page, /^Rome in 3 days/)).toBeVisible();
 
   await button(page, 'Country').tap();
-  await chip('Japan').tap();
-  await chip('Food').tap();
+  await chip(page, 'Japan').tap();
+  await chip(page, 'Food').tap();
   await expect(button(page, /^Tokyo in 4 days/)).toBeVisible();
   await expect(button(page, /^Rome in 3 days/)).toBeHidden();
   await page.getByLabel('Search a city, country or trip').fill('KYOTO');
@@ -30,12 +42,9 @@ test('a trip found by words, country and interest is copied to my trips', async 
 
 test('community trips go on past the first page', async ({ page, request }) => {
   const author = await signUpByApi(request);
-  const { headers } = author;
   for (let number = 1; number <= 31; number++) {
-    const trip = await saveTripByApi(request, author);
-    const path = `/itineraries/${trip.id}`;
-    await request.put(path, { headers, data: { ...trip, title: `Stroll ${number}.` } });
-    await request.put(`${path}/visibility`, { headers, data: { visibility: 'public' } });
+    const trip = await saveTripByApi(request, author, romanHoliday(`Stroll ${number}.`));
+    await shareByApi(request, author, trip.id);
   }
   await page.goto('/app/');
   await button(page, 'See all: From the community').tap();
@@ -46,7 +55,7 @@ test('community trips go on past the first page', async ({ page, request }) => {
       .scrollIntoViewIfNeeded();
     await expect(button(page, /^Stroll 1\./)).toBeVisible({ timeout: 200 });
   }).toPass({ intervals: [50] });
-  await request.delete('/me', { headers });
+  await request.delete('/me', { headers: author.headers });
 });
 
 test('offline, Explore says so and then comes back by itself', async ({ page }) => {

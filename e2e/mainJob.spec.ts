@@ -1,6 +1,23 @@
-import { dragTo, expect, signUpOnScreen, swipe, test } from './harness';
-import { handleOf, stopsOn, toast } from './harness/planner';
-import { button, openTab, ROME_IN_3_DAYS, shown } from './harness/saving';
+import {
+  button,
+  cutNetwork,
+  dragTo,
+  expect,
+  handleOf,
+  openAs,
+  openTab,
+  planFrom,
+  ROME_IN_3_DAYS,
+  saveTripByApi,
+  shareByApi,
+  shown,
+  signUpByApi,
+  signUpOnScreen,
+  stopsOn,
+  swipe,
+  test,
+  toast,
+} from './harness';
 
 test('the main job: a ready-made trip is changed, saved and found again after a restart', async ({
   page,
@@ -20,7 +37,7 @@ test('the main job: a ready-made trip is changed, saved and found again after a 
   await page.getByLabel('Search attractions').fill('maggiore');
   await button(page, 'Add Santa Maria Maggiore').tap();
   await button(page, 'Done').tap();
-  await swipe(stopsOn(page, 1).nth(1), { x: -170 });
+  await swipe(stopsOn(page, 1).getByText('Palatine Hill'), { x: -170 });
   await expect(toast(page)).toContainText('Removed Palatine Hill');
   const [first, second, third, ...rest] = await stopsOn(page, 1).allTextContents();
   await dragTo(handleOf(page, third).first(), handleOf(page, first));
@@ -42,7 +59,6 @@ test('the main job: a ready-made trip is changed, saved and found again after a 
 
 test('acceptance 3: the third attraction, dragged to the top, is first after reopening', async ({
   page,
-  openOtherPhone,
 }) => {
   await page.goto(`/app/itineraries/${ROME_IN_3_DAYS}`);
   await button(page, 'Edit').tap();
@@ -54,17 +70,36 @@ test('acceptance 3: the third attraction, dragged to the top, is first after reo
   expect(order.slice(0, 3)).toEqual(['Roman Forum', 'Colosseum', 'Palatine Hill']);
   await page.reload();
   await expect(stopsOn(page, 1)).toHaveText(order);
+});
 
-  await test.step('case 9: the share view and a copy have the same order', async () => {
-    await page.getByRole('switch', { name: 'Public' }).tap();
-    await expect(page.getByRole('switch', { name: 'Public' })).toBeEnabled();
-    const stranger = await openOtherPhone();
-    await stranger.goto(page.url());
-    await expect(stopsOn(stranger, 1)).toHaveText(order);
-    await button(stranger, 'Edit').tap();
-    await expect(handleOf(stranger, 'Roman Forum')).toBeVisible();
-    await expect(stopsOn(stranger, 1)).toHaveText(order);
-  });
+test('case 9: a new order is the same in the planner, Detail, the share view, a copy and offline', async ({
+  page,
+  request,
+  openOtherPhone,
+}) => {
+  const owner = await signUpByApi(request);
+  const plan = planFrom({ rome: ['pantheon trevi-fountain spanish-steps'] });
+  const { id } = await saveTripByApi(request, owner, plan);
+  const order = ['Spanish Steps', 'Pantheon', 'Trevi Fountain'];
+  await openAs(page, owner, `/app/itineraries/${id}/edit`);
+  await dragTo(handleOf(page, 'Spanish Steps'), handleOf(page, 'Pantheon'));
+  await expect(stopsOn(page, 1)).toHaveText(order);
+  await button(page, 'Save').tap();
+  await expect(button(page, 'Duplicate')).toBeVisible();
+  await expect(shown(page, /^Saved$/)).toBeVisible();
+  await expect(stopsOn(page, 1)).toHaveText(order);
+
+  const stranger = await openOtherPhone();
+  await stranger.goto(await shareByApi(request, owner, id));
+  await expect(stopsOn(stranger, 1)).toHaveText(order);
+  await button(stranger, 'Edit').tap();
+  await expect(handleOf(stranger, 'Spanish Steps')).toBeVisible();
+  await expect(stopsOn(stranger, 1)).toHaveText(order);
+
+  await cutNetwork(page);
+  await page.reload();
+  await expect(button(page, 'Edit offline')).toBeVisible();
+  await expect(stopsOn(page, 1)).toHaveText(order);
 });
 
 test('acceptance 6: editing a copy leaves the ready-made trip unchanged', async ({ page }) => {

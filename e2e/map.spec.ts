@@ -1,17 +1,28 @@
-import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
-import { centreOf, cutNetwork, expect, Finger, openSignedIn, signUpByApi, test } from './harness';
+import {
+  button,
+  centreOf,
+  cutNetwork,
+  expect,
+  field,
+  longPress,
+  openSignedIn,
+  openTab,
+  planFrom,
+  ROME_IN_3_DAYS,
+  saveTripByApi,
+  signUpByApi,
+  test,
+} from './harness';
 
-const ROME_IN_3_DAYS = 'b1832713-b310-439f-b221-b775d6d94e1f';
 const PLANNER = `/app/itineraries/${ROME_IN_3_DAYS}/edit`;
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const stopPins = (page: Page) => button(page, /^Stop \d on the map/);
 const scaleBar = (page: Page) => page.getByRole('img', { name: /^Scale bar/ });
 
-async function openPlanner(page: Page) {
+async function openRome(page: Page) {
   await page.goto(PLANNER);
   await expect(button(page, 'Stop 1 on the map: Colosseum')).toBeVisible();
 }
@@ -27,12 +38,12 @@ async function tapFreePin(page: Page, name: RegExp) {
       })
       ?.getAttribute('aria-label'),
   );
-  await page.getByRole('button', { name: label!, exact: true }).first().tap();
+  await button(page, label!).first().tap();
   return label!;
 }
 
 test('a pin previews its stop, which can be opened and removed', async ({ page }) => {
-  await openPlanner(page);
+  await openRome(page);
   const preview = page.getByTestId('pin-preview');
   await button(page, 'Stop 1 on the map: Colosseum').tap();
   await expect(preview).toContainText('Colosseum');
@@ -49,13 +60,11 @@ test('a pin previews its stop, which can be opened and removed', async ({ page }
 });
 
 test('a long press adds a stop of one’s own, and a pin its attraction', async ({ page }) => {
-  await openPlanner(page);
+  await openRome(page);
   await page.getByLabel(/^Show Day 2/).tap();
-  await button(page, 'Stop 1 on the map: Vatican Museums').tap({ trial: true });
-  const finger = await Finger.press(page, { x: 24, y: 150 });
-  await finger.hold(800);
-  await finger.lift();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Picnic');
+  await button(page, 'Stop 1 on the map: Vatican Museums and Sistine Chapel').tap({ trial: true });
+  await longPress(page, { x: 24, y: 150 });
+  await field(page, 'Name').fill('Picnic');
   await button(page, 'Add stop').tap();
   await expect(button(page, /^Stop \d on the map: Picnic/)).toBeVisible();
 
@@ -66,11 +75,11 @@ test('a long press adds a stop of one’s own, and a pin its attraction', async 
     .getByRole('button', { name: `Add ${name}` })
     .tap();
   await expect(page.getByLabel(`Drag ${name}`)).toBeAttached();
-  await expect(page.getByRole('button', { name: label, exact: true })).toHaveCount(0);
+  await expect(button(page, label)).toHaveCount(0);
 });
 
 test('the map follows the day, and a cluster opens on a tap', async ({ page }) => {
-  await openPlanner(page);
+  await openRome(page);
   await page.getByLabel(/^Show Day 3/).tap();
   await expect(button(page, 'Stop 1 on the map: Borghese Gallery')).toBeVisible();
   for (const pin of await stopPins(page).all()) {
@@ -86,7 +95,7 @@ test('the map follows the day, and a cluster opens on a tap', async ({ page }) =
 
 test('denied, the location centres the city; allowed, the traveller', async ({ page, context }) => {
   await context.grantPermissions([]);
-  await openPlanner(page);
+  await openRome(page);
   const colosseum = button(page, 'Stop 1 on the map: Colosseum');
   const before = await centreOf(colosseum);
   await button(page, 'Show my location').tap();
@@ -120,16 +129,11 @@ test('a saved trip’s street pack is fetched ahead and shows offline', async ({
     await expect(backend.command('map', 'import', file)).rejects.toThrow('was not imported');
 
     const account = await signUpByApi(request);
-    const stops = [{ id: randomUUID(), attractionId: 'rome-pantheon', dayIndex: 0, order: 0 }];
-    const cities = [{ id: randomUUID(), cityId: 'rome', order: 0, nights: 1, stops }];
-    const data = {
-      id: randomUUID(),
-      title: 'Streets trip',
-      startDate: '2027-05-03',
-      days: 1,
-      cities,
-    };
-    await expect(await request.post('/itineraries', { data, headers: account.headers })).toBeOK();
+    await saveTripByApi(
+      request,
+      account,
+      planFrom({ rome: ['pantheon'] }, { title: 'Streets trip' }),
+    );
     const downloads = ['/map/streets/rome', '/cities/rome/attractions', '/cities'].map(url =>
       page.waitForResponse(`**${url}`).then(reply => reply.finished()),
     );
@@ -137,7 +141,7 @@ test('a saved trip’s street pack is fetched ahead and shows offline', async ({
     await Promise.all(downloads);
 
     await cutNetwork(page);
-    await page.getByRole('tab', { name: 'Dashboard' }).tap();
+    await openTab(page, 'Dashboard');
     await page.getByText('Streets trip').tap();
     await button(page, /^Edit/).tap();
     await expect(page.getByTestId('planner-map').getByText('© Test Survey')).toBeVisible();

@@ -1,14 +1,17 @@
-import { expect, signInOnScreen, signUpByApi, test } from './harness';
 import {
   button,
+  expect,
   openAs,
   openTab,
   removeStop,
   saveTripByApi,
   SESSION_KEY,
   shown,
+  signInOnScreen,
+  signUpByApi,
   stopsOnServer,
-} from './harness/saving';
+  test,
+} from './harness';
 
 // The browser is really offline here, so the page itself must come from the service worker.
 test.use({ serviceWorkers: 'allow' });

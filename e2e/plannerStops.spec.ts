@@ -1,14 +1,23 @@
-import { centreOf, dragTo, expect, Finger, signUpOnScreen, swipe, test } from './harness';
 import {
+  button,
+  centreOf,
+  chip,
   chooseForStop,
+  dragTo,
+  expect,
+  field,
+  Finger,
   handleOf,
   openPlanner,
   planFrom,
   raiseSheet,
+  shown,
+  signUpOnScreen,
   stopsOn,
+  swipe,
+  test,
   toast,
-} from './harness/planner';
-import { button, shown } from './harness/saving';
+} from './harness';
 
 const [A, B, C, D, E] = [
   'Pantheon',
@@ -29,7 +38,7 @@ test('case 5: a swipe or the menu removes, and each gesture is one named undo st
     planFrom({ rome: ['pantheon trevi-fountain spanish-steps piazza-navona'] }),
   );
   await chooseForStop(page, B, 'Note, length and time');
-  await page.getByRole('textbox', { name: 'Note' }).fill('Bring a coin');
+  await field(page, 'Note').fill('Bring a coin');
   await button(page, 'Close').tap();
   await swipe(stopsOn(page, 1).nth(1), { x: -40 });
   await expect(stopsOn(page, 1)).toHaveText([A, B, C, D]);
@@ -132,7 +141,7 @@ test('case 8: Add forgives the search, says where a place fits, and keeps the or
   await page.getByRole('checkbox', { name: 'Free' }).tap();
   await expect(panel.getByText(/€/)).toHaveCount(0);
 
-  await page.getByRole('checkbox', { name: 'Day 2, Tue', exact: true }).tap();
+  await chip(page, 'Day 2, Tue').tap();
   await button(page, /A stop of your own/).tap();
   await button(page, 'Lunch').tap();
   await button(page, 'Add stop').tap();

@@ -1,9 +1,6 @@
 import type { Page } from '@playwright/test';
-import { cutNetwork, expect, restoreNetwork, test } from './harness';
+import { button, chip, cutNetwork, expect, field, pickDate, restoreNetwork, test } from './harness';
 
-const chip = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name });
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const begin = (page: Page) => button(page, 'Begin your journey').tap();
 
 async function answer(page: Page, days: string, budget: string, interests = ['Beaches', 'Food']) {
@@ -68,7 +65,7 @@ test('the days and the end date keep each other true', async ({ page }) => {
   await page.goto('/app/preferences');
   await field(page, 'Days').fill('10');
   await button(page, 'End date: Wed 12 May 2027').tap();
-  await page.getByTestId('react-native-paper-dates-day-2027-4-6').tap();
+  await pickDate(page, '2027-05-06');
   await expect(field(page, 'Days')).toHaveValue('4');
 });
 

@@ -1,5 +1,4 @@
-import { expect, signUpByApi, test } from './harness';
-import { button, openAs, saveTripByApi, shown } from './harness/saving';
+import { button, expect, openAs, saveTripByApi, shown, signUpByApi, test } from './harness';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 

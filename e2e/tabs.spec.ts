@@ -1,5 +1,14 @@
-import { expect, signUpByApi, test } from './harness';
-import { button, openAs, removeStop, saveTripByApi, shown, stopsOnServer } from './harness/saving';
+import {
+  button,
+  expect,
+  openAs,
+  removeStop,
+  saveTripByApi,
+  shown,
+  signUpByApi,
+  stopsOnServer,
+  test,
+} from './harness';
 
 test('two tabs take turns at one trip, and the edits of both are saved', async ({
   page,

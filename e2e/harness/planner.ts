@@ -1,53 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { expect, type Locator, type Page } from '@playwright/test';
-import { addDays, toContent, weekdayOf, type Plan } from '@trip-planner/rules';
-import { signUpByApi, type TestAccount } from './accounts';
-import { button } from './saving';
-
-const midSeptember = `${new Date().getFullYear() + 1}-09-13`;
-/** A Monday that is always ahead, and far from any holiday. */
-export const MONDAY = addDays(midSeptember, -weekdayOf(midSeptember));
-
-/** Days by city. A day lists attraction ids without their city: "pantheon trevi-fountain". */
-export type TripOutline = Record<string, string[]>;
-
-export function planFrom(outline: TripOutline, startDate = MONDAY): Plan {
-  const stays = Object.entries(outline).map(([cityId, days]) => ({
-    id: randomUUID(),
-    cityId,
-    days: days.map(day => ({
-      stops: (day.match(/\S+/g) ?? []).map(name => ({
-        id: randomUUID(),
-        attractionId: `${cityId}-${name}`,
-      })),
-    })),
-  }));
-  return { title: 'A trip to edit', startDate, stays, setAside: [] };
-}
-
-export interface SharedTrip {
-  id: string;
-  shareToken: string;
-  owner: TestAccount;
-}
-
-export async function shareTrip(page: Page, plan: Plan): Promise<SharedTrip> {
-  const owner = await signUpByApi(page.request);
-  const { headers } = owner;
-  const id = randomUUID();
-  await expect(
-    await page.request.post('/itineraries', { headers, data: { id, ...toContent(plan) } }),
-  ).toBeOK();
-  const reply = await page.request.put(`/itineraries/${id}/visibility`, {
-    headers,
-    data: { visibility: 'public' },
-  });
-  return { id, owner, shareToken: (await reply.json()).shareToken };
-}
+import type { Plan } from '@trip-planner/rules';
+import { button } from './controls';
+import { shareAsStranger } from './trips';
 
 /** The quickest way into the planner with a given plan: a guest's copy of a shared trip. */
 export async function openPlanner(page: Page, plan: Plan): Promise<void> {
-  await page.goto(`/app/share/${(await shareTrip(page, plan)).shareToken}`);
+  await page.goto(await shareAsStranger(page.request, plan));
   await button(page, 'Edit').tap();
   await expect(page.getByTestId('set-aside')).toBeVisible();
 }
@@ -62,17 +20,18 @@ export function handleOf(page: Page, name: string): Locator {
   return page.getByLabel(`Drag ${name}`, { exact: true });
 }
 
-export function toast(page: Page): Locator {
-  return page.getByTestId('toast');
-}
-
 export async function chooseForStop(
   page: Page,
   name: string,
   option: string | RegExp,
 ): Promise<void> {
   await button(page, `Options for ${name}`).tap();
-  await page.getByRole('dialog').getByRole('button', { name: option, exact: true }).tap();
+  await button(page.getByRole('dialog'), option).tap();
+}
+
+export async function removeStop(page: Page, name: string): Promise<void> {
+  await chooseForStop(page, name, 'Remove');
+  await expect(handleOf(page, name)).toBeHidden();
 }
 
 export async function raiseSheet(page: Page): Promise<void> {

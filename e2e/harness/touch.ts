@@ -1,6 +1,6 @@
 import type { CDPSession, Locator, Page } from '@playwright/test';
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
@@ -81,8 +81,8 @@ export async function swipe(element: Locator, { x = 0, y = 0 }: Partial<Point>):
   await finger.lift();
 }
 
-export async function longPress(element: Locator): Promise<void> {
-  const finger = await Finger.press(element.page(), await touchPointOf(element));
+export async function longPress(page: Page, at: Point): Promise<void> {
+  const finger = await Finger.press(page, at);
   await finger.hold(LONG_PRESS_MS);
   await finger.lift();
 }
