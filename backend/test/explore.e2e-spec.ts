@@ -4,9 +4,8 @@ import { readBundledTrips } from '../src/catalog';
 import { BundledTripsService } from '../src/itineraries/bundled-trips.service';
 import { READY_MADE_PAGE_SIZE } from '../src/itineraries/explore/explore.service';
 import { startTestApp, type Account, type TestApp } from './support/test-app';
-import { createTrip, listedIds, publishTrip, ROME_IN_3_DAYS, setVisibility } from './support/trips';
+import { createTrip, EDITOR_TRIPS, listedIds, publishTrip, ROME_IN_3_DAYS, setVisibility } from './support/trips';
 
-const EDITOR_PATH = '/editor/itineraries';
 
 let server: TestApp;
 let editor: Account;
@@ -29,7 +28,7 @@ it('takes a filter with no value as no filter', async () => {
   expect(await explore({ kind: '', country: '', interest: '', q: '' })).toEqual(await explore());
 });
 
-describe.each(['/itineraries', EDITOR_PATH])('searching trips published through %s', path => {
+describe.each(['/itineraries', EDITOR_TRIPS])('searching trips published through %s', path => {
   let id: string;
   beforeAll(async () => {
     const cities = [
@@ -119,11 +118,11 @@ it('pages through ready-made trips and then travellers’, newest first, each on
 
 describe('an editor’s ready-made trip', () => {
   it('is seen by editors alone until it is published, and has no date or owner', async () => {
-    const trip = await createTrip(editor, {}, EDITOR_PATH);
+    const trip = await createTrip(editor, {}, EDITOR_TRIPS);
     expect(trip).toMatchObject({ kind: 'curated', ownerId: null, startDate: null });
     const colleague = await server.signUpEditor();
     await colleague.get(`/itineraries/${trip.id}`).expect(200, trip);
-    expect(await listedIds(colleague, EDITOR_PATH)).toContain(trip.id);
+    expect(await listedIds(colleague, EDITOR_TRIPS)).toContain(trip.id);
     expect(await listedIds(editor, '/itineraries')).toEqual([]);
     await (await server.signUp()).get(`/itineraries/${trip.id}`).expect(404);
     expect(await explore()).not.toContain(trip.id);
@@ -140,10 +139,10 @@ describe('an editor’s ready-made trip', () => {
       bundle.slice(0, 4).map(async ({ id }) => (await editor.get(`/itineraries/${id}`)).body),
     );
     await editor
-      .put(`${EDITOR_PATH}/${edited.id}`)
+      .put(`${EDITOR_TRIPS}/${edited.id}`)
       .send({ ...edited, title: 'Edited' })
       .expect(200);
-    await editor.delete(`${EDITOR_PATH}/${deleted.id}`).expect(204);
+    await editor.delete(`${EDITOR_TRIPS}/${deleted.id}`).expect(204);
     await setVisibility(editor, unpublished, 'private');
 
     const added = { id: randomUUID(), plan: bundle[0].plan };

@@ -14,6 +14,7 @@ import { LIMITS, type Photo } from '@trip-planner/rules';
 import type { Response } from 'express';
 import { EditorsOnly, Public } from '../common/access';
 import { ApiError } from '../common/api-error';
+import { KEEP_FOR_EVER } from '../common/caching';
 import { PhotoDto, PhotoUploadDto } from './dto/media.dto';
 import { MediaService } from './media.service';
 import { PhotoStore } from './photo.store';
@@ -39,7 +40,7 @@ export class MediaController {
     if (!bytes) {
       throw ApiError.notFound('There is no such photo.');
     }
-    response.type('jpeg').set('Cache-Control', 'public, max-age=31536000, immutable').send(bytes);
+    response.type('jpeg').set('Cache-Control', KEEP_FOR_EVER).send(bytes);
   }
 
   @EditorsOnly()

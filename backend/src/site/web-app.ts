@@ -3,6 +3,7 @@ import compression from 'compression';
 import type { NextFunction, Request, Response } from 'express';
 import { join, sep } from 'node:path';
 import { ApiError } from '../common/api-error';
+import { KEEP_FOR_EVER } from '../common/caching';
 
 /** Serves the phone app's browser build at /app/. Any path that is not a file is one of its screens. */
 export function serveWebApp(app: NestExpressApplication, folder: string): void {
@@ -13,7 +14,7 @@ export function serveWebApp(app: NestExpressApplication, folder: string): void {
     setHeaders: (response: Response, file: string) =>
       response.setHeader(
         'Cache-Control',
-        file.startsWith(fingerprinted) ? 'public, max-age=31536000, immutable' : 'no-cache',
+        file.startsWith(fingerprinted) ? KEEP_FOR_EVER : 'no-cache',
       ),
   });
   app.use('/app', (request: Request, response: Response, next: NextFunction) => {

@@ -3,7 +3,7 @@ import { book, roomOrder, ticketOrder } from './bookings';
 import { PASSWORD } from './callers';
 import type { Cast, RouteEntry, Sample } from './routes';
 import { PHOTO_FIELDS, samplePhoto, uploadSamplePhoto } from './sample-photo';
-import { createTrip, publishTrip, romeTrip } from './trips';
+import { createTrip, EDITOR_TRIPS, publishTrip, romeTrip } from './trips';
 import { randomUUID } from 'node:crypto';
 
 // Statuses for a guest, a stranger, an editor and the owner of the thing that the call names.
@@ -91,7 +91,6 @@ const aboutPost =
     body,
   });
 
-const EDITOR_TRIPS = '/editor/itineraries';
 
 /** Every route, who may call it, and a good call to it. A route that is not here fails the tests. */
 export const ROUTE_TABLE: RouteEntry[] = [

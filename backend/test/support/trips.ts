@@ -2,6 +2,7 @@ import type { Itinerary } from '@trip-planner/rules';
 import { randomUUID } from 'node:crypto';
 import type { Caller } from './callers';
 
+export const EDITOR_TRIPS = '/editor/itineraries';
 export const ROME_IN_3_DAYS = 'b1832713-b310-439f-b221-b775d6d94e1f';
 
 /** A request for two days in Rome, with the Pantheon and the Trevi Fountain on the first. */
@@ -27,7 +28,7 @@ export async function createTrip(caller: Caller, changes: object = {}, path = '/
 }
 
 export async function setVisibility(caller: Caller, trip: Itinerary, visibility: string) {
-  const path = trip.kind === 'curated' ? '/editor/itineraries' : '/itineraries';
+  const path = trip.kind === 'curated' ? EDITOR_TRIPS : '/itineraries';
   const reply = await caller.put(`${path}/${trip.id}/visibility`).send({ visibility }).expect(200);
   return reply.body as Itinerary;
 }

@@ -1,12 +1,13 @@
 import type { Catalog } from '../catalog';
 import { tripSettingsSchema, type TripSettings } from '../contract';
-import { samePlan, withoutUnset } from './content';
+import { samePlan } from './content';
 import { applyDayEdit } from './dayEdits';
 import type { Edit, EditResult } from './edit';
 import type { Plan } from './plan';
 import { applied, refuse } from './results';
 import { applyStayEdit } from './stayEdits';
 import { applyStopEdit } from './stopEdits';
+import { withoutUnset } from './values';
 
 function changeTrip(plan: Plan, changes: Partial<TripSettings>): EditResult {
   const checked = tripSettingsSchema.safeParse({ ...plan, ...changes });

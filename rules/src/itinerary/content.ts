@@ -1,16 +1,6 @@
 import type { ItineraryContent, Stop, TripSettings } from '../contract';
 import { daysOf, emptyDays, type Day, type Plan } from './plan';
-
-/** Drops unset fields, so that equal plans are equal as JSON too. */
-export function withoutUnset<Value extends object>(value: Value): Value {
-  const kept: Partial<Value> = {};
-  for (const key in value) {
-    if (value[key] !== undefined) {
-      kept[key] = value[key];
-    }
-  }
-  return kept as Value;
-}
+import { sameValue, withoutUnset } from './values';
 
 function settingsOf(source: TripSettings): TripSettings {
   const { title, summary, startDate, travellers, style, budgetPerPerson, currency, interests } =
@@ -90,14 +80,3 @@ export function samePlan(a: Plan, b: Plan): boolean {
   return a === b || sameValue(a, b);
 }
 
-/** Equality of JSON values, whatever the order of their keys. Shared parts are not walked. */
-function sameValue(a: unknown, b: unknown): boolean {
-  if (a === b) {
-    return true;
-  }
-  if (typeof a !== 'object' || typeof b !== 'object' || !a || !b) {
-    return false;
-  }
-  const [first, second] = [a, b] as [Record<string, unknown>, Record<string, unknown>];
-  return Object.keys({ ...first, ...second }).every(key => sameValue(first[key], second[key]));
-}

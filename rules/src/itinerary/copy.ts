@@ -1,6 +1,6 @@
 import { LIMITS, type TripSettings } from '../contract';
-import { withoutUnset } from './content';
 import { DEFAULT_STYLE, DEFAULT_TRAVELLERS, type Plan } from './plan';
+import { withoutUnset } from './values';
 
 /** What a new copy takes from the traveller's last preferences. */
 export type TravellerDefaults = Pick<

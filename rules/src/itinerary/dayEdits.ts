@@ -1,8 +1,8 @@
 import { dayDetailsSchema } from '../contract';
-import { withoutUnset } from './content';
 import type { DayEdit, EditResult } from './edit';
 import { daysOf, type Plan, type PlanDay } from './plan';
 import { applied, NO_SUCH_DAY, refuse, withDay } from './results';
+import { withoutUnset } from './values';
 
 function reorder(plan: Plan, { day, dayIndex }: PlanDay, stopIds: readonly string[]): EditResult {
   const stops = [...new Set(stopIds)].flatMap(id => day.stops.filter(stop => stop.id === id));

@@ -8,3 +8,4 @@ export * from './limits';
 export * from './plan';
 export * from './publicShape';
 export * from './ruleBreak';
+export { withoutUnset } from './values';

@@ -1,5 +1,5 @@
 import type { Itinerary } from '../contract';
-import { withoutUnset } from './content';
+import { withoutUnset } from './values';
 
 /**
  * What anyone but the owner may see. It is an allow-list, so a new field stays private until it is

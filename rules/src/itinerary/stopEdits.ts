@@ -1,11 +1,11 @@
 import type { Catalog } from '../catalog';
 import { stopSchema, type Stop } from '../contract';
-import { withoutUnset } from './content';
 import type { EditResult, Refusal, StopEdit } from './edit';
 import { minutesOf, nearestDayWithRoom, passedLimit } from './limits';
 import { daysOf, findStop, stopMinutes, stopName, type Plan, type StopPlace } from './plan';
 import { applied, inserted, NO_SUCH_DAY, refuse, withDay } from './results';
 import { misplacedStop } from './ruleBreak';
+import { withoutUnset } from './values';
 
 function without(plan: Plan, { stop, dayIndex }: StopPlace): Plan {
   const others = <Item extends Stop>(stops: Item[]): Item[] =>
