@@ -4,8 +4,14 @@ import { readBundledTrips } from '../src/catalog';
 import { BundledTripsService } from '../src/itineraries/bundled-trips.service';
 import { READY_MADE_PAGE_SIZE } from '../src/itineraries/explore/explore.service';
 import { startTestApp, type Account, type TestApp } from './support/test-app';
-import { createTrip, EDITOR_TRIPS, listedIds, publishTrip, ROME_IN_3_DAYS, setVisibility } from './support/trips';
-
+import {
+  createTrip,
+  EDITOR_TRIPS,
+  listedIds,
+  publishTrip,
+  ROME_IN_3_DAYS,
+  setVisibility,
+} from './support/trips';
 
 let server: TestApp;
 let editor: Account;

@@ -91,7 +91,6 @@ const aboutPost =
     body,
   });
 
-
 /** Every route, who may call it, and a good call to it. A route that is not here fails the tests. */
 export const ROUTE_TABLE: RouteEntry[] = [
   ['GET /', everyone(302), () => ({})],

@@ -79,4 +79,3 @@ export function toContent(plan: Plan): ItineraryContent {
 export function samePlan(a: Plan, b: Plan): boolean {
   return a === b || sameValue(a, b);
 }
-
