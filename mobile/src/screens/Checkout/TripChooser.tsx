@@ -1,4 +1,12 @@
-import { addDays, adoptPlan, formatTripDates, type City, type Plan } from '@trip-planner/rules';
+import {
+  addDays,
+  adoptPlan,
+  canHoldTickets,
+  dayTripTo,
+  formatTripDates,
+  type City,
+  type Plan,
+} from '@trip-planner/rules';
 import { useState, type ReactElement } from 'react';
 import { useMyItineraries } from '../../api/itineraries';
 import { outlineOf } from '../../components/trip/tripOutline';
@@ -16,15 +24,6 @@ interface TripChooserProps {
   onChoose: (itineraryId: string) => void;
 }
 
-function dayTripTo(city: City, attractionId: string): Plan {
-  return {
-    title: `A day in ${city.name}`,
-    startDate: null,
-    stays: [{ id: newId(), cityId: city.id, days: [{ stops: [{ id: newId(), attractionId }] }] }],
-    setAside: [],
-  };
-}
-
 /** Finds the tickets a trip: a saved one, a draft, or one made here. */
 export function TripChooser({
   order,
@@ -40,15 +39,17 @@ export function TripChooser({
   const drafts = useDrafts()
     .filter(draft => draft.isNew && draft.kind === 'user')
     .map(({ id, history }) => ({ id, ...outlineOf(history.plan) }));
-  const trips = [...drafts, ...(saved.data ?? [])].flatMap(trip =>
-    trip.cityIds.includes(city.id) && trip.startDate && addDays(trip.startDate, trip.days) > today
-      ? { id: trip.id, title: trip.title, dates: formatTripDates(trip.startDate, trip.days) }
-      : [],
+  const trips = [...drafts, ...(saved.data ?? [])].filter(trip =>
+    canHoldTickets(trip, city.id, today),
   );
 
   function saveNewTrip(): void {
     const id = newId();
-    const plan = adoptPlan(source ?? dayTripTo(city, order.attractionId), startDate, defaults);
+    const plan = adoptPlan(
+      source ?? dayTripTo(city, order.attractionId, newId),
+      startDate,
+      defaults,
+    );
     store.create({ id, plan, sourceItineraryId: source && order.itineraryId });
     store.save(id);
     onChoose(id);
@@ -60,13 +61,13 @@ export function TripChooser({
         Which trip are these tickets for?
       </Text>
       <Section label={`Your trips to ${city.name}`}>
-        {trips.map(({ id, title, dates }) => (
+        {trips.map(trip => (
           <ActionRow
-            key={id}
+            key={trip.id}
             icon="map-outline"
-            label={title}
-            detail={dates}
-            onPress={() => onChoose(id)}
+            label={trip.title}
+            detail={formatTripDates(trip.startDate, trip.days)}
+            onPress={() => onChoose(trip.id)}
           />
         ))}
         {!saved.data && <LoadState query={saved} online rows={1} />}
