@@ -1,7 +1,7 @@
 import { countOf, formatTripDates, type City } from '@trip-planner/rules';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space } from '../../theme';
+import { isTextLarge, radius, space } from '../../theme';
 import { CityPicture } from '../place/CityPicture';
 import { Card, Text } from '../ui';
 import type { TripOutline } from './tripOutline';
@@ -32,18 +32,22 @@ export function TripCard({
     countOf(trip.stopCount, 'stop'),
     trip.authorName && `by ${trip.authorName}`,
   ];
-  const poster = layout === 'poster';
+  // Large text needs the card's whole width, so the picture goes above it.
+  const poster = layout === 'poster' || isTextLarge();
+  const lines = isTextLarge() ? undefined : 2;
   return (
-    <Card onPress={onPress} style={poster ? styles.poster : styles.row}>
+    <Card
+      onPress={onPress}
+      style={[poster ? styles.poster : styles.row, layout === 'poster' && styles.inStrip]}>
       <CityPicture
         cityId={trip.cityIds[0] ?? ''}
         style={poster ? styles.posterPicture : styles.rowPicture}
       />
       <View style={poster ? styles.posterWords : styles.rowWords}>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={lines}>
           {trip.title}
         </Text>
-        <Text variant="caption" color="body" numberOfLines={2}>
+        <Text variant="caption" color="body" numberOfLines={lines}>
           {route.join(' → ')}
         </Text>
         <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
@@ -54,7 +58,8 @@ export function TripCard({
 }
 
 const styles = StyleSheet.create({
-  poster: { width: POSTER_WIDTH, padding: space.xs, borderRadius: radius.sheet },
+  inStrip: { width: POSTER_WIDTH },
+  poster: { padding: space.xs, borderRadius: radius.sheet },
   posterPicture: { height: 156, borderRadius: radius.sheet - 6 },
   posterWords: { gap: space.xxs, padding: space.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.sm },

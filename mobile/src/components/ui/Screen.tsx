@@ -104,8 +104,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    padding: space.xl,
-    paddingBottom: space.lg,
+    paddingHorizontal: space.xl,
+    paddingTop: space.lg,
+    paddingBottom: space.md,
   },
   pushedHeading: {
     paddingLeft: space.sm,
@@ -113,7 +114,7 @@ const styles = StyleSheet.create({
     paddingTop: space.md,
     paddingBottom: space.md,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, minHeight: size.touch, justifyContent: 'center' },
   body: { flex: 1 },
   sheet: {
     overflow: 'hidden',

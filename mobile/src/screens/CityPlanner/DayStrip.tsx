@@ -10,7 +10,7 @@ import { Fragment, memo, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip, Icon, Text, Touchable } from '../../components/ui';
 import type { PlanEditor } from '../../editing/usePlanEditor';
-import { size, space } from '../../theme';
+import { size, space, textGrowth, TextGrowthContext } from '../../theme';
 import { usePlannerTools } from './plannerContext';
 
 const LEAD_IN = 150;
@@ -58,48 +58,50 @@ export function DayStrip({ editor: { plan, days }, dayInView }: DayStripProps): 
   }, [dayInView]);
 
   return (
-    <ScrollView
-      ref={scroller}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}>
-      <View ref={line} collapsable={false} style={styles.line}>
-        {plan.stays.map(stay => (
-          <Fragment key={stay.id}>
-            <Touchable onPress={() => openSheet({ type: 'cities' })} style={styles.city}>
-              <View>
-                <Text variant="small">{cityName(stay.cityId, catalog)}</Text>
-                <Text variant="caption">{countOf(stay.days.length, 'night')}</Text>
-              </View>
-              <Icon name="chevron-down-outline" size={14} color="muted" />
-            </Touchable>
-            {days
-              .filter(day => day.stayId === stay.id)
-              .map(({ dayIndex, date, warningCount }) => (
-                <View
-                  key={dayIndex}
-                  collapsable={false}
-                  ref={view => {
-                    chips.current[dayIndex] = view;
-                  }}>
-                  <DayChip
-                    dayIndex={dayIndex}
-                    date={date}
-                    warned={warningCount > 0}
-                    selected={dayIndex === dayInView}
-                  />
+    <TextGrowthContext value={textGrowth.bar}>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}>
+        <View ref={line} collapsable={false} style={styles.line}>
+          {plan.stays.map(stay => (
+            <Fragment key={stay.id}>
+              <Touchable onPress={() => openSheet({ type: 'cities' })} style={styles.city}>
+                <View>
+                  <Text variant="small">{cityName(stay.cityId, catalog)}</Text>
+                  <Text variant="caption">{countOf(stay.days.length, 'night')}</Text>
                 </View>
-              ))}
-          </Fragment>
-        ))}
-        <Chip
-          icon="add-outline"
-          label="City"
-          accessibilityLabel="Add a city"
-          onPress={() => openSheet({ type: 'addCity' })}
-        />
-      </View>
-    </ScrollView>
+                <Icon name="chevron-down-outline" size={14} color="muted" />
+              </Touchable>
+              {days
+                .filter(day => day.stayId === stay.id)
+                .map(({ dayIndex, date, warningCount }) => (
+                  <View
+                    key={dayIndex}
+                    collapsable={false}
+                    ref={view => {
+                      chips.current[dayIndex] = view;
+                    }}>
+                    <DayChip
+                      dayIndex={dayIndex}
+                      date={date}
+                      warned={warningCount > 0}
+                      selected={dayIndex === dayInView}
+                    />
+                  </View>
+                ))}
+            </Fragment>
+          ))}
+          <Chip
+            icon="add-outline"
+            label="City"
+            accessibilityLabel="Add a city"
+            onPress={() => openSheet({ type: 'addCity' })}
+          />
+        </View>
+      </ScrollView>
+    </TextGrowthContext>
   );
 }
 

@@ -9,7 +9,7 @@ import {
   stopName,
 } from '@trip-planner/rules';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { PlaceRow } from '../../components/trip/PlaceRow';
 import { Button, Text } from '../../components/ui';
 import type { PlanEditor } from '../../editing/usePlanEditor';
@@ -47,6 +47,7 @@ export function PinPreview({
     formatDuration(stopMinutes(stop, catalog)),
     attraction && describePrice(attraction, money.currency, money.rates),
   ];
+  const open = (): void => (place ? tools.openStop(stop) : tools.openAttraction(selectedId));
   const act = (): void => {
     onDone();
     if (place) {
@@ -57,10 +58,7 @@ export function PinPreview({
   };
   return (
     <ScrollView testID="pin-preview" contentContainerStyle={styles.preview}>
-      <PlaceRow
-        name={stopName(stop, catalog)}
-        attraction={attraction}
-        onPress={() => (place ? tools.openStop(stop) : tools.openAttraction(selectedId))}>
+      <PlaceRow name={stopName(stop, catalog)} attraction={attraction} onPress={open}>
         {attraction && date ? (
           <Text variant="caption" color="body">
             {`${formatDate(date)}: ${describeDayHours(hoursOn(attraction.openingTable, date), clockFormat)}`}
@@ -73,17 +71,32 @@ export function PinPreview({
           </Text>
         ) : null}
       </PlaceRow>
-      <Button
-        variant={place ? 'danger' : 'primary'}
-        icon={place ? 'trash-outline' : 'add-outline'}
-        label={place ? 'Remove' : 'Add'}
-        accessibilityLabel={`${place ? 'Remove' : 'Add'} ${stopName(stop, catalog)}`}
-        onPress={act}
-      />
+      <View style={styles.buttons}>
+        {attraction && (
+          <Button
+            compact
+            variant="secondary"
+            label="Details"
+            onPress={open}
+            style={styles.button}
+          />
+        )}
+        <Button
+          compact
+          style={styles.button}
+          variant={place ? 'danger' : 'primary'}
+          icon={place ? 'trash-outline' : 'add-outline'}
+          label={place ? 'Remove' : 'Add'}
+          accessibilityLabel={`${place ? 'Remove' : 'Add'} ${stopName(stop, catalog)}`}
+          onPress={act}
+        />
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   preview: { gap: space.md, paddingHorizontal: space.lg },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1 },
 });

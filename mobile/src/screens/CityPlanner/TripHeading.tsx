@@ -16,10 +16,12 @@ export function TripHeading(): ReactElement | null {
     return null;
   }
   const { plan, days } = latest();
+  // A fresh copy opens on suggested dates, and asks for the real ones without blocking the way.
+  const asksForDates = draft.isNew && Boolean(draft.sourceItineraryId) && !draft.edited;
   const facts = plan.startDate
     ? [
         formatTripDates(plan.startDate, days.length),
-        countOf(plan.travellers ?? DEFAULT_TRAVELLERS, 'traveller'),
+        !asksForDates && countOf(plan.travellers ?? DEFAULT_TRAVELLERS, 'traveller'),
       ]
     : [countOf(days.length, 'day')];
   return (
@@ -37,7 +39,15 @@ export function TripHeading(): ReactElement | null {
           <SaveStatus status={draft.status} />
         </View>
       </View>
-      <Text variant="caption">{facts.join(' · ')}</Text>
+      <Text variant="caption">
+        {facts.filter(Boolean).join(' · ')}
+        {asksForDates && (
+          <Text variant="caption" color="accent">
+            {' '}
+            · Choose your dates
+          </Text>
+        )}
+      </Text>
       <RunningTotal plan={plan} days={days} money={money} />
     </Touchable>
   );

@@ -1,7 +1,10 @@
+import { formatDate } from '@trip-planner/rules';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { failureMessage } from '../../api/client';
-import { CurrencyField, showToast } from '../../components/ui';
+import { CurrencyField, showToast, Text } from '../../components/ui';
 import { useAccount, useMoney, useTravellerDefaults } from '../../context';
+import { space } from '../../theme';
 
 export function CurrencySetting(): ReactElement {
   const { user, changeProfile } = useAccount();
@@ -20,11 +23,22 @@ export function CurrencySetting(): ReactElement {
   }
 
   return (
-    <CurrencyField
-      label="Default currency"
-      value={currency}
-      currencies={Object.keys(rates?.rates ?? {})}
-      onChange={choose}
-    />
+    <View style={styles.setting}>
+      <CurrencyField
+        label="Default currency"
+        value={currency}
+        currencies={Object.keys(rates?.rates ?? {})}
+        onChange={choose}
+      />
+      {rates && (
+        <Text variant="caption">
+          Prices are converted at the rates of {formatDate(rates.date, 'd MMM yyyy')}.
+        </Text>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  setting: { gap: space.sm },
+});
