@@ -3,6 +3,7 @@ import {
   countOf,
   dayNumber,
   daysOf,
+  findStop,
   type Applied,
   type Edit,
   type Plan,
@@ -24,6 +25,9 @@ export function offerInstead(plan: Plan, edit: Edit, { dayWithRoom }: Refusal): 
       label: `Use ${dayNumber(dayWithRoom).toLowerCase()}`,
       edit: { ...edit, dayIndex: dayWithRoom, position: undefined },
     };
+  }
+  if (edit.type === 'moveStop' && findStop(plan, edit.stopId)?.dayIndex === null) {
+    return null;
   }
   const cityId = daysOf(plan)[edit.dayIndex]?.stay.cityId ?? '';
   return {

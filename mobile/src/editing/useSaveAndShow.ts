@@ -1,5 +1,5 @@
 import { CommonActions, useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { hideToast } from '../components/ui';
 import { useAccount, useDraftStore } from '../context';
 import { useStackNavigation } from '../navigation/useStackNavigation';
@@ -51,14 +51,18 @@ export function useSaveAndShow(): (draftId: string) => void {
   const signedIn = useAccount().user !== null;
   const focused = useIsFocused();
   const showTrip = useShowTrip();
-  const [awaitingSignIn, setAwaitingSignIn] = useState<string | null>(null);
+  const awaitingSignIn = useRef<string | null>(null);
 
+  // Back from sign-in. A guest who turned back carries on here, with the save still queued.
   useEffect(() => {
-    if (awaitingSignIn && signedIn && focused) {
-      setAwaitingSignIn(null);
-      showTrip(awaitingSignIn);
+    const draftId = awaitingSignIn.current;
+    if (focused && draftId) {
+      awaitingSignIn.current = null;
+      if (signedIn) {
+        showTrip(draftId);
+      }
     }
-  }, [awaitingSignIn, signedIn, focused, showTrip]);
+  }, [signedIn, focused, showTrip]);
 
   return useCallback(
     draftId => {
@@ -69,7 +73,7 @@ export function useSaveAndShow(): (draftId: string) => void {
       } else if (signedIn) {
         showTrip(draftId);
       } else {
-        setAwaitingSignIn(draftId);
+        awaitingSignIn.current = draftId;
         navigation.navigate('SignIn');
       }
     },

@@ -6,7 +6,7 @@ import {
   type Edit,
   type Plan,
 } from '@trip-planner/rules';
-import { useDraftStore, useMoney, useTravellerDefaults } from '../context';
+import { useAccount, useDraftStore, useMoney, useTravellerDefaults } from '../context';
 import { newId } from '../lib/newId';
 import { useStackNavigation } from '../navigation/useStackNavigation';
 import { planActions } from './planActions';
@@ -25,6 +25,7 @@ export function useStartEditing(): StartEditing {
   const store = useDraftStore();
   const navigation = useStackNavigation();
   const [defaults] = useTravellerDefaults();
+  const { user } = useAccount();
   const { currency } = useMoney();
 
   function adopt({ plan, scheduler }: TripView): Plan {
@@ -60,7 +61,8 @@ export function useStartEditing(): StartEditing {
     // Going back and tapping Edit again carries on, rather than leaving the first copy behind.
     const begun = store
       .list()
-      .find(draft => draft.isNew && draft.kind === 'user' && draft.sourceItineraryId === view.id);
+      .filter(draft => draft.isNew && draft.kind === 'user' && !(user && draft.pendingPlan))
+      .find(draft => draft.sourceItineraryId === view.id);
     return begun?.id ?? copy(view);
   }
 

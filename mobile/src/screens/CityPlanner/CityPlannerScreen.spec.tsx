@@ -74,6 +74,8 @@ it('gives a screen reader all that dragging does', async () => {
   await doByScreenReader(1, 'Trevi Fountain', 'earlier');
   await doByScreenReader(1, 'Colosseum', 'later');
   expect(namesOn(1)).toEqual(['Trevi Fountain', 'Colosseum', 'Pantheon']);
+  await doByScreenReader(1, 'Pantheon', 'dayBefore');
+  expect(screen.getByText('It cannot move any further that way.')).toBeOnTheScreen();
   await doByScreenReader(2, 'Pantheon', 'dayBefore');
   await doByScreenReader(2, 'Colosseum', 'setAside');
   expect(namesOn(1)).toHaveLength(4);

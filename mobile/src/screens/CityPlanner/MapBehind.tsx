@@ -1,8 +1,11 @@
-import type { TimedDay } from '@trip-planner/rules';
+import { distanceMeters, type TimedDay } from '@trip-planner/rules';
 import { memo, type ReactElement } from 'react';
+import { showToast } from '../../components/ui';
 import { usePlannerTools } from './plannerContext';
 import { PlannerMap } from './PlannerMap';
 import type { PlannerLayout } from './usePlannerLayout';
+
+const DAY_TRIP_METERS = 100_000;
 
 interface MapBehindProps {
   days: readonly TimedDay[];
@@ -35,7 +38,11 @@ export const MapBehind = memo(function MapBehindView({
       onPressStop={onSelect}
       onPressAttraction={onSelect}
       onPressEmpty={() => onSelect(null)}
-      onLongPress={point => openSheet({ type: 'ownStop', cityId, dayIndex, point })}
+      onLongPress={point =>
+        distanceMeters(city, point) <= DAY_TRIP_METERS
+          ? openSheet({ type: 'ownStop', cityId, dayIndex, point })
+          : showToast({ message: `That is too far from ${city.name} for a stop on this day.` })
+      }
       onPressCity={stayId => {
         showStay(stayId);
         onLeaveWholeTrip();

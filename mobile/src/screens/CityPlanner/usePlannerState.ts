@@ -27,6 +27,13 @@ export interface PlannerState {
   select: (id: string | null) => void;
 }
 
+/** Undo can take away the stop or the day that a panel is about. */
+function stillApplies(panel: Panel, { plan, days, scheduler }: TimedPlan): boolean {
+  return panel.type === 'preview'
+    ? Boolean(scheduler.catalog.attraction(panel.id) ?? findStop(plan, panel.id))
+    : (panel.dayIndex ?? 0) < days.length;
+}
+
 /** Everything about the planner that is not the plan, and so is outside undo. */
 export function usePlannerState(editor: PlanEditor): PlannerState {
   const navigation = useStackNavigation();
@@ -116,5 +123,13 @@ export function usePlannerState(editor: PlanEditor): PlannerState {
     );
     return () => clearTimeout(timer);
   }, [settleListeners, dayInView, editor.days]);
-  return { ...commands, dayInView, setDayInView, wanted, sheet, panel, selectedId };
+  return {
+    ...commands,
+    dayInView,
+    setDayInView,
+    wanted,
+    sheet,
+    panel: panel && stillApplies(panel, editor) ? panel : null,
+    selectedId,
+  };
 }

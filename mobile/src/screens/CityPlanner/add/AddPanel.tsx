@@ -23,7 +23,9 @@ export function AddPanel({ editor, cityId, initialDay }: AddPanelProps): ReactEl
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<Category>();
   const [freeOnly, setFreeOnly] = useState(false);
-  const [dayIndex, setDayIndex] = useState(initialDay);
+  const [chosenDay, setDayIndex] = useState(initialDay);
+  const days = daysInCity(editor.days, cityId);
+  const dayIndex = days.find(day => day.dayIndex === chosenDay)?.dayIndex;
   // What was planned when the panel opened goes last. Rows then stay put as more is added.
   const [planned] = useState(
     () =>
@@ -51,7 +53,6 @@ export function AddPanel({ editor, cityId, initialDay }: AddPanelProps): ReactEl
     () => outlooksFor({ plan, scheduler }, dayIndex),
     [plan, scheduler, dayIndex],
   );
-  const days = daysInCity(editor.days, cityId);
 
   return (
     <View testID="add-panel" style={styles.panel}>

@@ -1,25 +1,38 @@
 import { findStop, placeStop, type Edit, type StopPlace } from '@trip-planner/rules';
 import type { AccessibilityActionInfo } from 'react-native';
+import { showToast } from '../../../components/ui';
 import type { TimedPlan } from '../../../editing/usePlanEditor';
 import type { PlannerTools } from '../plannerContext';
 
 interface StopAction extends AccessibilityActionInfo {
-  toEdit(place: StopPlace, timed: TimedPlan): Edit;
+  /** Null where there is nowhere to go. */
+  toEdit(place: StopPlace, timed: TimedPlan): Edit | null;
+}
+
+/** A stop that is set aside has no neighbours, so any move puts it where it fits best. */
+function moving(
+  step: (place: StopPlace, dayIndex: number, timed: TimedPlan) => Edit | null,
+): StopAction['toEdit'] {
+  return (place, timed) =>
+    place.dayIndex === null
+      ? placeStop(timed.plan, place.stop, place.cityId, timed.scheduler).edit
+      : step(place, place.dayIndex, timed);
 }
 
 function withinDay(step: number): StopAction['toEdit'] {
-  return ({ stop, dayIndex, position, cityId }, { plan, scheduler }) =>
-    dayIndex === null
-      ? placeStop(plan, stop, cityId, scheduler).edit
-      : { type: 'moveStop', stopId: stop.id, dayIndex, position: Math.max(0, position + step) };
+  return moving(({ stop, position }, dayIndex, { days }) =>
+    days[dayIndex]?.steps[position + step]
+      ? { type: 'moveStop', stopId: stop.id, dayIndex, position: position + step }
+      : null,
+  );
 }
 
 function acrossDays(step: number): StopAction['toEdit'] {
-  return ({ stop, dayIndex }) => ({
-    type: 'moveStop',
-    stopId: stop.id,
-    dayIndex: (dayIndex ?? 0) + step,
-  });
+  return moving(({ stop, cityId }, dayIndex, { days }) =>
+    days[dayIndex + step]?.cityId === cityId
+      ? { type: 'moveStop', stopId: stop.id, dayIndex: dayIndex + step }
+      : null,
+  );
 }
 
 /** What a screen reader offers in place of dragging and swiping. */
@@ -48,7 +61,12 @@ export function runStopAction(
   const timed = latest();
   const place = findStop(timed.plan, stopId);
   const edit = place && STOP_ACTIONS.find(action => action.name === name)?.toEdit(place, timed);
-  if (edit) {
-    actions.apply(edit, edit.type === 'moveStop' ? `Moved to day ${edit.dayIndex + 1}` : undefined);
+  if (edit?.type === 'moveStop') {
+    const where = edit.position === undefined ? 'the end' : `stop ${edit.position + 1}`;
+    actions.apply(edit, `Moved to ${where} of day ${edit.dayIndex + 1}`);
+  } else if (edit) {
+    actions.apply(edit);
+  } else {
+    showToast({ message: 'It cannot move any further that way.' });
   }
 }

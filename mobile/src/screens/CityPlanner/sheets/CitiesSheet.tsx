@@ -22,7 +22,7 @@ interface StayCardProps {
 
 function StayCard({ plan, stay, position }: StayCardProps): ReactElement {
   const { actions, catalog } = usePlannerTools();
-  const [wished, setWished] = useState<number | null>(null);
+  const [wishedChange, setWishedChange] = useState(0);
   const stayId = stay.id;
   const name = cityName(stay.cityId, catalog);
   const nights = stay.days.length;
@@ -51,7 +51,7 @@ function StayCard({ plan, stay, position }: StayCardProps): ReactElement {
   const wish = (wanted: number): unknown =>
     alone || wanted < 1
       ? actions.apply({ type: 'setNights', stayId, nights: wanted })
-      : setWished(wanted);
+      : setWishedChange(wanted - nights);
   const moveBy = (step: number): unknown =>
     actions.apply({ type: 'moveCity', stayId, position: position + step });
 
@@ -88,18 +88,20 @@ function StayCard({ plan, stay, position }: StayCardProps): ReactElement {
         format={count => countOf(count, 'night')}
         onChange={wish}
       />
-      {wished !== null && (
+      {wishedChange !== 0 && (
         <>
           <Text variant="caption" color="body">
-            {wished > nights ? 'Where does the extra night come from?' : 'Where does the night go?'}
+            {wishedChange > 0
+              ? 'Where does the extra night come from?'
+              : 'Where does the night go?'}
           </Text>
           <ChipRow>
-            {waysTo(wished).map(([label, edit], at) => (
+            {waysTo(nights + wishedChange).map(([label, edit], at) => (
               <Chip
                 key={at}
                 label={label}
                 onPress={() => {
-                  setWished(null);
+                  setWishedChange(0);
                   actions.apply(edit);
                 }}
               />

@@ -40,15 +40,18 @@ export function OwnStopSheet({
     const own = { name: name.trim(), ...(point && { point }) };
     setTried(true);
     if (own.name) {
-      const { edit, slot } = placeStop(
-        plan,
-        { id: newId(), own, visitMinutes },
-        cityId,
-        scheduler,
-        dayIndex,
-      );
+      const stop = { id: newId(), own, visitMinutes };
+      const { edit, slot } = placeStop(plan, stop, cityId, scheduler, dayIndex);
       onClose();
-      actions.apply(edit, slot ? `Added ${own.name}: ${describeSlot(slot, catalog)}` : undefined);
+      // With no room it is set aside, so that its name and point are not lost.
+      if (slot) {
+        actions.apply(edit, `Added ${own.name}: ${describeSlot(slot, catalog)}`);
+      } else {
+        actions.apply(
+          { type: 'addAside', stop, cityId },
+          `There is no room for ${own.name} then, so it is in Set aside`,
+        );
+      }
     }
   };
 

@@ -32,11 +32,12 @@ export function ReplaceSheet({
     [plan, stop, scheduler],
   );
   const name = stopName(stop, catalog);
+  const lost = [stop.note && 'note', stop.fixedTime && 'fixed time'].filter(Boolean).join(' and ');
   const choose = (attraction: Attraction): void => {
     onClose();
     actions.apply(
       { type: 'replaceStop', stopId: stop.id, stop: { id: newId(), attractionId: attraction.id } },
-      `Replaced ${name} with ${attraction.name}`,
+      `Replaced ${name} with ${attraction.name}${lost && `. Its ${lost} went with it`}`,
     );
   };
   return (
