@@ -534,6 +534,7 @@ attractions:
     price: 1080
     hours: '10:00-19:00'
     stepFree: partial
+    website: https://kingpowermahanakhon.co.th
     description: >-
       This tower looks as if a spiral of blocks had been pulled out of it, and its open roof, 314
       metres up, is the highest public viewpoint in Bangkok. You can shuffle out in cloth

@@ -379,6 +379,7 @@ attractions:
     price: 10
     hours: 'May-Oct Mo-Su 07:00-18:00'
     stepFree: none
+    website: https://www.samaria.gr
     description: >-
       This walk of sixteen kilometres drops from the Omalos plateau, at about 1,230 metres, through
       cypress forest and an abandoned village to the Libyan Sea. Near the end the cliffs close to a

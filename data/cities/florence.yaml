@@ -244,6 +244,7 @@ attractions:
     price: 18
     hours: 'Mo-We,Fr-Su 09:00-19:00; Th 09:00-14:00; Dec 25 off'
     stepFree: partial
+    website: https://cultura.comune.fi.it
     description: >-
       The battlemented town hall was begun in 1299, and the mayor still works here. Cosimo I de'
       Medici made it his home and had Vasari cover the inside with paintings in his praise, above

@@ -327,6 +327,7 @@ attractions:
     price: 150000
     hours: '15:00-21:00'
     stepFree: partial
+    website: https://nhahatmuaroithanglong.vn
     description: >-
       Rice farmers of the Red River delta invented this art in their flooded fields. Puppeteers
       stand waist-deep behind a screen, working lacquered dragons, fishermen and buffaloes on long

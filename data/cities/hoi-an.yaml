@@ -448,6 +448,7 @@ attractions:
     price: 150000
     hours: '06:00-17:00'
     stepFree: partial
+    website: https://disanvanhoamyson.vn
     description: >-
       The kings of Champa raised Hindu temples in this forested valley from the 4th century to the
       13th, in red brick fitted so closely that the joints hardly show. American bombing in 1969

@@ -115,6 +115,7 @@ attractions:
     price: 1950
     hours: 'Mo-Su 09:00-18:30,19:30-22:00'
     stepFree: partial
+    website: https://yerebatan.com
     description: >-
       A stair beside the tram line drops into a sixth-century reservoir the size of a cathedral.
       Its brick vaults rest on 336 columns, many salvaged from older buildings, and walkways run

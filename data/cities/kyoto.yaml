@@ -414,6 +414,7 @@ attractions:
     price: 600
     hours: 'Mar-Nov 08:00-17:00; Dec-Feb 08:30-16:30'
     stepFree: partial
+    website: https://www.ryoanji.jp
     description: >-
       Fifteen rocks sit in a rectangle of raked gravel, backed by an oil-stained clay wall and
       arranged so that at least one is hidden from almost anywhere on the veranda. Nobody knows

@@ -138,6 +138,7 @@ attractions:
     price: 16
     hours: 'Apr-Oct Mo-Su 08:30-19:30; Nov-Mar Mo-Su 08:30-17:00; Jan 01,Dec 25 off'
     stepFree: partial
+    website: https://ercolano.cultura.gov.it
     description: >-
       The eruption that destroyed Pompeii sealed this smaller seaside town under some twenty metres
       of volcanic material, preserving upper floors, wooden screens and even beds. The excavated

@@ -118,6 +118,7 @@ attractions:
     price: 5
     hours: 'Mo-Su 09:00-19:00; Jan 01,Dec 25 off'
     stepFree: full
+    website: https://www.pantheonroma.com
     description: >-
       Hadrian's temple, finished around AD 125, has survived almost whole because it became a
       church in 609. Behind the granite columns of the porch is one round room under the world's
@@ -331,6 +332,7 @@ attractions:
     price: 16
     hours: 'Tu-Su 09:00-19:30; Jan 01,Dec 25 off'
     stepFree: partial
+    website: https://direzionemuseiroma.cultura.gov.it
     description: >-
       Hadrian built this drum beside the Tiber as his tomb, and the popes turned it into a
       fortress, prison and refuge, joined to the Vatican by a raised passage. The visit winds up

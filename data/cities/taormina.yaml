@@ -31,6 +31,7 @@ attractions:
     price: 14
     hours: 'Nov-Feb Mo-Su 09:00-16:00; Mar,Oct Mo-Su 09:00-17:00; Apr,Sep Mo-Su 09:00-18:30; May-Aug Mo-Su 09:00-19:00'
     stepFree: partial
+    website: https://parchiarcheologici.regione.sicilia.it/naxos-taormina/
     description: >-
       Greeks cut this theatre into the headland in the third century BC, and Romans rebuilt it in
       brick and adapted it for gladiators. The middle of the stage wall has fallen, leaving a gap

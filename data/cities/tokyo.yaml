@@ -311,6 +311,7 @@ attractions:
     price: 500
     hours: 'Tu-Su 09:00-16:30; Mar 15-Sep 30 Tu-Su 09:00-18:00; Dec 29-31,Jan 01-03 off'
     stepFree: partial
+    website: https://www.env.go.jp/garden/shinjukugyoen/
     description: >-
       A former imperial garden of 58 hectares lies ten minutes from the world's busiest station.
       It joins three styles: a Japanese garden of ponds and bridges, a French one with roses and
