@@ -4,10 +4,9 @@ import {
   countOf,
   daysOf,
   formatDate,
-  formatMoney,
+  formatAmount,
   stopName,
   stopsOf,
-  toMinor,
   type Catalog,
   type Plan,
   type Stop,
@@ -28,7 +27,7 @@ const SETTINGS: Record<string, Reading> = {
   Travellers: plan => plan.travellers,
   Style: plan => plan.style,
   Budget: ({ budgetPerPerson, currency }) =>
-    budgetPerPerson && currency && formatMoney(toMinor(budgetPerPerson, currency), currency),
+    budgetPerPerson && currency && formatAmount(budgetPerPerson, currency),
   Interests: plan => plan.interests?.join(', '),
 };
 
