@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
-import { EmptyState, LoadState, Screen } from '../../components/ui';
-import { useDraftStore, useIsOnline } from '../../context';
+import { useDraftStore } from '../../context';
+import { TripPlaceholder } from '../../editing/TripPlaceholder';
 import { usePlanEditor } from '../../editing/usePlanEditor';
 import { useStartEditing } from '../../editing/useStartEditing';
 import { useTripView } from '../../editing/useTripView';
@@ -13,7 +13,6 @@ export function CityPlannerScreen({
 }: StackScreenProps<'CityPlanner'>): ReactElement {
   const { itineraryId, sourceId } = route.params;
   const store = useDraftStore();
-  const online = useIsOnline();
   const { editor, catalogQuery } = usePlanEditor(itineraryId);
   const { view, draft, unavailable, query } = useTripView({ itineraryId });
   const { draftFor } = useStartEditing();
@@ -42,17 +41,5 @@ export function CityPlannerScreen({
   if (editor) {
     return <Planner editor={editor} onBack={navigation.goBack} />;
   }
-  return (
-    <Screen onBack={navigation.goBack}>
-      {unavailable ? (
-        <EmptyState
-          icon="lock-closed-outline"
-          title="Itinerary not available"
-          message="It is private, or it has been deleted."
-        />
-      ) : (
-        <LoadState query={hasDraft ? catalogQuery : query} online={online} />
-      )}
-    </Screen>
-  );
+  return <TripPlaceholder unavailable={unavailable} query={hasDraft ? catalogQuery : query} />;
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SaveStatus } from '../../components/trip/SaveStatus';
-import { EmptyState, LoadState, Screen } from '../../components/ui';
+import { Screen } from '../../components/ui';
 import { useIsOnline } from '../../context';
+import { TripPlaceholder } from '../../editing/TripPlaceholder';
 import { useSaveAndShow } from '../../editing/useSaveAndShow';
 import { useTripView } from '../../editing/useTripView';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -21,23 +22,7 @@ export function ItineraryDetailScreen({
   const saveAndShow = useSaveAndShow();
 
   if (!view) {
-    return (
-      <Screen onBack={navigation.goBack}>
-        {unavailable ? (
-          <EmptyState
-            icon="lock-closed-outline"
-            title="Itinerary not available"
-            message="It is private, or it has been deleted."
-            action={{
-              label: 'Browse other trips',
-              onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
-            }}
-          />
-        ) : (
-          <LoadState query={query} online={online} />
-        )}
-      </Screen>
-    );
+    return <TripPlaceholder unavailable={unavailable} query={query} />;
   }
   return (
     <Screen

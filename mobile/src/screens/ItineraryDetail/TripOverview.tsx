@@ -8,7 +8,7 @@ import { Notice, Text } from '../../components/ui';
 import { useMoney } from '../../context';
 import type { Draft } from '../../drafts';
 import { SaveProblemNotice } from '../../editing/SaveProblemNotice';
-import { useShowTrip } from '../../editing/useSaveAndShow';
+import { useShowTrip } from '../../navigation/useShowTrip';
 import type { TripView } from '../../editing/useTripView';
 import { radius, space } from '../../theme';
 import { BookingsSection } from './BookingsSection';

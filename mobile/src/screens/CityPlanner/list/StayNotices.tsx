@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Notice } from '../../../components/ui';
 import { SaveProblemNotice } from '../../../editing/SaveProblemNotice';
 import type { PlanEditor } from '../../../editing/usePlanEditor';
-import { useShowTrip } from '../../../editing/useSaveAndShow';
+import { useShowTrip } from '../../../navigation/useShowTrip';
 import { useIsOnline } from '../../../context';
 import { space } from '../../../theme';
 import { fillWithHighlights } from '../dayCommands';
