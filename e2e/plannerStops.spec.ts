@@ -174,7 +174,7 @@ test('case 10: a last stop fixed at 20:00 stays last, also through Best order', 
   const dialog = page.getByRole('dialog');
   await expect(dialog).toContainText('12:00');
   for (let hour = 12; hour < 20; hour++) {
-    await button(page, 'Fixed time 1 hour later').tap();
+    await button(page, 'Fixed time +1 h').tap();
   }
   await button(page, 'Done').tap();
   await button(page, 'Best order for day 1').tap();

@@ -33,7 +33,8 @@ export function DayHeading({ day, catalog, money, children }: DayHeadingProps): 
   const overLimit = describeOverLimit(day);
   const theme =
     day.day.theme === FREE_DAY_THEME && day.steps.length > 0 ? undefined : day.day.theme;
-  const above = [date && dayNumber(dayIndex), cityName(day.cityId, catalog), theme];
+  const city = cityName(day.cityId, catalog);
+  const above = date ? [dayNumber(dayIndex), theme || city] : [city, theme];
   return (
     <View style={styles.heading}>
       <View style={styles.row}>
@@ -58,7 +59,7 @@ export function DayHeading({ day, catalog, money, children }: DayHeadingProps): 
       {fromCityId && (
         <Notice
           icon="swap-horizontal-outline"
-          message={`From ${cityName(fromCityId, catalog)} to ${cityName(day.cityId, catalog)}: roughly ${formatDuration(day.journeyMinutes)} door to door, so the day starts later.`}
+          message={`From ${cityName(fromCityId, catalog)} to ${city}: roughly ${formatDuration(day.journeyMinutes)} door to door, so the day starts later.`}
         />
       )}
       {overLimit && <Notice color="warning" message={overLimit} />}

@@ -27,7 +27,7 @@ export function TimeField({ label, value, onChange }: TimeFieldProps): ReactElem
     <Chip
       key={text}
       label={text}
-      accessibilityLabel={`${label} ${Math.abs(minutes) === 60 ? '1 hour' : '5 minutes'} ${minutes < 0 ? 'earlier' : 'later'}`}
+      accessibilityLabel={`${label} ${text}${Math.abs(minutes) < 60 ? ' min' : ''}`}
       onPress={() => onChange((value + minutes + MINUTES_PER_DAY) % MINUTES_PER_DAY)}
     />
   );

@@ -96,7 +96,7 @@ function DaySectionView({ day, selectedId }: DaySectionProps): ReactElement {
               <Chip
                 icon="time-outline"
                 label={`${clockFormat(day.start)} – ${clockFormat(day.end)}`}
-                accessibilityLabel={`Start time of ${number}: ${clockFormat(day.start)}`}
+                accessibilityLabel={`Start time of ${number}: ${clockFormat(day.start)} – ${clockFormat(day.end)}`}
                 onPress={openDay}
               />
             )}
