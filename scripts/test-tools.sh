@@ -5,7 +5,7 @@ set -euo pipefail
 
 missing=()
 if [ -z "${CHROMIUM_PATH:-}" ] &&
-  ! command -v chromium chromium-browser google-chrome google-chrome-stable >/dev/null; then
+  ! command -v chromium-headless-shell chromium{,-browser} google-chrome{,-stable} >/dev/null; then
   missing+=(chromium)
 fi
 if ! command -v initdb >/dev/null && ! compgen -G '/usr/lib/postgresql/*/bin/initdb' >/dev/null; then
@@ -18,7 +18,9 @@ fi
 if [ "$(id -u)" -eq 0 ] && command -v apt-get >/dev/null; then
   echo "==> Installing ${missing[*]}"
   apt-get update -qq
-  DEBIAN_FRONTEND=noninteractive apt-get install -y -qq --no-install-recommends "${missing[@]}"
+  # Roboto is Android's typeface, so text takes the room that it would on a phone.
+  DEBIAN_FRONTEND=noninteractive apt-get install -y -qq --no-install-recommends \
+    "${missing[@]/chromium/chromium-headless-shell}" fonts-roboto-unhinted
 else
   cat >&2 <<TEXT
 The tests need: ${missing[*]}

@@ -2,7 +2,7 @@
 // This catches imports and syntax that only a browser accepts, and needs no SDK.
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync, statSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 
 const MOBILE = path.join(__dirname, '..');
@@ -26,6 +26,7 @@ try {
       `--platform=${platform}`,
       '--dev=false',
       '--minify=false',
+      `--max-workers=${availableParallelism()}`,
       '--entry-file=index.js',
       `--bundle-output=${script}`,
       `--assets-dest=${scratch}`,
