@@ -25,7 +25,7 @@ export function walkReachMeters(minutes: number): number {
   return (minutes * WALK_METERS_PER_MINUTE) / STREET_FACTOR;
 }
 
-export function legBetween(from: Point, to: Point): Leg {
+function estimateLeg(from: Point, to: Point): Leg {
   const meters = distanceMeters(from, to);
   const onFoot = walkMinutes(meters);
   if (onFoot <= LONGEST_WALK_MINUTES) {
@@ -36,6 +36,21 @@ export function legBetween(from: Point, to: Point): Leg {
     Math.min(km, CITY_RIDE_KM) * CITY_RIDE_MINUTES_PER_KM +
     Math.max(0, km - CITY_RIDE_KM) * OPEN_ROAD_MINUTES_PER_KM;
   return { mode: 'ride', minutes: Math.round(RIDE_BOARDING_MINUTES + riding), meters };
+}
+
+// New dates, best slots and filling a city ask about the same few pairs again and again.
+const knownLegs = new WeakMap<Point, WeakMap<Point, Leg>>();
+
+export function legBetween(from: Point, to: Point): Leg {
+  let legs = knownLegs.get(from);
+  if (!legs) {
+    knownLegs.set(from, (legs = new WeakMap()));
+  }
+  let leg = legs.get(to);
+  if (!leg) {
+    legs.set(to, (leg = estimateLeg(from, to)));
+  }
+  return leg;
 }
 
 const OVERLAND = { overheadMinutes: 45, kmPerHour: 100 };

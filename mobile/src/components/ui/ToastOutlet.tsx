@@ -1,4 +1,11 @@
-import { useCallback, useEffect, useId, useSyncExternalStore, type ReactElement } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useId,
+  useSyncExternalStore,
+  type ReactElement,
+} from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, floatingShadow, radius, size, space, ToneContext } from '../../theme';
@@ -17,7 +24,8 @@ interface ToastOutletProps {
 export function ToastOutlet({ atTop }: ToastOutletProps): ReactElement {
   const id = useId();
   const subscribe = useCallback((onChange: () => void) => openOutlet(id, onChange), [id]);
-  const toast = useSyncExternalStore(subscribe, () => toastFor(id));
+  // The change that a message is about is drawn first.
+  const toast = useDeferredValue(useSyncExternalStore(subscribe, () => toastFor(id)));
   const insets = useSafeAreaInsets();
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { useDraftStore } from '../../context';
 import { TripPlaceholder } from '../../editing/TripPlaceholder';
 import { usePlanEditor } from '../../editing/usePlanEditor';
@@ -14,6 +14,8 @@ export function CityPlannerScreen({
   const { itineraryId, sourceId } = route.params;
   const store = useDraftStore();
   const { editor, catalogQuery } = usePlanEditor(itineraryId);
+  // The rows that an edit touches follow it at once, through `useLive`.
+  const settledEditor = useDeferredValue(editor);
   const { view, draft, unavailable, query } = useTripView({ itineraryId });
   const { draftFor } = useStartEditing();
   const itinerary = view?.itinerary;
@@ -39,7 +41,12 @@ export function CityPlannerScreen({
   });
 
   if (editor) {
-    return <Planner editor={editor} onBack={navigation.goBack} />;
+    return (
+      <Planner
+        editor={settledEditor?.draft.id === itineraryId ? settledEditor : editor}
+        onBack={navigation.goBack}
+      />
+    );
   }
   return <TripPlaceholder unavailable={unavailable} query={hasDraft ? catalogQuery : query} />;
 }

@@ -1,5 +1,5 @@
 import { cityIdsOf, countWarnings } from '@trip-planner/rules';
-import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PlanEditor } from '../../editing/usePlanEditor';
 import { useSaveAndShow } from '../../editing/useSaveAndShow';
@@ -24,7 +24,7 @@ interface PlannerProps {
   onBack: () => void;
 }
 
-export function Planner({ editor, onBack }: PlannerProps): ReactElement {
+function PlannerView({ editor, onBack }: PlannerProps): ReactElement {
   const { tools, dayInView, setDayInView, wanted, sheet, panel, closePanel, selectedId, select } =
     usePlannerState(editor);
   const layout = usePlannerLayout(panel?.type === 'preview');
@@ -35,9 +35,6 @@ export function Planner({ editor, onBack }: PlannerProps): ReactElement {
   const toggleWholeTrip = useCallback(() => setWholeTrip(shown => !shown), []);
   const severalCities = cityIdsOf(editor.plan).length > 1;
   const adding = panel?.type === 'add';
-  // The Add list hides the days, so they can follow when there is time.
-  const settledEditor = useDeferredValue(adding ? editor : null);
-  const listed = adding && settledEditor ? settledEditor : editor;
 
   return (
     <PlannerToolsContext value={tools}>
@@ -69,10 +66,11 @@ export function Planner({ editor, onBack }: PlannerProps): ReactElement {
                 toolbarHeight={layout.toolbarHeight}
                 onIndexChange={layout.setRestIndex}
                 heading={HEADING}>
-                <DayStrip editor={listed} dayInView={dayInView} />
+                <DayStrip editor={editor} dayInView={dayInView} />
                 <StayList
                   key={editor.days[dayInView]?.stayId}
-                  editor={listed}
+                  editor={editor}
+                  hidden={adding}
                   {...{ dayInView, selectedId, wanted }}
                   onDayInView={setDayInView}
                 />
@@ -101,6 +99,8 @@ export function Planner({ editor, onBack }: PlannerProps): ReactElement {
     </PlannerToolsContext>
   );
 }
+
+export const Planner = memo(PlannerView);
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.black },

@@ -1,20 +1,20 @@
 import { countOf, DEFAULT_TRAVELLERS, formatTripDates } from '@trip-planner/rules';
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RunningTotal } from '../../components/trip/RunningTotal';
 import { SaveStatus } from '../../components/trip/SaveStatus';
 import { Icon, Text, Touchable } from '../../components/ui';
 import { useDraft } from '../../context';
+import type { Draft } from '../../drafts';
 import { space } from '../../theme';
 import { usePlannerTools } from './plannerContext';
 
-/** It follows the draft by itself, so that an edit does not redraw the sheet's handle around it. */
-export function TripHeading(): ReactElement | null {
-  const { draftId, latest, money, openSheet } = usePlannerTools();
-  const draft = useDraft(draftId);
-  if (!draft) {
-    return null;
-  }
+interface HeadingProps {
+  draft: Draft;
+}
+
+const Heading = memo(function HeadingView({ draft }: HeadingProps): ReactElement {
+  const { latest, money, openSheet } = usePlannerTools();
   const { plan, days } = latest();
   // A fresh copy opens on suggested dates, and asks for the real ones without blocking the way.
   const asksForDates = draft.isNew && Boolean(draft.sourceItineraryId) && !draft.edited;
@@ -51,6 +51,13 @@ export function TripHeading(): ReactElement | null {
       <RunningTotal plan={plan} days={days} money={money} />
     </Touchable>
   );
+});
+
+/** It follows the draft by itself, so that an edit does not redraw the sheet's handle around it. */
+export function TripHeading(): ReactElement | null {
+  const draft = useDraft(usePlannerTools().draftId);
+  const settled = useDeferredValue(draft);
+  return draft && settled ? <Heading draft={settled} /> : null;
 }
 
 const styles = StyleSheet.create({

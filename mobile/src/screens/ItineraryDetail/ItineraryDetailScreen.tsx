@@ -1,33 +1,37 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SaveStatus } from '../../components/trip/SaveStatus';
 import { Screen } from '../../components/ui';
 import { useIsOnline } from '../../context';
+import type { Draft } from '../../drafts';
 import { TripPlaceholder } from '../../editing/TripPlaceholder';
 import { useSaveAndShow } from '../../editing/useSaveAndShow';
-import { useTripView } from '../../editing/useTripView';
+import { useTripView, type TripAddress, type TripView } from '../../editing/useTripView';
 import type { StackScreenProps } from '../../navigation/routes';
 import { TripDays } from './TripDays';
 import { TripFooter } from './TripFooter';
 import { TripOverview } from './TripOverview';
 
-export function ItineraryDetailScreen({
-  route,
-  navigation,
-}: StackScreenProps<'ItineraryDetail' | 'SharedItinerary'>): ReactElement {
-  const address = route.params;
-  const online = useIsOnline();
-  const { view, draft, unavailable, query } = useTripView(address);
-  // Kept here because signing in reloads the trip, which unmounts the footer for a moment.
-  const saveAndShow = useSaveAndShow();
+interface TripPageProps {
+  view: TripView;
+  draft: Draft | undefined;
+  address: TripAddress;
+  saveAndShow: (draftId: string) => void;
+  onBack: () => void;
+}
 
-  if (!view) {
-    return <TripPlaceholder unavailable={unavailable} query={query} />;
-  }
+const TripPage = memo(function TripPageView({
+  view,
+  draft,
+  address,
+  saveAndShow,
+  onBack,
+}: TripPageProps): ReactElement {
+  const online = useIsOnline();
   return (
     <Screen
       title={view.plan.title}
-      onBack={navigation.goBack}
+      onBack={onBack}
       actions={
         view.own && (
           <View role="status">
@@ -43,5 +47,22 @@ export function ItineraryDetailScreen({
         overview={<TripOverview view={view} draft={draft} online={online} />}
       />
     </Screen>
+  );
+});
+
+export function ItineraryDetailScreen({
+  route,
+  navigation,
+}: StackScreenProps<'ItineraryDetail' | 'SharedItinerary'>): ReactElement {
+  const address = route.params;
+  const { view, draft, unavailable, query } = useTripView(address);
+  // This screen stays under the planner, and must not take an edit's frame.
+  const settledDraft = useDeferredValue(draft);
+  // Kept here because signing in reloads the trip, which unmounts the footer for a moment.
+  const saveAndShow = useSaveAndShow();
+  return view ? (
+    <TripPage {...{ view, address, saveAndShow }} draft={settledDraft} onBack={navigation.goBack} />
+  ) : (
+    <TripPlaceholder unavailable={unavailable} query={query} />
   );
 }

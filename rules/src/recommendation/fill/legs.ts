@@ -1,19 +1,8 @@
 import type { Point } from '../../contract';
 import { legBetween, type Visit } from '../../schedule';
 
-const known = new WeakMap<Point, WeakMap<Point, number>>();
-
-/** Filling a city asks about the same few pairs thousands of times. */
 export function legMinutes(from: Point, to: Point): number {
-  let row = known.get(from);
-  if (!row) {
-    known.set(from, (row = new WeakMap()));
-  }
-  let minutes = row.get(to);
-  if (minutes === undefined) {
-    row.set(to, (minutes = legBetween(from, to).minutes));
-  }
-  return minutes;
+  return legBetween(from, to).minutes;
 }
 
 /** From the nearest of the visits, or null where none has a point. */

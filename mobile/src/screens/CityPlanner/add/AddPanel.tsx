@@ -5,6 +5,7 @@ import { SearchPill } from '../../../components/ui';
 import type { PlanEditor } from '../../../editing/usePlanEditor';
 import { space } from '../../../theme';
 import { usePlannerTools } from '../plannerContext';
+import { useLive } from '../useLive';
 import { CandidateList } from './CandidateList';
 import { OutlookContext } from './CandidateRow';
 import { DayChips } from './DayChips';
@@ -48,7 +49,8 @@ export function AddPanel({ editor, cityId, initialDay }: AddPanelProps): ReactEl
       ),
     [search, searched, category, freeOnly],
   );
-  const { plan, scheduler } = editor;
+  const { scheduler } = editor;
+  const plan = useLive(timed => timed.plan) ?? editor.plan;
   const outlookOf = useMemo(
     () => outlooksFor({ plan, scheduler }, dayIndex),
     [plan, scheduler, dayIndex],

@@ -12,6 +12,7 @@ import { Text } from '../../../components/ui';
 import { space } from '../../../theme';
 import { Block } from '../drag/Block';
 import { usePlannerTools } from '../plannerContext';
+import { useLive } from '../useLive';
 import { DropHint } from './DropHint';
 import { SwipeToRemove } from './SwipeToRemove';
 import { useStopControls } from './useStopControls';
@@ -45,13 +46,8 @@ const AsideRow = memo(function AsideRowView({ stop }: AsideRowProps): ReactEleme
   );
 });
 
-interface AsideSectionProps {
-  stops: readonly AsideStop[];
-}
-
-export const AsideSection = memo(function AsideSectionView({
-  stops,
-}: AsideSectionProps): ReactElement {
+export const AsideSection = memo(function AsideSectionView(): ReactElement {
+  const stops = useLive(({ plan }) => plan.setAside) ?? [];
   return (
     <View testID="set-aside">
       <Block zone="aside">

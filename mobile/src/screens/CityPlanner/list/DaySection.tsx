@@ -11,6 +11,7 @@ import { space } from '../../../theme';
 import { applyBestOrder, fillWithHighlights } from '../dayCommands';
 import { Block } from '../drag/Block';
 import { usePlannerTools } from '../plannerContext';
+import { useLive } from '../useLive';
 import { DropHint } from './DropHint';
 import { FixButton } from './FixButton';
 import { SwipeToRemove } from './SwipeToRemove';
@@ -107,7 +108,16 @@ function DaySectionView({ day, selectedId }: DaySectionProps): ReactElement {
   );
 }
 
-export const DaySection = memo(DaySectionView);
+const DrawnDay = memo(DaySectionView);
+
+interface LiveDayProps extends DaySectionProps {
+  live: boolean;
+}
+
+export function DaySection({ day, live, selectedId }: LiveDayProps): ReactElement {
+  const now = useLive(({ days }) => (live ? days[day.dayIndex] : undefined));
+  return <DrawnDay day={now?.stayId === day.stayId ? now : day} selectedId={selectedId} />;
+}
 
 const styles = StyleSheet.create({
   footer: { paddingTop: space.xs, paddingBottom: space.xl },

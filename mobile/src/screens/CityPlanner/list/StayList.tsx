@@ -1,4 +1,4 @@
-import { cityName, type TimedDay } from '@trip-planner/rules';
+import { cityName } from '@trip-planner/rules';
 import { memo, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui';
@@ -12,11 +12,10 @@ import { DaySection } from './DaySection';
 import { StayNotices } from './StayNotices';
 
 /** Days this close to the one in view are drawn at once, and the others when there is time. */
-const NEAR_DAYS = 1;
+const NEAR_DAYS = 2;
 const SCROLL_SETTLES_MS = 80;
 /** Lets the last day scroll up to where it counts as the day in view. */
 const END_SPACE = 240;
-const NO_DAYS: readonly TimedDay[] = [];
 
 interface StayListProps {
   editor: PlanEditor;
@@ -24,6 +23,8 @@ interface StayListProps {
   selectedId: string | null;
   /** A block to scroll to. A new object asks again. */
   wanted: BlockId | null;
+  /** Under the Add list, where no edit need show at once. */
+  hidden: boolean;
   onDayInView: (dayIndex: number) => void;
 }
 
@@ -33,16 +34,16 @@ function StayListView({
   dayInView,
   selectedId,
   wanted,
+  hidden,
   onDayInView,
 }: StayListProps): ReactElement {
   const { list, catalog, showDay } = usePlannerTools();
   const stayId = editor.days[dayInView]?.stayId;
   const days = editor.days.filter(day => day.stayId === stayId);
   const nextDay = editor.days[(days[days.length - 1]?.dayIndex ?? 0) + 1];
-  const settledDays = useDeferredValue(editor.days, NO_DAYS);
   const reached = useRef<BlockId | null>(null);
   const scrollTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const drawn = settledDays !== NO_DAYS;
+  const drawn = useDeferredValue(true, false);
 
   useEffect(() => {
     list.offset = 0;
@@ -85,21 +86,21 @@ function StayListView({
         onScroll={event => followScroll(event.nativeEvent.contentOffset.y)}>
         <View ref={list.content} collapsable={false} style={styles.content}>
           <StayNotices editor={editor} days={days} />
-          {days.map(fresh => {
-            const near = Math.abs(fresh.dayIndex - dayInView) <= NEAR_DAYS;
-            const day = near ? fresh : settledDays[fresh.dayIndex];
-            const selected = day?.day.stops.some(stop => stop.id === selectedId);
+          {days.map(day => {
+            const distance = Math.abs(day.dayIndex - dayInView);
+            const selected = day.day.stops.some(stop => stop.id === selectedId);
             return (
-              day && (
+              (drawn || distance < NEAR_DAYS) && (
                 <DaySection
-                  key={fresh.dayIndex}
+                  key={day.dayIndex}
                   day={day}
+                  live={!hidden && distance <= NEAR_DAYS}
                   selectedId={selected ? selectedId : null}
                 />
               )
             );
           })}
-          {drawn && <AsideSection stops={editor.plan.setAside} />}
+          {drawn && <AsideSection />}
           {drawn && nextDay && (
             <Button
               variant="secondary"

@@ -4,6 +4,7 @@ import { MoveSheet } from '../../../components/trip/MoveSheet';
 import { StopDetailsSheet } from '../../../components/trip/StopDetailsSheet';
 import type { PlanEditor } from '../../../editing/usePlanEditor';
 import { usePlannerTools, type OpenSheet } from '../plannerContext';
+import { useLive } from '../useLive';
 import { AddCitySheet } from './AddCitySheet';
 import { ChangesSheet } from './ChangesSheet';
 import { CitiesSheet } from './CitiesSheet';
@@ -21,7 +22,13 @@ interface OpenSheetViewProps {
   onLeave: () => void;
 }
 
-export function OpenSheetView({ sheet, editor, onLeave }: OpenSheetViewProps): ReactElement | null {
+export function OpenSheetView({
+  sheet,
+  editor: settled,
+  onLeave,
+}: OpenSheetViewProps): ReactElement | null {
+  const plan = useLive(timed => timed.plan) ?? settled.plan;
+  const editor = { ...settled, plan, days: settled.scheduler.time(plan) };
   const { openSheet, catalog, actions } = usePlannerTools();
   const common = { editor, onClose: () => openSheet(null) };
   const shared = { days: editor.days, catalog, onEdit: actions.apply, onClose: common.onClose };
