@@ -5,7 +5,6 @@ import {
   findBetterOrder,
   formatDuration,
   type Route,
-  type TimedDay,
 } from '@trip-planner/rules';
 import { showToast } from '../../components/ui';
 import { newId } from '../../lib/newId';
@@ -23,12 +22,13 @@ function describeGain(before: Route, after: Route): string {
   return `Best order ${gains.join(' and ') || 'puts meals, evenings and fixed times where they belong'}`;
 }
 
-export function applyBestOrder({ actions }: PlannerTools, day: TimedDay): void {
-  const better = findBetterOrder(day);
+export function applyBestOrder({ actions, latest }: PlannerTools, dayIndex: number): void {
+  const day = latest().days[dayIndex];
+  const better = day && findBetterOrder(day);
   if (better) {
     actions.apply(better.edit, describeGain(day, better.route));
   } else {
-    showToast({ message: `${dayNumber(day.dayIndex)} is already in its best order` });
+    showToast({ message: `${dayNumber(dayIndex)} is already in its best order` });
   }
 }
 

@@ -1,18 +1,14 @@
-import { dayNumber, stopName, type Stop, type TimedDay } from '@trip-planner/rules';
+import { stopName, type Stop, type TimedDay } from '@trip-planner/rules';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { DayHeading } from '../../../components/trip/DayHeading';
 import { LegLine } from '../../../components/trip/LegLine';
 import { StopCard } from '../../../components/trip/StopCard';
 import { TimedStops } from '../../../components/trip/TimedStops';
-import { Chip, ChipRow, IconButton } from '../../../components/ui';
-import { clockFormat } from '../../../lib/clockFormat';
-import { space } from '../../../theme';
-import { applyBestOrder, fillWithHighlights } from '../dayCommands';
 import { Block } from '../drag/Block';
 import { usePlannerTools } from '../plannerContext';
 import { useLive } from '../useLive';
-import { DropHint } from './DropHint';
+import { DayButtons, DayFooter } from './DayControls';
 import { FixButton } from './FixButton';
 import { SwipeToRemove } from './SwipeToRemove';
 import { useStopControls } from './useStopControls';
@@ -50,60 +46,23 @@ interface DaySectionProps {
 }
 
 function DaySectionView({ day, selectedId }: DaySectionProps): ReactElement {
-  const tools = usePlannerTools();
+  const { catalog, money } = usePlannerTools();
   const { dayIndex, steps } = day;
-  const number = dayNumber(dayIndex).toLowerCase();
-  const openDay = (): void => tools.openSheet({ type: 'day', dayIndex });
   return (
     <View testID={`day-${dayIndex + 1}`}>
       <Block zone={dayIndex}>
-        <DayHeading day={day} catalog={tools.catalog} money={tools.money}>
-          {steps.length > 1 && (
-            <Chip
-              label="Best order"
-              accessibilityLabel={`Best order for ${number}`}
-              onPress={() => applyBestOrder(tools, day)}
-            />
-          )}
-          <IconButton icon="ellipsis-vertical" label={`Options for ${number}`} onPress={openDay} />
+        <DayHeading day={day} catalog={catalog} money={money}>
+          <DayButtons dayIndex={dayIndex} orderable={steps.length > 1} />
         </DayHeading>
       </Block>
       <TimedStops
         day={day}
-        money={tools.money}
+        money={money}
         renderStop={stop => (
           <StopRow stop={stop} dayIndex={dayIndex} selected={stop.id === selectedId} />
         )}
       />
-      <Block zone={dayIndex}>
-        {steps.length === 0 && (
-          <DropHint message="A free day. Drag a stop here, add one, or let us fill it." />
-        )}
-        <View style={styles.footer}>
-          <ChipRow>
-            <Chip
-              icon="add-outline"
-              label="Add"
-              accessibilityLabel={`Add to ${number}`}
-              onPress={() => tools.openAdd(dayIndex)}
-            />
-            {steps.length === 0 ? (
-              <Chip
-                icon="sparkles-outline"
-                label="Fill this day"
-                onPress={() => fillWithHighlights(tools, [dayIndex])}
-              />
-            ) : (
-              <Chip
-                icon="time-outline"
-                label={`${clockFormat(day.start)} – ${clockFormat(day.end)}`}
-                accessibilityLabel={`Start time of ${number}: ${clockFormat(day.start)} – ${clockFormat(day.end)}`}
-                onPress={openDay}
-              />
-            )}
-          </ChipRow>
-        </View>
-      </Block>
+      <DayFooter dayIndex={dayIndex} empty={steps.length === 0} start={day.start} end={day.end} />
     </View>
   );
 }
@@ -118,7 +77,3 @@ export function DaySection({ day, live, selectedId }: LiveDayProps): ReactElemen
   const now = useLive(({ days }) => (live ? days[day.dayIndex] : undefined));
   return <DrawnDay day={now?.stayId === day.stayId ? now : day} selectedId={selectedId} />;
 }
-
-const styles = StyleSheet.create({
-  footer: { paddingTop: space.xs, paddingBottom: space.xl },
-});
