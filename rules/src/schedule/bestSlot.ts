@@ -23,8 +23,7 @@ export interface Slot {
   addedTravelMinutes: number;
   /** The new stop's own warning there. */
   problem: Problem | null;
-  /** Whether the day has a fault that it lacked before, on this stop or another. */
-  addsFault: boolean;
+  /** Whether the day has a warning that it lacked before, on this stop or another. */
   addsWarning: boolean;
   /** For comparing slots; lower is better. */
   cost: number;
@@ -64,7 +63,6 @@ function tryPosition(day: TimedDay, visit: Visit, position: number, dayCost: num
     start,
     addedTravelMinutes,
     problem,
-    addsFault: addedFaults > 0,
     addsWarning: problem !== null || route.warningCount > day.warningCount,
     cost:
       dayCost + addedTravelMinutes + addedFaults * MINUTES_PER_FAULT + (late + idle) * LATE_RATE,

@@ -2,7 +2,7 @@ import { formatClock, formatDate, formatDuration, type ClockFormat } from '../ca
 import { applyEdit, stopName, type Edit, type Plan } from '../itinerary';
 import { findBetterOrder } from './bestOrder';
 import { daysInCity, findBestSlot } from './bestSlot';
-import type { RouteStep } from './route';
+import { closingFor, openingFor, type RouteStep } from './route';
 import { countWarnings, dayNumber, findStep, type Scheduler, type TimedDay } from './timeline';
 import { describeWarning } from './warnings';
 
@@ -31,14 +31,6 @@ function dayName({ date, dayIndex }: TimedDay, { plan, scheduler }: Trouble): st
     return dayNumber(dayIndex).toLowerCase();
   }
   return formatDate(date, scheduler.time(plan).length > 7 ? 'EEE d MMM' : 'EEEE');
-}
-
-function closingFor({ visit, start }: RouteStep): number {
-  return (visit.doors?.find(([, close]) => start < close) ?? visit.doors?.at(-1))?.[1] ?? 0;
-}
-
-function openingFor({ visit, start }: RouteStep): number {
-  return visit.doors?.find(([, close]) => start < close)?.[0] ?? 0;
 }
 
 function shiftStart({ day, step, clock }: Trouble): Fix[] {
@@ -129,6 +121,10 @@ const REMEDIES: ((trouble: Trouble) => Fix[])[] = [
   trouble => [...shorten(trouble), ...waitForOpening(trouble)],
 ];
 
+function totalFaults(days: readonly TimedDay[]): number {
+  return days.reduce((sum, day) => sum + day.faults, 0);
+}
+
 /** The trip's faults once the fix is in, or Infinity if it does not cure the stop or moves the harm. */
 function faultsAfter({ plan, scheduler, step }: Trouble, fix: Fix): number {
   const result = applyEdit(plan, fix.edit, scheduler.catalog);
@@ -136,7 +132,7 @@ function faultsAfter({ plan, scheduler, step }: Trouble, fix: Fix): number {
   const cured =
     findStep(days, step.visit.stop.id)?.step.problem === null &&
     countWarnings(days) < countWarnings(scheduler.time(plan));
-  return cured ? days.reduce((sum, day) => sum + day.faults, 0) : Infinity;
+  return cured ? totalFaults(days) : Infinity;
 }
 
 /** One edit that ends a stop's warning and keeps the stop on a day, or null. */
@@ -151,7 +147,7 @@ function findCure(
     return null;
   }
   const trouble = { plan, scheduler, clock, ...found };
-  const faultsNow = scheduler.time(plan).reduce((sum, day) => sum + day.faults, 0);
+  const faultsNow = totalFaults(scheduler.time(plan));
   for (const remedy of REMEDIES) {
     const [best] = remedy(trouble)
       .map(fix => ({ fix, faults: faultsAfter(trouble, fix) }))

@@ -1,4 +1,4 @@
-import type { Point } from '../contract';
+import type { Point, TimeRange } from '../contract';
 import { legBetween, type Leg } from './travel';
 import { arrive, faultsOf, type Problem, type Visit } from './visit';
 
@@ -48,4 +48,17 @@ export function followRoute(visits: readonly Visit[], start: number, origin?: Po
     });
   });
   return route;
+}
+
+/** The opening range in which a step starts, or the next one. Undefined once the last has closed. */
+export function rangeFor({ visit, start }: RouteStep): TimeRange | undefined {
+  return visit.doors?.find(([, close]) => start < close);
+}
+
+export function openingFor(step: RouteStep): number {
+  return rangeFor(step)?.[0] ?? 0;
+}
+
+export function closingFor(step: RouteStep): number {
+  return (rangeFor(step) ?? step.visit.doors?.at(-1))?.[1] ?? 0;
 }

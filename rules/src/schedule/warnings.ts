@@ -1,7 +1,7 @@
 import { formatDate, weekdayOf, type ClockFormat } from '../calendar';
 import { LIMITS } from '../contract';
 import { weekOn } from './openingHours';
-import type { RouteStep } from './route';
+import { closingFor, openingFor, rangeFor, type RouteStep } from './route';
 import type { TimedDay } from './timeline';
 
 function closedReason({ visit }: RouteStep, date: string): string {
@@ -19,9 +19,7 @@ export function describeWarning(
   date: string | null,
   clock: ClockFormat,
 ): string | null {
-  const { visit, arrival, start, problem } = step;
-  const doors = visit.doors ?? [];
-  const range = doors.find(([, close]) => start < close);
+  const { visit, arrival, problem } = step;
   switch (problem) {
     case null:
       return null;
@@ -30,11 +28,9 @@ export function describeWarning(
     case 'missesFixedTime':
       return `You arrive at ${clock(arrival)}, too late for ${clock(visit.fixedTime ?? 0)}`;
     case 'beforeOpening':
-      return `You arrive at ${clock(visit.fixedTime ?? arrival)}, but it opens at ${clock(range?.[0] ?? 0)}`;
+      return `You arrive at ${clock(visit.fixedTime ?? arrival)}, but it opens at ${clock(openingFor(step))}`;
     case 'pastClosing':
-      return range
-        ? `It closes at ${clock(range[1])}, before you finish`
-        : `It closes at ${clock(doors[doors.length - 1]?.[1] ?? 0)}, before you arrive`;
+      return `It closes at ${clock(closingFor(step))}, before you ${rangeFor(step) ? 'finish' : 'arrive'}`;
   }
 }
 
