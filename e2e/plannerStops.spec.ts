@@ -7,6 +7,7 @@ import {
   expect,
   field,
   Finger,
+  flick,
   handleOf,
   openPlanner,
   planFrom,
@@ -53,6 +54,24 @@ test('case 5: a swipe or the menu removes, and each gesture is one named undo st
   await expect(shown(page, 'Bring a coin')).toBeVisible();
   await button(page, 'Redo').tap();
   await expect(stopsOn(page, 1)).toHaveText([A, C, D]);
+});
+
+test('a tap straight after a quick swipe, drag or pull of the sheet is not lost', async ({
+  page,
+}) => {
+  await openPlanner(page, planFrom({ rome: [EIGHT] }));
+  const menu = await centreOf(button(page, 'Trip options'));
+  for (const [element, offset] of [
+    [stopsOn(page, 1).nth(1), { x: -170 }],
+    [handleOf(page, A), { y: 100 }],
+    [button(page, 'Resize the sheet'), { y: -150 }],
+  ]) {
+    await flick(element, offset);
+    await page.touchscreen.tap(menu.x, menu.y);
+    await button(page.getByRole('dialog'), 'Close').tap();
+  }
+  await swipe(stopsOn(page, 1).nth(4), { y: -250 });
+  await expect(stopsOn(page, 1).first()).not.toBeInViewport();
 });
 
 test('case 6: a stop is dragged between two stops of another day, saved and reopened', async ({

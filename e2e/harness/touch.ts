@@ -10,6 +10,7 @@ const LIFT_HOLD_MS = 400;
 const LONG_PRESS_MS = 800;
 const DROP_HOLD_MS = 250;
 const FRAME_MS = 16;
+const FLICK_STEPS = 4;
 
 /** One finger on the screen. Playwright itself can only tap, so this speaks to Chromium. */
 export class Finger {
@@ -79,6 +80,23 @@ export async function swipe(element: Locator, { x = 0, y = 0 }: Partial<Point>):
   const finger = await Finger.press(element.page(), from);
   await finger.moveTo({ x: from.x + x, y: from.y + y }, 8);
   await finger.lift();
+}
+
+/** A swipe that is still at speed when the finger lifts. Its own clock keeps it so on a busy machine. */
+export async function flick(element: Locator, { x = 0, y = 0 }: Partial<Point>): Promise<void> {
+  const from = await touchPointOf(element);
+  const session = await element.page().context().newCDPSession(element.page());
+  const types = ['touchStart', ...Array(FLICK_STEPS).fill('touchMove'), 'touchEnd'];
+  const began = Date.now() - types.length * FRAME_MS;
+  for (const [step, type] of types.entries()) {
+    const at = { x: from.x + (x * step) / FLICK_STEPS, y: from.y + (y * step) / FLICK_STEPS };
+    await session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: type === 'touchEnd' ? [] : [at],
+      timestamp: (began + step * FRAME_MS) / 1000,
+    });
+  }
+  await session.detach();
 }
 
 export async function longPress(page: Page, at: Point): Promise<void> {

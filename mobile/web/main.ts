@@ -2,7 +2,9 @@
 import { AppRegistry } from 'react-native';
 import App from '../App';
 import { name } from '../app.json';
+import { preventIdleFlings } from './preventIdleFlings';
 
+preventIdleFlings();
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
 
