@@ -1,6 +1,6 @@
 import type { CDPSession, Locator, Page } from '@playwright/test';
 
-interface Point {
+export interface Point {
   x: number;
   y: number;
 }
@@ -12,6 +12,15 @@ const DROP_HOLD_MS = 250;
 const FRAME_MS = 16;
 const FLICK_STEPS = 4;
 
+const sessions = new WeakMap<Page, CDPSession>();
+
+/** Kept for the page's life, since closing one gives the page work that a benchmark would time. */
+async function sessionOf(page: Page): Promise<CDPSession> {
+  const session = sessions.get(page) ?? (await page.context().newCDPSession(page));
+  sessions.set(page, session);
+  return session;
+}
+
 /** One finger on the screen. Playwright itself can only tap, so this speaks to Chromium. */
 export class Finger {
   private constructor(
@@ -21,7 +30,7 @@ export class Finger {
   ) {}
 
   static async press(page: Page, at: Point): Promise<Finger> {
-    const session = await page.context().newCDPSession(page);
+    const session = await sessionOf(page);
     await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [at] });
     return new Finger(page, session, at);
   }
@@ -46,7 +55,6 @@ export class Finger {
 
   async lift(): Promise<void> {
     await this.session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-    await this.session.detach();
   }
 }
 
@@ -59,7 +67,7 @@ export async function centreOf(element: Locator): Promise<Point> {
 }
 
 /** Where to put a finger on an element, once it is in view, at rest and uncovered. */
-async function touchPointOf(element: Locator): Promise<Point> {
+export async function touchPointOf(element: Locator): Promise<Point> {
   await element.tap({ trial: true });
   return centreOf(element);
 }
@@ -85,7 +93,7 @@ export async function swipe(element: Locator, { x = 0, y = 0 }: Partial<Point>):
 /** A swipe that is still at speed when the finger lifts. Its own clock keeps it so on a busy machine. */
 export async function flick(element: Locator, { x = 0, y = 0 }: Partial<Point>): Promise<void> {
   const from = await touchPointOf(element);
-  const session = await element.page().context().newCDPSession(element.page());
+  const session = await sessionOf(element.page());
   const types = ['touchStart', ...Array(FLICK_STEPS).fill('touchMove'), 'touchEnd'];
   const began = Date.now() - types.length * FRAME_MS;
   for (const [step, type] of types.entries()) {
@@ -96,7 +104,6 @@ export async function flick(element: Locator, { x = 0, y = 0 }: Partial<Point>):
       timestamp: (began + step * FRAME_MS) / 1000,
     });
   }
-  await session.detach();
 }
 
 export async function longPress(page: Page, at: Point): Promise<void> {

@@ -1,17 +1,10 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type View,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { Pressable, StyleSheet, type View, type ViewProps } from 'react-native';
 import { DISABLED_OPACITY, PRESSED_OPACITY } from '../../theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
-  style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
+export interface TouchableProps extends ViewProps {
+  onPress?: () => void;
+  disabled?: boolean;
   ref?: Ref<View>;
 }
 
