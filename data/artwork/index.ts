@@ -5,6 +5,7 @@ import { composeScene, diceFor, pick, type Scene } from './scene';
 import { SIGHTS } from './sights';
 import { ALIKE } from './sights/alike';
 
+export { sceneImageUrl } from './imageUrl';
 export { SCENE_VIEW_BOX, type Scene } from './scene';
 
 type Subject = Pick<Attraction, 'id' | 'cityId' | 'kind'>;

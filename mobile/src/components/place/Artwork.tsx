@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-interface ArtworkProps {
+export interface ArtworkProps {
   scene: Scene;
 }
 

@@ -1,4 +1,4 @@
-import { SCENE_VIEW_BOX, sceneOfCity } from '@trip-planner/data/artwork';
+import { sceneImageUrl, sceneOfCity } from '@trip-planner/data/artwork';
 import type { BlogPost } from '@trip-planner/rules';
 import { postFacts } from '../../components/blog/PostCard';
 import { photoCredit } from '../../components/place/photoCredit';
@@ -35,14 +35,8 @@ function cover(post: BlogPost): string {
   if (post.cover) {
     return `<img class="cover" alt="" src="${asText(post.cover.url)}"><small>${asText(photoCredit(post.cover))}</small>`;
   }
-  const { sky, strokes } = sceneOfCity(post.cityId ?? '');
-  const paths = strokes.map(({ path, colour, strokeWidth }) =>
-    strokeWidth
-      ? `<path d="${path}" fill="none" stroke="${colour}" stroke-width="${strokeWidth}"/>`
-      : `<path d="${path}" fill="${colour}"/>`,
-  );
-  return `<svg class="cover" aria-hidden="true" style="background: ${sky}" viewBox="${SCENE_VIEW_BOX}"
-    preserveAspectRatio="xMidYMid slice" stroke-linecap="round" stroke-linejoin="round">${paths.join('')}</svg>`;
+  const scene = sceneOfCity(post.cityId ?? '');
+  return `<img class="cover" alt="" style="background: ${scene.sky}" src="${sceneImageUrl(scene)}">`;
 }
 
 /** The whole article as one page, so that its cover and title scroll with the text. */
