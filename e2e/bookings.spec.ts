@@ -233,6 +233,17 @@ test('a guest signs in and saves a trip to book, and the booking outlives the tr
   await expect(page.getByText('A day in Rome')).toHaveCount(0);
 });
 
+test('a new day trip is offered on the first day that the place is open', async ({
+  page,
+  request,
+}) => {
+  await page.clock.setFixedTime(`${addDays(MONDAY, -1)}T12:00Z`);
+  await openSignedIn(page, await signUpByApi(request));
+  await page.goto('/app/attractions/rome-borghese-gallery');
+  await button(page, 'Buy tickets').tap();
+  await expect(button(page, /^Day of the visit/)).toContainText(formatDate(TUESDAY));
+});
+
 test('tickets for a ready-made trip are booked on a copy of it', async ({ page, request }) => {
   const account = await signUpByApi(request);
   await openSignedIn(page, account);

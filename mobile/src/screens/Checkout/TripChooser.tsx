@@ -4,6 +4,7 @@ import {
   canHoldTickets,
   dayTripTo,
   formatTripDates,
+  suggestStartDate,
   type City,
   type Plan,
 } from '@trip-planner/rules';
@@ -12,6 +13,7 @@ import { useMyItineraries } from '../../api/itineraries';
 import { outlineOf } from '../../components/trip/tripOutline';
 import { ActionRow, Button, DateField, LoadState, Section, Text } from '../../components/ui';
 import { useDrafts, useDraftStore, useTravellerDefaults } from '../../context';
+import { useScheduler } from '../../editing/useScheduler';
 import { newId } from '../../lib/newId';
 import type { TicketOrderParams } from '../../navigation/routes';
 
@@ -35,7 +37,12 @@ export function TripChooser({
   const store = useDraftStore();
   const saved = useMyItineraries();
   const [defaults] = useTravellerDefaults();
-  const [startDate, setStartDate] = useState(addDays(today, 1));
+  const [dayTrip] = useState(() => dayTripTo(city, order.attractionId, newId));
+  const offered = source ?? dayTrip;
+  const { scheduler } = useScheduler(offered);
+  const [chosenDate, setStartDate] = useState<string>();
+  const startDate =
+    chosenDate ?? (scheduler ? suggestStartDate(offered, today, scheduler, 1) : addDays(today, 1));
   const drafts = useDrafts()
     .filter(draft => draft.isNew && draft.kind === 'user')
     .map(({ id, history }) => ({ id, ...outlineOf(history.plan) }));
@@ -45,11 +52,7 @@ export function TripChooser({
 
   function saveNewTrip(): void {
     const id = newId();
-    const plan = adoptPlan(
-      source ?? dayTripTo(city, order.attractionId, newId),
-      startDate,
-      defaults,
-    );
+    const plan = adoptPlan(offered, startDate, defaults);
     store.create({ id, plan, sourceItineraryId: source && order.itineraryId });
     store.save(id);
     onChoose(id);
