@@ -1,4 +1,5 @@
 /// <reference lib="dom" />
+import './withoutEval';
 import { AppRegistry } from 'react-native';
 import App from '../App';
 import { name } from '../app.json';
