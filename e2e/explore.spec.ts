@@ -33,6 +33,11 @@ test('a trip found by words, country and interest is copied to my trips', async 
 
   await button(page, /^Kyoto in 3 days/).tap();
   await button(page, 'Copy to my trips').tap();
+  await button(page, /^Choose dates/).tap();
+  await expect(button(page.getByRole('dialog'), /^Start date/)).toBeVisible();
+  await button(page, 'Close').tap();
+  await button(page, 'Save').tap();
+  await expect(button(page, 'Duplicate')).toBeVisible();
   await expect(shown(page, /^Saved$/)).toBeVisible();
   await button(page, 'Back').tap();
   await openTab(page, 'Dashboard');

@@ -42,8 +42,7 @@ noscript {
 /* As flex boxes these lay out every day again when one changes: ten times the work at 30 days. */
 [data-testid='planner-list'],
 [data-testid='planner-list'] > div,
-[data-testid='planner-list'] > div > div,
-[data-testid='planner-list'] [data-testid^='day-'] {
+[data-testid='planner-list'] > div > div {
   display: block !important;
 }
 

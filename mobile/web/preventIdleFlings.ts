@@ -16,7 +16,7 @@ export function preventIdleFlings(): void {
   document.addEventListener(
     'touchmove',
     event => {
-      const [now] = event.touches;
+      const now = event.touches[0];
       if (!start || !now || !event.cancelable) {
         return;
       }

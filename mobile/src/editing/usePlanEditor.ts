@@ -1,6 +1,6 @@
 import type { Booking, Plan, Scheduler, TimedDay } from '@trip-planner/rules';
 import { useMemo } from 'react';
-import { useDraft, useDraftStore } from '../context';
+import { useDraftStore } from '../context';
 import type { Draft } from '../drafts';
 import { planActions, type PlanActions } from './planActions';
 import { useScheduler, type TripScheduler } from './useScheduler';
@@ -25,10 +25,10 @@ export interface PlanEditorState {
   catalogQuery: TripScheduler['catalogQuery'];
 }
 
-export function usePlanEditor(draftId: string | undefined): PlanEditorState {
+export function usePlanEditor(draft: Draft | undefined): PlanEditorState {
   const store = useDraftStore();
-  const draft = useDraft(draftId);
-  const { bookings, originOf } = useTripBookings(draft?.id);
+  const draftId = draft?.id;
+  const { bookings, originOf } = useTripBookings(draftId);
   const { scheduler, catalogQuery } = useScheduler(draft?.history.plan, originOf);
   const actions = useMemo(
     () => draftId && scheduler && planActions(store, draftId, scheduler.catalog, bookings),

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
-import { hideToast } from '../components/ui';
+import { hideToast, showToast } from '../components/ui';
 import { useAccount, useDraftStore } from '../context';
 import { useShowTrip } from '../navigation/useShowTrip';
 import { useStackNavigation } from '../navigation/useStackNavigation';
+import { hasSuggestedDates } from './suggestedDates';
 
 /** Saves a draft and opens Itinerary Detail. A guest signs in on the way, with the save queued. */
 export function useSaveAndShow(): (draftId: string) => void {
@@ -12,29 +13,43 @@ export function useSaveAndShow(): (draftId: string) => void {
   const signedIn = useAccount().user !== null;
   const focused = useIsFocused();
   const showTrip = useShowTrip();
-  const awaitingSignIn = useRef<string | null>(null);
+  const awaitingSignIn = useRef<(() => void) | null>(null);
 
   // Back from sign-in. A guest who turned back carries on here, with the save still queued.
   useEffect(() => {
-    const draftId = awaitingSignIn.current;
-    if (focused && draftId) {
+    const show = awaitingSignIn.current;
+    if (focused && show) {
       awaitingSignIn.current = null;
       if (signedIn) {
-        showTrip(draftId);
+        show();
       }
     }
-  }, [signedIn, focused, showTrip]);
+  }, [signedIn, focused]);
 
   return useCallback(
     draftId => {
+      const draft = store.get(draftId);
+      const show = (): void => {
+        showTrip(draftId);
+        if (draft && hasSuggestedDates(draft)) {
+          showToast({
+            message: 'This copy is on dates that we suggested.',
+            action: {
+              label: 'Choose dates',
+              onPress: () =>
+                navigation.navigate('CityPlanner', { itineraryId: draftId, ask: 'dates' }),
+            },
+          });
+        }
+      };
       hideToast();
       store.save(draftId);
-      if (store.get(draftId)?.kind === 'curated') {
+      if (draft?.kind === 'curated') {
         navigation.popTo('Editor');
       } else if (signedIn) {
-        showTrip(draftId);
+        show();
       } else {
-        awaitingSignIn.current = draftId;
+        awaitingSignIn.current = show;
         navigation.navigate('SignIn');
       }
     },

@@ -9,7 +9,7 @@ import {
 import { useMemo } from 'react';
 import { hasStatus } from '../api/ApiFailure';
 import { useItinerary, useSharedItinerary } from '../api/itineraries';
-import { useAccount, useDraft } from '../context';
+import { useAccount, useSettledDraft } from '../context';
 import type { Draft } from '../drafts';
 import { useScheduler, type TripScheduler } from './useScheduler';
 import { useTripBookings } from './useTripBookings';
@@ -42,7 +42,7 @@ export interface TripAddress {
 
 export function useTripView({ itineraryId, token }: TripAddress): TripViewState {
   const { user } = useAccount();
-  const draft = useDraft(itineraryId);
+  const draft = useSettledDraft(itineraryId);
   const byId = useItinerary(draft?.isNew ? undefined : itineraryId);
   const byToken = useSharedItinerary(token);
   const query = token ? byToken : byId;

@@ -36,7 +36,8 @@ export type StackRoutes = {
   ItineraryDetail: { itineraryId: string };
   SharedItinerary: { token: string };
   /** `sourceId` is the trip that it copies, for when an unedited copy is gone after a restart. */
-  CityPlanner: { itineraryId: string; sourceId?: string };
+  /** `ask` opens it on the trip's dates. */
+  CityPlanner: { itineraryId: string; sourceId?: string; ask?: 'dates' };
   /** From a trip, `stopId` names the visit, beside `draftId` (the planner), `itineraryId` or `token`. */
   AttractionDetail: {
     attractionId: string;

@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { colors } from './colors';
 
 /** Content sits on the black ground or on a white sheet, and takes its colours from which. */
@@ -36,8 +37,22 @@ const palettes: Record<Tone, Palette> = {
   },
 };
 
+type InkStyles = Record<InkRole, TextStyle>;
+
+// Registered styles become classes in a browser, which cost far less than styles set on each text.
+function inkStylesOf(palette: Palette): InkStyles {
+  const styles = Object.entries(palette).map(([role, color]) => [role, { color }]);
+  return StyleSheet.create<InkStyles>(Object.fromEntries(styles));
+}
+
+const inkStyles = { light: inkStylesOf(palettes.light), dark: inkStylesOf(palettes.dark) };
+
 export const ToneContext = createContext<Tone>('dark');
 
 export function usePalette(): Palette {
   return palettes[useContext(ToneContext)];
+}
+
+export function useInkStyle(role: InkRole): TextStyle {
+  return inkStyles[useContext(ToneContext)][role];
 }

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
-import { PixelRatio, type TextStyle } from 'react-native';
+import { PixelRatio, StyleSheet, type TextStyle } from 'react-native';
 
-export const typeScale = {
+export const typeScale = StyleSheet.create({
   display: { fontSize: 40, lineHeight: 44, fontWeight: '900', letterSpacing: -1 },
   title: { fontSize: 28, lineHeight: 34, fontWeight: '900', letterSpacing: -0.5 },
   heading: { fontSize: 20, lineHeight: 26, fontWeight: '900', letterSpacing: -0.2 },
@@ -16,7 +16,7 @@ export const typeScale = {
     letterSpacing: 1,
     textTransform: 'uppercase',
   },
-} as const satisfies Record<string, TextStyle>;
+} as const satisfies Record<string, TextStyle>);
 
 export type TypeVariant = keyof typeof typeScale;
 

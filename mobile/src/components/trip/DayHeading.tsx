@@ -9,12 +9,47 @@ import {
   type Catalog,
   type TimedDay,
 } from '@trip-planner/rules';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Money } from '../../context';
 import { colors, isTextLarge, radius, space } from '../../theme';
 import { Notice, Text } from '../ui';
 import { describeDayCost, describeFullness } from './dayWording';
+
+interface TitlesProps {
+  title: string;
+  subtitle: string;
+}
+
+const Titles = memo(function TitlesView({ title, subtitle }: TitlesProps): ReactElement {
+  return (
+    <View style={isTextLarge() ? styles.ownLine : styles.titles}>
+      <Text variant="heading" role="heading">
+        {title}
+      </Text>
+      <Text variant="caption" color="body">
+        {subtitle}
+      </Text>
+    </View>
+  );
+});
+
+interface LoadProps {
+  words: string;
+  /** 1 at the day's limit. */
+  fullness: number;
+}
+
+const Load = memo(function LoadView({ words, fullness }: LoadProps): ReactElement {
+  return (
+    <View style={styles.load}>
+      <Text variant="caption">{words}</Text>
+      <View style={styles.meter}>
+        <View style={[styles.filled, { width: `${Math.min(1, fullness) * 100}%` }]} />
+      </View>
+    </View>
+  );
+});
 
 interface DayHeadingProps {
   day: TimedDay;
@@ -38,24 +73,16 @@ export function DayHeading({ day, catalog, money, children }: DayHeadingProps): 
   return (
     <View style={styles.heading}>
       <View style={styles.row}>
-        <View style={isTextLarge() ? styles.ownLine : styles.titles}>
-          <Text variant="heading" role="heading">
-            {date ? formatDate(date, 'EEEE d MMM') : dayNumber(dayIndex)}
-          </Text>
-          <Text variant="caption" color="body">
-            {above.filter(Boolean).join(' · ')}
-          </Text>
-        </View>
+        <Titles
+          title={date ? formatDate(date, 'EEEE d MMM') : dayNumber(dayIndex)}
+          subtitle={above.filter(Boolean).join(' · ')}
+        />
         {children}
       </View>
-      <View style={styles.load}>
-        <Text variant="caption">
-          {[describeFullness(day), describeDayCost(day, money)].filter(Boolean).join(' · ')}
-        </Text>
-        <View style={styles.meter}>
-          <View style={[styles.filled, { width: `${Math.min(1, fullness) * 100}%` }]} />
-        </View>
-      </View>
+      <Load
+        words={[describeFullness(day), describeDayCost(day, money)].filter(Boolean).join(' · ')}
+        fullness={fullness}
+      />
       {fromCityId && (
         <Notice
           icon="swap-horizontal-outline"

@@ -1,25 +1,30 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { Icon, Text } from '../ui';
-import { useStopReading } from './TimedStops';
+import { ReadingWords, useStopReading } from './TimedStops';
 
 const ICONS = { walk: 'walk-outline', ride: 'bus-outline', rest: 'cafe-outline' } as const;
 
-/** What happens between the stop before and this one. It belongs inside `TimedStops`. */
-export function LegLine(): ReactElement {
-  const { way, mode } = useStopReading();
-  if (!way) {
-    return <View style={styles.gap} />;
-  }
+interface WayProps {
+  mode: keyof typeof ICONS;
+}
+
+const Way = memo(function WayView({ mode }: WayProps): ReactElement {
   return (
     <View style={styles.leg}>
-      <Icon name={ICONS[mode ?? 'rest']} size={15} color="muted" />
+      <Icon name={ICONS[mode]} size={15} color="muted" />
       <Text variant="caption" style={styles.words}>
-        {way}
+        <ReadingWords part="way" />
       </Text>
     </View>
   );
+});
+
+/** What happens between the stop before and this one. It belongs inside `TimedStops`. */
+export function LegLine(): ReactElement {
+  const { way, mode = 'rest' } = useStopReading();
+  return way ? <Way mode={mode} /> : <View style={styles.gap} />;
 }
 
 const styles = StyleSheet.create({

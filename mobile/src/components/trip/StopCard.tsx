@@ -6,31 +6,31 @@ import {
   type Catalog,
   type Stop,
 } from '@trip-planner/rules';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../theme';
 import { Badge, Icon, Text } from '../ui';
 import { PlaceRow, type PlaceRowProps } from './PlaceRow';
-import { useStopReading } from './TimedStops';
+import { ReadingWords, useStopReading } from './TimedStops';
 
 function PinNumber(): ReactElement {
   return (
     <View style={styles.number}>
       <Text variant="small" maxFontSizeMultiplier={1} aria-hidden style={styles.digit}>
-        {useStopReading().number}
+        <ReadingWords part="number" />
       </Text>
     </View>
   );
 }
 
 function TimeAndFacts(): ReactElement {
-  const { time, facts } = useStopReading();
   return (
     <Text variant="caption">
       <Text variant="caption" color="ink" style={styles.time}>
-        {time}
+        <ReadingWords part="time" />
       </Text>
-      {` · ${facts}`}
+      {' · '}
+      <ReadingWords part="facts" />
     </Text>
   );
 }
@@ -40,9 +40,11 @@ interface WarningLineProps {
   fix?: ReactNode;
 }
 
-function WarningLine({ fix }: WarningLineProps): ReactElement | null {
-  const { warning } = useStopReading();
-  return warning ? (
+const Warning = memo(function WarningView({
+  warning,
+  fix,
+}: WarningLineProps & { warning: string }): ReactElement {
+  return (
     <View style={styles.warning}>
       <View style={styles.warningWords}>
         <Icon name="warning-outline" size={16} color="warning" />
@@ -52,7 +54,12 @@ function WarningLine({ fix }: WarningLineProps): ReactElement | null {
       </View>
       {fix}
     </View>
-  ) : null;
+  );
+});
+
+function WarningLine({ fix }: WarningLineProps): ReactElement | null {
+  const { warning } = useStopReading();
+  return warning ? <Warning warning={warning} fix={fix} /> : null;
 }
 
 interface StopCardProps

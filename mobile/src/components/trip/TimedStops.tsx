@@ -65,6 +65,15 @@ export function useStopReading(): StopReading {
   return useContext(ReadingContext);
 }
 
+interface ReadingWordsProps {
+  part: 'number' | 'way' | 'time' | 'facts';
+}
+
+/** Goes inside a `Text`, whose words then change without its being drawn again. */
+export function ReadingWords({ part }: ReadingWordsProps): string {
+  return String(useStopReading()[part]);
+}
+
 interface ReadingProps extends StopReading {
   children: ReactNode;
 }

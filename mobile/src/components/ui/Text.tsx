@@ -4,7 +4,7 @@ import {
   textGrowth,
   TextGrowthContext,
   typeScale,
-  usePalette,
+  useInkStyle,
   type InkRole,
   type TypeVariant,
 } from '../../theme';
@@ -23,7 +23,7 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color, style, ...rest }: TextProps): ReactElement {
-  const ink = usePalette()[color ?? USUAL_INK[variant] ?? 'ink'];
+  const ink = useInkStyle(color ?? USUAL_INK[variant] ?? 'ink');
   const limit = useContext(TextGrowthContext);
   return (
     <NativeText
@@ -31,7 +31,7 @@ export function Text({ variant = 'body', color, style, ...rest }: TextProps): Re
         HEADLINES.includes(variant) ? Math.min(limit, textGrowth.headline) : limit
       }
       {...rest}
-      style={[typeScale[variant], { color: ink }, style]}
+      style={[typeScale[variant], ink, style]}
     />
   );
 }

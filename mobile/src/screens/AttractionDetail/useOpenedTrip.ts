@@ -1,4 +1,5 @@
 import type { Edit, Plan, Scheduler, TimedDay } from '@trip-planner/rules';
+import { useDraft } from '../../context';
 import { usePlanEditor } from '../../editing/usePlanEditor';
 import { useStartEditing } from '../../editing/useStartEditing';
 import { useTripView, type TripAddress } from '../../editing/useTripView';
@@ -16,7 +17,7 @@ export function useOpenedTrip({
   draftId,
   ...address
 }: TripAddress & { draftId?: string }): OpenedTrip | undefined {
-  const { editor } = usePlanEditor(draftId);
+  const { editor } = usePlanEditor(useDraft(draftId));
   const { view } = useTripView(address);
   const startEditing = useStartEditing();
   if (editor) {

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useDraftStore } from '../../context';
 import { TripPlaceholder } from '../../editing/TripPlaceholder';
 import { usePlanEditor } from '../../editing/usePlanEditor';
@@ -11,12 +11,11 @@ export function CityPlannerScreen({
   route,
   navigation,
 }: StackScreenProps<'CityPlanner'>): ReactElement {
-  const { itineraryId, sourceId } = route.params;
+  const { itineraryId, sourceId, ask } = route.params;
   const store = useDraftStore();
-  const { editor, catalogQuery } = usePlanEditor(itineraryId);
-  // The rows that an edit touches follow it at once, through `useLive`.
-  const settledEditor = useDeferredValue(editor);
   const { view, draft, unavailable, query } = useTripView({ itineraryId });
+  // This draft is a settled one. The rows that an edit touches follow it at once, through `useLive`.
+  const { editor, catalogQuery } = usePlanEditor(draft);
   const { draftFor } = useStartEditing();
   const itinerary = view?.itinerary;
   const hasDraft = draft !== undefined;
@@ -41,12 +40,7 @@ export function CityPlannerScreen({
   });
 
   if (editor) {
-    return (
-      <Planner
-        editor={settledEditor?.draft.id === itineraryId ? settledEditor : editor}
-        onBack={navigation.goBack}
-      />
-    );
+    return <Planner editor={editor} opensOnDates={ask === 'dates'} onBack={navigation.goBack} />;
   }
   return <TripPlaceholder unavailable={unavailable} query={hasDraft ? catalogQuery : query} />;
 }

@@ -21,12 +21,13 @@ const HEADING = <TripHeading />;
 
 interface PlannerProps {
   editor: PlanEditor;
+  opensOnDates: boolean;
   onBack: () => void;
 }
 
-function PlannerView({ editor, onBack }: PlannerProps): ReactElement {
+function PlannerView({ editor, opensOnDates, onBack }: PlannerProps): ReactElement {
   const { tools, dayInView, setDayInView, wanted, sheet, panel, closePanel, selectedId, select } =
-    usePlannerState(editor);
+    usePlannerState(editor, opensOnDates ? { type: 'settings' } : null);
   const layout = usePlannerLayout(panel?.type === 'preview');
   const saveAndShow = useSaveAndShow();
   const [wholeTrip, setWholeTrip] = useState(false);

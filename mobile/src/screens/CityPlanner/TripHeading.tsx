@@ -1,23 +1,23 @@
 import { countOf, DEFAULT_TRAVELLERS, formatTripDates } from '@trip-planner/rules';
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RunningTotal } from '../../components/trip/RunningTotal';
 import { SaveStatus } from '../../components/trip/SaveStatus';
 import { Icon, Text, Touchable } from '../../components/ui';
-import { useDraft } from '../../context';
-import type { Draft } from '../../drafts';
+import { useSettledDraft } from '../../context';
+import { hasSuggestedDates } from '../../editing/suggestedDates';
 import { space } from '../../theme';
 import { usePlannerTools } from './plannerContext';
 
-interface HeadingProps {
-  draft: Draft;
-}
-
-const Heading = memo(function HeadingView({ draft }: HeadingProps): ReactElement {
-  const { latest, money, openSheet } = usePlannerTools();
+/** It follows the draft by itself, so that an edit does not redraw the sheet's handle around it. */
+export function TripHeading(): ReactElement | null {
+  const { draftId, latest, money, openSheet } = usePlannerTools();
+  const draft = useSettledDraft(draftId);
+  if (!draft) {
+    return null;
+  }
   const { plan, days } = latest();
-  // A fresh copy opens on suggested dates, and asks for the real ones without blocking the way.
-  const asksForDates = draft.isNew && Boolean(draft.sourceItineraryId) && !draft.edited;
+  const asksForDates = hasSuggestedDates(draft);
   const facts = plan.startDate
     ? [
         formatTripDates(plan.startDate, days.length),
@@ -51,13 +51,6 @@ const Heading = memo(function HeadingView({ draft }: HeadingProps): ReactElement
       <RunningTotal plan={plan} days={days} money={money} />
     </Touchable>
   );
-});
-
-/** It follows the draft by itself, so that an edit does not redraw the sheet's handle around it. */
-export function TripHeading(): ReactElement | null {
-  const draft = useDraft(usePlannerTools().draftId);
-  const settled = useDeferredValue(draft);
-  return draft && settled ? <Heading draft={settled} /> : null;
 }
 
 const styles = StyleSheet.create({

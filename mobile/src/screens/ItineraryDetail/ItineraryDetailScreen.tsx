@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SaveStatus } from '../../components/trip/SaveStatus';
 import { Screen } from '../../components/ui';
@@ -56,12 +56,10 @@ export function ItineraryDetailScreen({
 }: StackScreenProps<'ItineraryDetail' | 'SharedItinerary'>): ReactElement {
   const address = route.params;
   const { view, draft, unavailable, query } = useTripView(address);
-  // This screen stays under the planner, and must not take an edit's frame.
-  const settledDraft = useDeferredValue(draft);
   // Kept here because signing in reloads the trip, which unmounts the footer for a moment.
   const saveAndShow = useSaveAndShow();
   return view ? (
-    <TripPage {...{ view, address, saveAndShow }} draft={settledDraft} onBack={navigation.goBack} />
+    <TripPage {...{ view, draft, address, saveAndShow }} onBack={navigation.goBack} />
   ) : (
     <TripPlaceholder unavailable={unavailable} query={query} />
   );

@@ -6,9 +6,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { StyleSheet, type View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { usePlannerTools } from '../plannerContext';
+import { GlidingView } from './GlidingView';
 import type { BlockId } from './ListGeometry';
 
 const MAKE_WAY_MS = 160;
@@ -30,16 +31,13 @@ export function Block({ zone, stopId, children }: BlockProps): ReactElement {
   );
   const glides = !useReducedMotion() && shift !== null;
   return (
-    <View ref={view} collapsable={false} style={lifted && styles.lifted}>
-      <Animated.View
-        style={{
-          transform: [{ translateY: shift ?? 0 }],
-          transitionProperty: 'transform',
-          transitionDuration: glides ? MAKE_WAY_MS : 0,
-        }}>
-        {children}
-      </Animated.View>
-    </View>
+    <GlidingView
+      ref={view}
+      shift={shift ?? 0}
+      duration={glides ? MAKE_WAY_MS : 0}
+      style={lifted && styles.lifted}>
+      {children}
+    </GlidingView>
   );
 }
 

@@ -38,6 +38,20 @@ export const DayButtons = memo(function DayButtonsView({
   );
 });
 
+const AddChip = memo(function AddChipView({
+  dayIndex,
+}: Pick<DayFooterProps, 'dayIndex'>): ReactElement {
+  const { openAdd } = usePlannerTools();
+  return (
+    <Chip
+      icon="add-outline"
+      label="Add"
+      accessibilityLabel={`Add to ${dayNumber(dayIndex).toLowerCase()}`}
+      onPress={() => openAdd(dayIndex)}
+    />
+  );
+});
+
 interface DayFooterProps {
   dayIndex: number;
   empty: boolean;
@@ -59,12 +73,7 @@ export const DayFooter = memo(function DayFooterView({
       {empty && <DropHint message="A free day. Drag a stop here, add one, or let us fill it." />}
       <View style={styles.footer}>
         <ChipRow>
-          <Chip
-            icon="add-outline"
-            label="Add"
-            accessibilityLabel={`Add to ${number}`}
-            onPress={() => tools.openAdd(dayIndex)}
-          />
+          <AddChip dayIndex={dayIndex} />
           {empty ? (
             <Chip
               icon="sparkles-outline"

@@ -1,6 +1,5 @@
 import { stopName, type Stop, type TimedDay } from '@trip-planner/rules';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { DayHeading } from '../../../components/trip/DayHeading';
 import { LegLine } from '../../../components/trip/LegLine';
 import { StopCard } from '../../../components/trip/StopCard';
@@ -10,6 +9,7 @@ import { usePlannerTools } from '../plannerContext';
 import { useLive } from '../useLive';
 import { DayButtons, DayFooter } from './DayControls';
 import { FixButton } from './FixButton';
+import { SkippableView } from './SkippableView';
 import { SwipeToRemove } from './SwipeToRemove';
 import { useStopControls } from './useStopControls';
 
@@ -49,7 +49,7 @@ function DaySectionView({ day, selectedId }: DaySectionProps): ReactElement {
   const { catalog, money } = usePlannerTools();
   const { dayIndex, steps } = day;
   return (
-    <View testID={`day-${dayIndex + 1}`}>
+    <SkippableView testID={`day-${dayIndex + 1}`}>
       <Block zone={dayIndex}>
         <DayHeading day={day} catalog={catalog} money={money}>
           <DayButtons dayIndex={dayIndex} orderable={steps.length > 1} />
@@ -63,7 +63,7 @@ function DaySectionView({ day, selectedId }: DaySectionProps): ReactElement {
         )}
       />
       <DayFooter dayIndex={dayIndex} empty={steps.length === 0} start={day.start} end={day.end} />
-    </View>
+    </SkippableView>
   );
 }
 
