@@ -5,7 +5,7 @@ import {
   expect,
   openAs,
   openTab,
-  restoreNetwork,
+  restoreNetworkSilently,
   romanHoliday,
   saveTripByApi,
   shareByApi,
@@ -63,12 +63,14 @@ test('community trips go on past the first page', async ({ page, request }) => {
   await request.delete('/me', { headers: author.headers });
 });
 
-test('offline, Explore says so and then comes back by itself', async ({ page }) => {
+test('offline, Explore says so and then comes back by itself, even unannounced', async ({
+  page,
+}) => {
   await page.goto('/app/explore');
   await expect(button(page, /^Rome in 3 days/)).toBeVisible();
   await cutNetwork(page);
   await expect(shown(page, "You're offline")).toBeVisible();
   await expect(button(page, /^Rome in 3 days/)).toBeHidden();
-  await restoreNetwork(page);
+  await restoreNetworkSilently(page);
   await expect(button(page, /^Rome in 3 days/)).toBeVisible();
 });

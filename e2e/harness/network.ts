@@ -16,6 +16,12 @@ export async function restoreNetwork(page: Page): Promise<void> {
   await reportConnection(page, true);
 }
 
+/** The connection returns, and the device fails to say so. */
+export async function restoreNetworkSilently(page: Page): Promise<void> {
+  await page.unroute(isApiCall);
+  await page.evaluate(key => sessionStorage.removeItem(key), CONNECTION_KEY);
+}
+
 const CONNECTION_KEY = 'e2e.online';
 
 /** Runs in the page. Session storage carries the state across reloads. */

@@ -5,6 +5,7 @@ import { ApiFailure } from '../api/ApiFailure';
 import type { Services } from './services';
 
 const PROBE_TIMEOUT_MS = 10_000;
+const ASK_AGAIN_MS = 3000;
 
 /** Keeps `useIsOnline` true to life, and sends the queue whenever there is new hope. */
 export function watchConnection({ http, drafts }: Services): void {
@@ -16,8 +17,12 @@ export function watchConnection({ http, drafts }: Services): void {
     reachabilityRequestTimeout: PROBE_TIMEOUT_MS,
     useNativeReachability: false,
   });
+  let askAgain: ReturnType<typeof setTimeout> | undefined;
   onlineManager.setEventListener(setOnline =>
     NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+      // Without a connection NetInfo only waits for the device's word, which does not always come.
+      clearTimeout(askAgain);
+      askAgain = isConnected ? undefined : setTimeout(NetInfo.refresh, ASK_AGAIN_MS);
       const online = isConnected === false ? false : isInternetReachable;
       if (typeof online === 'boolean') {
         setOnline(online);
