@@ -3,12 +3,14 @@ import {
   centreOf,
   chip,
   expect,
+  Finger,
   flick,
   openPlanner,
   planFrom,
   stopsOn,
   swipe,
   test,
+  touchPointOf,
 } from './harness';
 
 test('buttons and chips answer to a keyboard and a mouse, once each', async ({ page }) => {
@@ -23,6 +25,18 @@ test('buttons and chips answer to a keyboard and a mouse, once each', async ({ p
   await expect(free).toBeChecked();
   await free.tap();
   await expect(free).not.toBeChecked();
+});
+
+test('a button dims under a finger, and lets go when the finger slides off', async ({ page }) => {
+  await openPlanner(page, planFrom({ rome: ['pantheon'] }));
+  const add = button(page, 'Add');
+  const at = await touchPointOf(add);
+  const finger = await Finger.press(page, at);
+  await expect(add).toHaveCSS('opacity', '0.6');
+  await finger.moveTo({ x: at.x, y: at.y - 60 });
+  await expect(add).toHaveCSS('opacity', '1');
+  await finger.lift();
+  await expect(page.getByTestId('add-panel')).toBeHidden();
 });
 
 test('a touch that scrolls, or stops a scroll, presses nothing', async ({ page }) => {

@@ -94,7 +94,8 @@ export function Sheet({ children, footer, scrolls = true, ...heading }: SheetPro
 
 const styles = StyleSheet.create({
   window: { flex: 1, backgroundColor: colors.scrim },
-  backdrop: { flexGrow: 1 },
+  // A browser puts the focus here first, and would draw its ring around the whole window.
+  backdrop: { flexGrow: 1, outlineWidth: 0, outlineStyle: 'solid' },
   sheet: {
     flexShrink: 1,
     width: '100%',

@@ -2,31 +2,15 @@
 import type { KeyboardEvent, ReactElement, SyntheticEvent, TouchEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DISABLED_OPACITY, PRESSED_OPACITY } from '../../theme';
+import { beginTap, endTap, followTap, HELD_ATTRIBUTE } from './tapTracking.web';
 import type { TouchableProps } from './Touchable';
 
 const MARK = { touchable: '' };
-const TAP_SLOP = 10;
 const PRESS_KEYS = [' ', 'Enter'];
 
 document.head.appendChild(document.createElement('style')).textContent =
   `[data-touchable] { cursor: pointer; touch-action: manipulation }
-  [data-touchable]:active:not([aria-disabled]) { opacity: ${PRESSED_OPACITY} }`;
-
-/** Where the finger came down, for as long as its touch may still be a tap. */
-let landing: { x: number; y: number } | null = null;
-
-function noteLanding({ touches, cancelable }: TouchEvent): void {
-  // A touch that only stops a scroll cannot be cancelled, and must press nothing.
-  const finger = cancelable && touches.length === 1 ? touches[0] : undefined;
-  landing = finger ? { x: finger.clientX, y: finger.clientY } : null;
-}
-
-function noteMove({ touches }: TouchEvent): void {
-  const { clientX = NaN, clientY = NaN } = touches[0] ?? {};
-  if (landing && Math.hypot(clientX - landing.x, clientY - landing.y) > TAP_SLOP) {
-    landing = null;
-  }
-}
+  [data-touchable]:is(:active, [${HELD_ATTRIBUTE}]):not([aria-disabled]) { opacity: ${PRESSED_OPACITY} }`;
 
 /**
  * Presses as the finger lifts, as a phone does. `Pressable` renders three times and waits for the
@@ -48,9 +32,10 @@ export function Touchable({
   };
   const browserOnly = {
     dataSet: MARK,
-    onTouchStart: noteLanding,
-    onTouchMove: noteMove,
-    onTouchEnd: (event: TouchEvent) => landing && event.cancelable && press(event),
+    onTouchStart: beginTap,
+    onTouchMove: followTap,
+    onTouchCancel: endTap,
+    onTouchEnd: (event: TouchEvent) => endTap() && event.cancelable && press(event),
     onClick: press,
     // A real button turns these keys into a click by itself.
     onKeyDown: (event: KeyboardEvent) =>
