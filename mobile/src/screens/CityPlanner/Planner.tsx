@@ -21,13 +21,12 @@ const HEADING = <TripHeading />;
 
 interface PlannerProps {
   editor: PlanEditor;
-  opensOnDates: boolean;
   onBack: () => void;
 }
 
-function PlannerView({ editor, opensOnDates, onBack }: PlannerProps): ReactElement {
+function PlannerView({ editor, onBack }: PlannerProps): ReactElement {
   const { tools, dayInView, setDayInView, wanted, sheet, panel, closePanel, selectedId, select } =
-    usePlannerState(editor, opensOnDates ? { type: 'settings' } : null);
+    usePlannerState(editor);
   const layout = usePlannerLayout(panel?.type === 'preview');
   const saveAndShow = useSaveAndShow();
   const [wholeTrip, setWholeTrip] = useState(false);

@@ -35,13 +35,13 @@ function stillApplies(panel: Panel, { plan, days, scheduler }: TimedPlan): boole
 }
 
 /** Everything about the planner that is not the plan, and so is outside undo. */
-export function usePlannerState(editor: PlanEditor, firstSheet: OpenSheet | null): PlannerState {
+export function usePlannerState(editor: PlanEditor): PlannerState {
   const navigation = useStackNavigation();
   const store = useDraftStore();
   const money = useMoney();
   const [chosenDay, setDayInView] = useState(0);
   const [wanted, setWanted] = useState<BlockId | null>(null);
-  const [sheet, setSheet] = useState(firstSheet);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const [panel, setPanel] = useState<Panel | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [list] = useState(() => new ListGeometry());
