@@ -35,6 +35,7 @@ test('a trip found by words, country and interest is copied to my trips', async 
   await button(page, 'Copy to my trips').tap();
   await button(page, /^Choose dates/).tap();
   await expect(button(page.getByRole('dialog'), /^Start date/)).toBeVisible();
+  await expect(page).not.toHaveURL(/ask=/);
   await button(page, 'Close').tap();
   await button(page, 'Save').tap();
   await expect(button(page, 'Duplicate')).toBeVisible();

@@ -1,6 +1,6 @@
 import type { Draft } from '../drafts';
 
-/** A fresh copy starts on suggested dates, and asks for the real ones without blocking the way. */
-export function hasSuggestedDates(draft: Draft): boolean {
+/** A fresh copy has dates already, and asks for the traveller's own without blocking the way. */
+export function isFreshCopy(draft: Draft): boolean {
   return draft.isNew && Boolean(draft.sourceItineraryId) && !draft.edited && !draft.pendingPlan;
 }

@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
+import { formatDate } from '@trip-planner/rules';
 import { useCallback, useEffect, useRef } from 'react';
 import { hideToast, showToast } from '../components/ui';
 import { useAccount, useDraftStore } from '../context';
 import { useShowTrip } from '../navigation/useShowTrip';
 import { useStackNavigation } from '../navigation/useStackNavigation';
-import { hasSuggestedDates } from './suggestedDates';
+import { isFreshCopy } from './freshCopy';
 
 /** Saves a draft and opens Itinerary Detail. A guest signs in on the way, with the save queued. */
 export function useSaveAndShow(): (draftId: string) => void {
@@ -31,9 +32,10 @@ export function useSaveAndShow(): (draftId: string) => void {
       const draft = store.get(draftId);
       const show = (): void => {
         showTrip(draftId);
-        if (draft && hasSuggestedDates(draft)) {
+        const startDate = draft && isFreshCopy(draft) && draft.history.plan.startDate;
+        if (startDate) {
           showToast({
-            message: 'This copy is on dates that we suggested.',
+            message: `This copy starts on ${formatDate(startDate)}.`,
             action: {
               label: 'Choose dates',
               onPress: () =>

@@ -30,21 +30,35 @@ export function Touchable({
       onPress?.();
     }
   };
-  const browserOnly = {
+  const pressByFinger = (event: TouchEvent): void => {
+    if (endTap() && event.cancelable) {
+      // The click that is skipped would have taken the focus from a text field.
+      (document.activeElement as HTMLElement | null)?.blur();
+      press(event);
+    }
+  };
+  // A real button turns these keys into a click by itself.
+  const pressByKey = (event: KeyboardEvent): void => {
+    if (role !== 'button' && PRESS_KEYS.includes(event.key)) {
+      if (!event.repeat) {
+        press(event);
+      }
+      event.preventDefault();
+    }
+  };
+  const browserOnly: object = {
     dataSet: MARK,
     onTouchStart: beginTap,
     onTouchMove: followTap,
     onTouchCancel: endTap,
-    onTouchEnd: (event: TouchEvent) => endTap() && event.cancelable && press(event),
+    onTouchEnd: pressByFinger,
     onClick: press,
-    // A real button turns these keys into a click by itself.
-    onKeyDown: (event: KeyboardEvent) =>
-      role !== 'button' && PRESS_KEYS.includes(event.key) && press(event),
+    onKeyDown: pressByKey,
   };
   return (
     <View
       {...rest}
-      {...(browserOnly as object)}
+      {...browserOnly}
       role={role}
       aria-disabled={disabled}
       tabIndex={disabled ? -1 : 0}

@@ -39,7 +39,7 @@ export function TripChooser({
   const [defaults] = useTravellerDefaults();
   const [dayTrip] = useState(() => dayTripTo(city, order.attractionId, newId));
   const offered = source ?? dayTrip;
-  const { scheduler } = useScheduler(offered);
+  const { scheduler, catalogQuery } = useScheduler(offered);
   const [chosenDate, setStartDate] = useState<string>();
   const startDate =
     chosenDate ?? (scheduler ? suggestStartDate(offered, today, scheduler, 1) : addDays(today, 1));
@@ -96,6 +96,7 @@ export function TripChooser({
       <Button
         variant={trips.length > 0 ? 'secondary' : 'primary'}
         label="Save as a new trip"
+        busy={!scheduler && !catalogQuery.error && !chosenDate}
         onPress={saveNewTrip}
       />
     </>

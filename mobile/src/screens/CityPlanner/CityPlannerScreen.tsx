@@ -11,7 +11,7 @@ export function CityPlannerScreen({
   route,
   navigation,
 }: StackScreenProps<'CityPlanner'>): ReactElement {
-  const { itineraryId, sourceId, ask } = route.params;
+  const { itineraryId, sourceId } = route.params;
   const store = useDraftStore();
   const { view, draft, unavailable, query } = useTripView({ itineraryId });
   // This draft is a settled one. The rows that an edit touches follow it at once, through `useLive`.
@@ -40,7 +40,7 @@ export function CityPlannerScreen({
   });
 
   if (editor) {
-    return <Planner editor={editor} opensOnDates={ask === 'dates'} onBack={navigation.goBack} />;
+    return <Planner editor={editor} onBack={navigation.goBack} />;
   }
   return <TripPlaceholder unavailable={unavailable} query={hasDraft ? catalogQuery : query} />;
 }

@@ -14,6 +14,7 @@ import { OpenSheetView } from './sheets/OpenSheetView';
 import { Toolbar } from './Toolbar';
 import { TopBar } from './TopBar';
 import { TripHeading } from './TripHeading';
+import { useAskedForDates } from './useAskedForDates';
 import { usePlannerLayout } from './usePlannerLayout';
 import { usePlannerState } from './usePlannerState';
 
@@ -27,6 +28,7 @@ interface PlannerProps {
 function PlannerView({ editor, onBack }: PlannerProps): ReactElement {
   const { tools, dayInView, setDayInView, wanted, sheet, panel, closePanel, selectedId, select } =
     usePlannerState(editor);
+  useAskedForDates(tools);
   const layout = usePlannerLayout(panel?.type === 'preview');
   const saveAndShow = useSaveAndShow();
   const [wholeTrip, setWholeTrip] = useState(false);

@@ -5,7 +5,7 @@ import { RunningTotal } from '../../components/trip/RunningTotal';
 import { SaveStatus } from '../../components/trip/SaveStatus';
 import { Icon, Text, Touchable } from '../../components/ui';
 import { useSettledDraft } from '../../context';
-import { hasSuggestedDates } from '../../editing/suggestedDates';
+import { isFreshCopy } from '../../editing/freshCopy';
 import { space } from '../../theme';
 import { usePlannerTools } from './plannerContext';
 
@@ -17,7 +17,7 @@ export function TripHeading(): ReactElement | null {
     return null;
   }
   const { plan, days } = latest();
-  const asksForDates = hasSuggestedDates(draft);
+  const asksForDates = isFreshCopy(draft);
   const facts = plan.startDate
     ? [
         formatTripDates(plan.startDate, days.length),

@@ -4,6 +4,8 @@ import { useWindowDimensions } from 'react-native';
 
 // The margin shows rows that have moved past the edge to make way for a drag.
 const STYLE = { containIntrinsicBlockSize: 'auto none', overflowClipMargin: '400px' };
+// Safari lacks the margin, and would cut those rows off.
+const MAY_SKIP = CSS.supports('overflow-clip-margin', STYLE.overflowClipMargin);
 
 interface SkippableViewProps {
   testID: string;
@@ -27,7 +29,7 @@ export function SkippableView({ testID, children }: SkippableViewProps): ReactEl
 
   useLayoutEffect(() => {
     const element = box.current;
-    if (!element || (!skipped.current && element.style.contentVisibility === 'auto')) {
+    if (!MAY_SKIP || !element || (!skipped.current && element.style.contentVisibility === 'auto')) {
       return undefined;
     }
     element.style.contentVisibility = 'visible';
