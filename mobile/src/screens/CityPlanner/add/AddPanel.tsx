@@ -5,7 +5,6 @@ import { SearchPill } from '../../../components/ui';
 import type { PlanEditor } from '../../../editing/usePlanEditor';
 import { space } from '../../../theme';
 import { usePlannerTools } from '../plannerContext';
-import { useLive } from '../useLive';
 import { CandidateList } from './CandidateList';
 import { OutlookContext } from './CandidateRow';
 import { DayChips } from './DayChips';
@@ -49,8 +48,7 @@ export function AddPanel({ editor, cityId, initialDay }: AddPanelProps): ReactEl
       ),
     [search, searched, category, freeOnly],
   );
-  const { scheduler } = editor;
-  const plan = useLive(timed => timed.plan) ?? editor.plan;
+  const { plan, scheduler } = editor;
   const outlookOf = useMemo(
     () => outlooksFor({ plan, scheduler }, dayIndex),
     [plan, scheduler, dayIndex],

@@ -6,7 +6,8 @@ import { IconButton, Text } from '../../../components/ui';
 import { space } from '../../../theme';
 import { addAttraction } from '../addAttraction';
 import { usePlannerTools } from '../plannerContext';
-import type { Outlook } from './outlook';
+import { useLive } from '../useLive';
+import { plannedDayOf, plannedOutlook, type Outlook } from './outlook';
 
 /** Each add changes where the others would fit. Only that line of a row reads this. */
 export const OutlookContext = createContext<((attraction: Attraction) => Outlook) | null>(null);
@@ -16,8 +17,15 @@ interface CandidateRowProps {
   dayIndex: number | undefined;
 }
 
+/** The row that was tapped answers at once. Where the others would now fit can follow. */
+function useOutlook(attraction: Attraction): Outlook | undefined {
+  const outlookOf = useContext(OutlookContext);
+  const planned = useLive(({ days }) => plannedDayOf(days, attraction.id)) ?? -1;
+  return planned >= 0 ? plannedOutlook(planned) : outlookOf?.(attraction);
+}
+
 function OutlookLine({ attraction }: Pick<CandidateRowProps, 'attraction'>): ReactElement {
-  const { words, color } = useContext(OutlookContext)?.(attraction) ?? {};
+  const { words, color } = useOutlook(attraction) ?? {};
   return useMemo(
     () => (
       <Text variant="caption" color={color} style={styles.outlook}>
@@ -30,7 +38,7 @@ function OutlookLine({ attraction }: Pick<CandidateRowProps, 'attraction'>): Rea
 
 function AddButton({ attraction, dayIndex }: CandidateRowProps): ReactElement {
   const tools = usePlannerTools();
-  const planned = useContext(OutlookContext)?.(attraction).planned;
+  const planned = useOutlook(attraction)?.planned;
   return useMemo(
     () => (
       <IconButton
