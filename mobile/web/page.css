@@ -50,6 +50,20 @@ noscript {
   contain: strict;
 }
 
+/* Without a GPU, Chromium cuts the wrong end off an upright canvas that is partly covered. */
+.maplibregl-canvas {
+  transform: rotate(0.001deg);
+}
+
+/* Turned, the planner's large map costs 10 ms a frame. Here nothing opaque covers it instead. */
+[data-testid='planner-map'] .maplibregl-canvas {
+  transform: none;
+}
+
+[data-testid='planner-toolbar'] {
+  background-color: #fffffffe !important;
+}
+
 /* The calendar's arrows are 40 wide. Paper widens their reach on a phone, but not in a browser. */
 [data-testid$='-month-container'] {
   width: 44px !important;

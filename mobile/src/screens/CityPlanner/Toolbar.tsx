@@ -25,7 +25,9 @@ export const Toolbar = memo(function ToolbarView({
 }: ToolbarProps): ReactElement {
   const { actions, openAdd } = usePlannerTools();
   return (
-    <View style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom + space.sm }]}>
+    <View
+      testID="planner-toolbar"
+      style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom + space.sm }]}>
       <IconButton
         icon="arrow-undo-outline"
         label="Undo"

@@ -29,7 +29,5 @@ export function startMap(container: HTMLElement, camera: Camera, interactive: bo
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
-  // Without a GPU, Chromium cuts the wrong end off an upright canvas that is partly covered.
-  map.getCanvas().style.transform = 'rotate(0.001deg)';
   return map;
 }
