@@ -17,9 +17,7 @@ interface SwipeToRemoveProps {
 export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): ReactElement {
   const [swiping, setSwiping] = useState(false);
   const offset = useSharedValue(0);
-  const sliding = useAnimatedStyle(() => ({
-    transform: offset.get() === 0 ? [] : [{ translateX: offset.get() }],
-  }));
+  const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const gesture = useMemo(
     () =>
       Gesture.Pan()
