@@ -3,6 +3,9 @@ import type { Plan } from '@trip-planner/rules';
 import { button } from './controls';
 import { shareAsStranger } from './trips';
 
+/** Under the top bar and the sheet's grip. */
+const RAISED_HEADING_TOP = 84;
+
 /** The quickest way into the planner with a given plan: a guest's copy of a shared trip. */
 export async function openPlanner(page: Page, plan: Plan): Promise<void> {
   await page.goto(await shareAsStranger(page.request, plan));
@@ -34,9 +37,9 @@ export async function removeStop(page: Page, name: string): Promise<void> {
   await expect(handleOf(page, name)).toBeHidden();
 }
 
+/** Waits until it rests, since Playwright scrolls the list about to reach a row that still moves. */
 export async function raiseSheet(page: Page): Promise<void> {
+  const heading = page.getByTestId('trip-heading');
   await button(page, 'Resize the sheet').tap();
-  await expect
-    .poll(async () => (await page.getByTestId('trip-heading').boundingBox())?.y)
-    .toBeLessThan(86);
+  await expect.poll(async () => (await heading.boundingBox())?.y).toBe(RAISED_HEADING_TOP);
 }
