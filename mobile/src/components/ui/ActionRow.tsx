@@ -30,7 +30,7 @@ export function ActionRow({
   return (
     <Touchable
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.row, variant === 'outlined' && [styles.outlined, { borderColor }]]}>
       <Icon name={icon} color={ink} />
       <View style={styles.words}>

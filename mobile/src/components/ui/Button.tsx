@@ -50,7 +50,7 @@ export function Button({
       aria-label={accessibilityLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, compact && styles.compact, { backgroundColor, borderColor }, style]}>
       {busy ? (
         <ActivityIndicator size={18} color={palette[ink]} aria-hidden />

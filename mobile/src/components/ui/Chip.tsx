@@ -31,7 +31,7 @@ export function Chip({
       aria-checked={selected}
       aria-label={accessibilityLabel ?? label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.target}>
       <View style={[styles.chip, { backgroundColor: selected ? palette.ink : palette.fill }]}>
         {icon && <Icon name={icon} size={16} color={ink} />}

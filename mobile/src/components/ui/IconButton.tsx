@@ -25,7 +25,7 @@ export function IconButton({
     <Touchable
       {...rest}
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, { backgroundColor }, style]}>
       <Icon name={icon} color={variant === 'solid' ? 'inverse' : 'ink'} />
     </Touchable>

@@ -27,7 +27,7 @@ export function PickerField({
       <Text variant="label" aria-hidden>
         {label}
       </Text>
-      <Touchable aria-label={`${label}: ${value}`} onPress={() => onPress()} style={styles.box}>
+      <Touchable aria-label={`${label}: ${value}`} onPress={onPress} style={styles.box}>
         <Text color="ink" style={styles.value}>
           {value}
         </Text>

@@ -9,11 +9,13 @@ export interface TouchableProps extends ViewProps {
 }
 
 /** A button of any shape that dims while it is pressed. */
-export function Touchable({ style, ...rest }: TouchableProps): ReactElement {
+export function Touchable({ style, onPress, ...rest }: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
       {...rest}
+      // Without the event, which a handler with an optional argument would take for its own.
+      onPress={() => onPress?.()}
       style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
     />
   );
