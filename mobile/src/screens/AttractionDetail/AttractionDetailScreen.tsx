@@ -9,8 +9,8 @@ import { useCallback, useDeferredValue, useRef, useState, type ReactElement } fr
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { recentPictureOrigin } from '../../components/place/pictureOrigin';
-import { EmptyState, IconButton, LoadState, Screen, type IconName } from '../../components/ui';
-import { useIsOnline } from '../../context';
+import { IconButton, Screen, type IconName } from '../../components/ui';
+import { PendingScreen } from '../../navigation/PendingScreen';
 import type { StackScreenProps } from '../../navigation/routes';
 import { AddActions } from './AddActions';
 import { ChooseTrip } from './ChooseTrip';
@@ -27,7 +27,6 @@ export function AttractionDetailScreen({
   const { attractionId, stopId, ...tripAddress } = route.params;
   const { place, unknown, query } = usePlace(attractionId);
   const trip = useOpenedTrip(tripAddress);
-  const online = useIsOnline();
   const still = useReducedMotion();
   const picture = useRef<View>(null);
   const [origin, setOrigin] = useState(() => (place && !still ? recentPictureOrigin() : undefined));
@@ -36,21 +35,14 @@ export function AttractionDetailScreen({
 
   if (!place) {
     return (
-      <Screen onBack={navigation.goBack}>
-        {unknown ? (
-          <EmptyState
-            icon="help-circle-outline"
-            title="This place is not in the catalogue"
-            message="The link may be mistyped or out of date."
-            action={{
-              label: 'Explore trips',
-              onPress: () => navigation.popTo('Tabs', { screen: 'Explore' }),
-            }}
-          />
-        ) : (
-          <LoadState query={query} online={online} />
-        )}
-      </Screen>
+      <PendingScreen
+        missing={unknown}
+        query={query}
+        icon="help-circle-outline"
+        title="This place is not in the catalogue"
+        message="The link may be mistyped or out of date."
+        exploreLabel="Explore trips"
+      />
     );
   }
 
