@@ -118,6 +118,36 @@ test('case 7: the last of eight stops reaches the top in one gesture, or by the 
   await expect(stopsOn(page, 1).first()).toHaveText(LAST);
 });
 
+test('a screen reader and the Tab key meet reordered stops in their new order', async ({
+  page,
+}) => {
+  await openPlanner(page, planFrom({ rome: ['pantheon trevi-fountain spanish-steps'] }));
+  await chooseForStop(page, C, 'Move');
+  await button(page, 'To the top').tap();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(stopsOn(page, 1)).toHaveText([C, A, B]);
+  const menus = [C, A, B].map(name => `Options for ${name}`);
+
+  // Playwright works its own tree out from the document, so this asks the browser.
+  const session = await page.context().newCDPSession(page);
+  const { nodes } = await session.send('Accessibility.getFullAXTree');
+  const namesUnder = node => [
+    node.name?.value,
+    ...nodes
+      .filter(child => child.parentId === node.nodeId)
+      .sort((a, b) => node.childIds.indexOf(a.nodeId) - node.childIds.indexOf(b.nodeId))
+      .flatMap(namesUnder),
+  ];
+  expect(namesUnder(nodes[0]).filter(name => menus.includes(name))).toEqual(menus);
+
+  await button(page, 'Options for day 1').focus();
+  for (const menu of menus) {
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Tab');
+    await expect(button(page, menu)).toBeFocused();
+  }
+});
+
 test('in a long stay, a far day is found and takes a drop, also once the window has changed', async ({
   page,
 }) => {

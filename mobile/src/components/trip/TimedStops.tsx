@@ -10,6 +10,7 @@ import { createContext, useContext, useMemo, type ReactElement, type ReactNode }
 import type { Money } from '../../context';
 import { clockFormat } from '../../lib/clockFormat';
 import { describeStopPrice } from './dayWording';
+import { KeyedRows } from './KeyedRows';
 
 const NOTICEABLE_GAP_MINUTES = 20;
 
@@ -101,10 +102,14 @@ interface TimedStopsProps {
 }
 
 /** A day's rows. Times reach them through context, so a new order redraws words and not whole rows. */
-export function TimedStops({ day, money, renderStop }: TimedStopsProps): ReactElement[] {
-  return day.steps.map((step, position) => (
-    <Reading key={step.visit.stop.id} {...readStop(day, step, position, money)}>
-      {renderStop(step.visit.stop)}
-    </Reading>
-  ));
+export function TimedStops({ day, money, renderStop }: TimedStopsProps): ReactElement {
+  return (
+    <KeyedRows>
+      {day.steps.map((step, position) => (
+        <Reading key={step.visit.stop.id} {...readStop(day, step, position, money)}>
+          {renderStop(step.visit.stop)}
+        </Reading>
+      ))}
+    </KeyedRows>
+  );
 }
