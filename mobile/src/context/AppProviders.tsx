@@ -1,6 +1,6 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { EmptyState, Screen } from '../components/ui';
+import { openDeviceStorage } from '../lib/deviceStorage';
 import { keystore } from '../lib/keystore';
 import { newId } from '../lib/newId';
 import { SERVER_URL } from '../lib/serverAddress';
@@ -14,7 +14,7 @@ import { whileHeld } from './whileHeld';
 async function startOnThisDevice(onReplaced: () => void): Promise<Services> {
   const device: Device = {
     serverUrl: SERVER_URL,
-    storage: createAsyncStorage('trip-planner'),
+    storage: await openDeviceStorage('trip-planner'),
     keystore,
     newId,
     now: Date.now,
