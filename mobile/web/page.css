@@ -50,6 +50,18 @@ noscript {
   contain: strict;
 }
 
+/* Each positioned view is a layer to sort in every frame. Here only pictures and swipes need that. */
+:is([data-testid='planner-list'], [data-testid='day-strip'])
+  :not(
+    [data-testid='row-picture'],
+    [data-testid='row-picture'] *,
+    [data-testid='swipe'],
+    [data-testid='swipe'] > *
+  ) {
+  position: static;
+  z-index: auto;
+}
+
 /* Without a GPU, Chromium cuts the wrong end off an upright canvas that is partly covered. */
 .maplibregl-canvas {
   transform: rotate(0.001deg);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { SaveProblem } from '../components/trip/SaveProblem';
 import { SessionEndedNotice } from '../components/trip/SessionEndedNotice';
-import { useAccount, useDraft, useDraftStore } from '../context';
+import { useAccount, useDraftStore, useSettledDraft } from '../context';
 import { useStackNavigation } from '../navigation/useStackNavigation';
 import { ConflictNotice } from './ConflictNotice';
 
@@ -16,7 +16,7 @@ export function SaveProblemNotice({
   onCopied,
 }: SaveProblemNoticeProps): ReactElement | null {
   const store = useDraftStore();
-  const draft = useDraft(id);
+  const draft = useSettledDraft(id);
   const { expired } = useAccount();
   const navigation = useStackNavigation();
 

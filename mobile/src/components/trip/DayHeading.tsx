@@ -16,16 +16,15 @@ import { colors, isTextLarge, radius, space } from '../../theme';
 import { Notice, Text } from '../ui';
 import { describeDayCost, describeFullness } from './dayWording';
 
-interface TitlesProps {
-  title: string;
+interface TitlesProps extends Pick<TimedDay, 'date' | 'dayIndex'> {
   subtitle: string;
 }
 
-const Titles = memo(function TitlesView({ title, subtitle }: TitlesProps): ReactElement {
+const Titles = memo(function TitlesView({ date, dayIndex, subtitle }: TitlesProps): ReactElement {
   return (
     <View style={isTextLarge() ? styles.ownLine : styles.titles}>
       <Text variant="heading" role="heading">
-        {title}
+        {date ? formatDate(date, 'EEEE d MMM') : dayNumber(dayIndex)}
       </Text>
       <Text variant="caption" color="body">
         {subtitle}
@@ -73,10 +72,7 @@ export function DayHeading({ day, catalog, money, children }: DayHeadingProps): 
   return (
     <View style={styles.heading}>
       <View style={styles.row}>
-        <Titles
-          title={date ? formatDate(date, 'EEEE d MMM') : dayNumber(dayIndex)}
-          subtitle={above.filter(Boolean).join(' · ')}
-        />
+        <Titles date={date} dayIndex={dayIndex} subtitle={above.filter(Boolean).join(' · ')} />
         {children}
       </View>
       <Load

@@ -42,7 +42,7 @@ export function PlaceRow({
   const picture = useRef<View>(null);
   const content = (
     <>
-      <View ref={picture} collapsable={false}>
+      <View ref={picture} testID="row-picture" collapsable={false}>
         {attraction ? (
           <PlacePicture attraction={attraction} style={styles.picture} />
         ) : (

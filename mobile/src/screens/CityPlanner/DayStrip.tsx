@@ -64,7 +64,7 @@ export function DayStrip({ editor: { plan, days }, dayInView }: DayStripProps): 
         horizontal
         showsHorizontalScrollIndicator={false}
         style={styles.strip}>
-        <View ref={line} collapsable={false} style={styles.line}>
+        <View ref={line} testID="day-strip" collapsable={false} style={styles.line}>
           {plan.stays.map(stay => (
             <Fragment key={stay.id}>
               <Touchable onPress={() => openSheet({ type: 'cities' })} style={styles.city}>

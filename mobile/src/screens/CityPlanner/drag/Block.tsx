@@ -6,7 +6,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, type View } from 'react-native';
+import type { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { usePlannerTools } from '../plannerContext';
 import { GlidingView } from './GlidingView';
@@ -25,22 +25,15 @@ export function Block({ zone, stopId, children }: BlockProps): ReactElement {
   const view = useRef<View>(null);
   useLayoutEffect(() => (view.current ? list.register(id, view.current) : undefined), [list, id]);
   const shift = useSyncExternalStore(drag.subscribe, () => drag.shiftOf(id));
-  const lifted = useSyncExternalStore(
-    drag.subscribe,
-    () => stopId !== undefined && drag.carried()?.stopId === stopId,
-  );
-  const glides = !useReducedMotion() && shift !== null;
+  const moved = typeof shift === 'number';
+  const glides = !useReducedMotion() && moved;
   return (
     <GlidingView
       ref={view}
-      shift={shift ?? 0}
+      shift={moved ? shift : 0}
       duration={glides ? MAKE_WAY_MS : 0}
-      style={lifted && styles.lifted}>
+      invisible={shift === 'lifted'}>
       {children}
     </GlidingView>
   );
 }
-
-const styles = StyleSheet.create({
-  lifted: { opacity: 0 },
-});

@@ -6,6 +6,13 @@ import { Icon } from '../../../components/ui';
 import { size } from '../../../theme';
 import { usePlannerTools } from '../plannerContext';
 
+const GRIP = <Icon name="reorder-two-outline" size={24} color="muted" />;
+
+/** Holds a handle's place until it can take a touch. */
+export function IdleHandle(): ReactElement {
+  return <View style={styles.handle}>{GRIP}</View>;
+}
+
 interface DragHandleProps {
   stopId: string;
   name: string;
@@ -37,7 +44,7 @@ export function DragHandle({ stopId, name }: DragHandleProps): ReactElement {
         aria-label={`Drag ${name}`}
         collapsable={false}
         style={styles.handle}>
-        <Icon name="reorder-two-outline" size={24} color="muted" />
+        {GRIP}
       </View>
     </GestureDetector>
   );

@@ -1,27 +1,35 @@
-import type { ReactElement, Ref } from 'react';
-import type { View, ViewProps } from 'react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import type { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-export interface GlidingViewProps extends ViewProps {
+export interface GlidingViewProps {
   ref: Ref<View>;
   shift: number;
   /** Milliseconds that a new shift takes. */
   duration: number;
+  /** It still takes up its place. */
+  invisible: boolean;
+  children: ReactNode;
 }
 
-export function GlidingView({ shift, duration, style, ...rest }: GlidingViewProps): ReactElement {
+export function GlidingView({
+  ref,
+  shift,
+  duration,
+  invisible,
+  children,
+}: GlidingViewProps): ReactElement {
   return (
     <Animated.View
-      {...rest}
+      ref={ref}
       collapsable={false}
-      style={[
-        style,
-        {
-          transform: [{ translateY: shift }],
-          transitionProperty: 'transform',
-          transitionDuration: duration,
-        },
-      ]}
-    />
+      style={{
+        opacity: invisible ? 0 : 1,
+        transform: [{ translateY: shift }],
+        transitionProperty: 'transform',
+        transitionDuration: duration,
+      }}>
+      {children}
+    </Animated.View>
   );
 }

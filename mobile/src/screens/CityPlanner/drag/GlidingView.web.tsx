@@ -1,13 +1,23 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+/// <reference lib="dom" />
+import type { ReactElement, Ref } from 'react';
 import type { GlidingViewProps } from './GlidingView';
 
 /** A browser runs transitions by itself, at less cost a row than Reanimated's wrapper. */
-export function GlidingView({ shift, duration, style, ...rest }: GlidingViewProps): ReactElement {
-  const gliding = {
+export function GlidingView({
+  ref,
+  shift,
+  duration,
+  invisible,
+  children,
+}: GlidingViewProps): ReactElement {
+  const style = {
+    opacity: invisible ? 0 : 1,
     transform: `translateY(${shift}px)`,
-    transitionProperty: 'transform',
-    transitionDuration: `${duration}ms`,
+    transition: `transform ${duration}ms`,
   };
-  return <View {...rest} style={[style, gliding]} />;
+  return (
+    <div ref={ref as Ref<HTMLDivElement>} style={style}>
+      {children}
+    </div>
+  );
 }

@@ -20,6 +20,10 @@ export class ListGeometry {
     return () => this.blocks.delete(id);
   }
 
+  holds(zone: Zone): boolean {
+    return [...this.blocks.keys()].some(id => id.zone === zone);
+  }
+
   /** From top to bottom. */
   measure(wanted: (id: BlockId) => boolean = () => true): Map<BlockId, Frame> {
     const origin = this.content.current?.getBoundingClientRect().top ?? 0;

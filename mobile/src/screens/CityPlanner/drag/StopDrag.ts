@@ -41,10 +41,13 @@ export class StopDrag extends Observable {
   readonly carried = (): Carried | null => this.session?.carried ?? null;
 
   /** Null for a block that has not had to move during this drag, and at all other times. */
-  shiftOf(id: BlockId): number | null {
+  shiftOf(id: BlockId): number | 'lifted' | null {
     const frame = this.session?.frames.get(id);
     if (!this.session || !frame) {
       return null;
+    }
+    if (frame === this.session.source) {
+      return 'lifted';
     }
     const shift = shiftOf(frame, this.session.source, this.session.carried.drop);
     if (shift !== 0) {

@@ -23,7 +23,7 @@ interface AsideRowProps {
 
 const AsideRow = memo(function AsideRowView({ stop }: AsideRowProps): ReactElement {
   const { catalog } = usePlannerTools();
-  const { row, remove } = useStopControls(stop);
+  const { row, remove } = useStopControls(stop, 'aside');
   const facts = [
     cityName(stop.cityId, catalog),
     formatDuration(stopMinutes(stop, catalog)),

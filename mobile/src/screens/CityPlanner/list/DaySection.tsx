@@ -25,7 +25,7 @@ const StopRow = memo(function StopRowView({
   selected,
 }: StopRowProps): ReactElement {
   const { catalog, bookings } = usePlannerTools();
-  const { row, remove } = useStopControls(stop);
+  const { row, remove } = useStopControls(stop, dayIndex);
   return (
     <Block zone={dayIndex} stopId={stop.id}>
       <LegLine />

@@ -14,7 +14,7 @@ interface SwipeToRemoveProps {
   children: ReactNode;
 }
 
-export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): ReactElement {
+function Swipeable({ onRemove, children }: SwipeToRemoveProps): ReactElement {
   const [swiping, setSwiping] = useState(false);
   const offset = useSharedValue(0);
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
@@ -36,7 +36,7 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
   );
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false}>
+      <View testID="swipe" collapsable={false}>
         {swiping && (
           <View style={styles.under}>
             <Icon name="trash-outline" color="inverse" />
@@ -46,6 +46,10 @@ export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): React
       </View>
     </GestureDetector>
   );
+}
+
+export function SwipeToRemove({ onRemove, children }: Partial<SwipeToRemoveProps>): ReactNode {
+  return onRemove ? <Swipeable onRemove={onRemove}>{children}</Swipeable> : children;
 }
 
 const styles = StyleSheet.create({

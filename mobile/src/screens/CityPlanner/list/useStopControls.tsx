@@ -1,15 +1,17 @@
 import { stopName, type Stop } from '@trip-planner/rules';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { PlaceRowProps } from '../../../components/trip/PlaceRow';
 import { IconButton } from '../../../components/ui';
 import { space } from '../../../theme';
-import { DragHandle } from '../drag/DragHandle';
+import { DragHandle, IdleHandle } from '../drag/DragHandle';
+import type { Zone } from '../drag/dropTarget';
 import { usePlannerTools } from '../plannerContext';
 import { runStopAction, STOP_ACTIONS } from './stopActions';
 
 interface StopControls {
-  remove: () => void;
+  /** Undefined until the row takes gestures. */
+  remove: (() => void) | undefined;
   row: Pick<
     PlaceRowProps,
     'onPress' | 'controls' | 'accessibilityActions' | 'onAccessibilityAction'
@@ -17,12 +19,15 @@ interface StopControls {
 }
 
 /** What every stop's row can do, planned or set aside. New times do not redraw these. */
-export function useStopControls(stop: Stop): StopControls {
+export function useStopControls(stop: Stop, zone: Zone): StopControls {
   const tools = usePlannerTools();
+  // Gestures are slow to attach, so a row that an edit brings in is drawn first without them.
+  const [cameWithItsList] = useState(() => !tools.list.holds(zone));
+  const takesGestures = useDeferredValue(true, cameWithItsList);
   return useMemo(() => {
     const name = stopName(stop, tools.catalog);
     return {
-      remove: () => runStopAction(tools, stop.id, 'remove'),
+      remove: takesGestures ? () => runStopAction(tools, stop.id, 'remove') : undefined,
       row: {
         onPress: () => tools.openStop(stop),
         accessibilityActions: STOP_ACTIONS.map(({ name, label }) => ({ name, label })),
@@ -35,12 +40,12 @@ export function useStopControls(stop: Stop): StopControls {
               onPress={() => tools.openSheet({ type: 'stopMenu', stopId: stop.id })}
               style={styles.menu}
             />
-            <DragHandle stopId={stop.id} name={name} />
+            {takesGestures ? <DragHandle stopId={stop.id} name={name} /> : <IdleHandle />}
           </>
         ),
       },
     };
-  }, [tools, stop]);
+  }, [tools, stop, takesGestures]);
 }
 
 const styles = StyleSheet.create({
