@@ -12,6 +12,7 @@ import {
   openPlanner,
   planFrom,
   raiseSheet,
+  removeStop,
   shown,
   signUpOnScreen,
   stopsOn,
@@ -55,6 +56,17 @@ test('case 5: a swipe or the menu removes, and each gesture is one named undo st
   await expect(shown(page, 'Bring a coin')).toBeVisible();
   await button(page, 'Redo').tap();
   await expect(stopsOn(page, 1)).toHaveText([A, C, D]);
+});
+
+test('a stop that has come back can be dragged and swiped again', async ({ page }) => {
+  await openPlanner(page, planFrom({ rome: ['pantheon trevi-fountain spanish-steps'] }));
+  await raiseSheet(page);
+  await removeStop(page, B);
+  await button(page, 'Undo').tap();
+  await dragTo(handleOf(page, B), handleOf(page, A));
+  await expect(stopsOn(page, 1)).toHaveText([B, A, C]);
+  await swipe(stopsOn(page, 1).first(), { x: -170 });
+  await expect(stopsOn(page, 1)).toHaveText([A, C]);
 });
 
 test('a tap straight after a quick swipe, drag or pull of the sheet is not lost', async ({

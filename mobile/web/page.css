@@ -50,8 +50,12 @@ noscript {
   contain: strict;
 }
 
-/* Each positioned view is a layer to sort in every frame. Here only pictures and swipes need that. */
-:is([data-testid='planner-list'], [data-testid='day-strip'])
+/*
+ * Each positioned view is a layer to sort in every frame, so in the days and their strip none is.
+ * A view that must lie over another has to be listed here.
+ */
+[data-testid='planner']
+  [data-testid^='day-']
   :not(
     [data-testid='row-picture'],
     [data-testid='row-picture'] *,

@@ -80,5 +80,7 @@ it('gives a screen reader all that dragging does', async () => {
   await doByScreenReader(2, 'Colosseum', 'setAside');
   expect(namesOn(1)).toHaveLength(4);
   expect(namesOn(2)).toEqual(['Trevi Fountain']);
-  expect(within(screen.getByTestId('set-aside')).getByText('Colosseum')).toBeOnTheScreen();
+  const aside = within(screen.getByTestId('set-aside'));
+  expect(aside.getByText('Colosseum')).toBeOnTheScreen();
+  expect(aside.getByLabelText('Drag Colosseum')).toBeOnTheScreen();
 }, 60_000);

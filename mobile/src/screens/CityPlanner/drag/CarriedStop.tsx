@@ -16,10 +16,10 @@ import { clockFormat } from '../../../lib/clockFormat';
 import { floatingShadow, radius, space, type InkRole } from '../../../theme';
 import { usePlannerTools } from '../plannerContext';
 import { dropEdit } from './dropEdit';
-import type { Carried } from './StopDrag';
+import type { Drop } from './dropTarget';
 
 /** What letting go here would do. */
-function foresee({ plan, scheduler }: PlanEditor, { stopId, drop }: Carried): [string, InkRole] {
+function foresee({ plan, scheduler }: PlanEditor, stopId: string, drop: Drop): [string, InkRole] {
   const result = applyEdit(plan, dropEdit(stopId, drop), scheduler.catalog);
   if (!result.ok) {
     return [result.message, 'danger'];
@@ -37,6 +37,22 @@ interface CarriedStopProps {
   editor: PlanEditor;
 }
 
+/** Only this line is drawn again as the finger passes other rows. */
+function Outlook({ editor }: CarriedStopProps): ReactElement | null {
+  const { drag } = usePlannerTools();
+  const drop = useSyncExternalStore(drag.subscribe, drag.drop);
+  const carried = drag.carried();
+  if (!carried || !drop) {
+    return null;
+  }
+  const [words, color] = foresee(editor, carried.stopId, drop);
+  return (
+    <Text variant="caption" color={color} style={styles.outlook}>
+      {words}
+    </Text>
+  );
+}
+
 /** The card under the finger. */
 export function CarriedStop({ editor }: CarriedStopProps): ReactElement | null {
   const { drag, catalog } = usePlannerTools();
@@ -49,7 +65,6 @@ export function CarriedStop({ editor }: CarriedStopProps): ReactElement | null {
   if (!carried || !stop) {
     return null;
   }
-  const [outlook, color] = foresee(editor, carried);
   return (
     <Animated.View
       testID="carried-stop"
@@ -59,9 +74,7 @@ export function CarriedStop({ editor }: CarriedStopProps): ReactElement | null {
           selected
           name={stopName(stop, catalog)}
           attraction={catalog.attraction(stop.attractionId ?? '')}>
-          <Text variant="caption" color={color} style={styles.outlook}>
-            {outlook}
-          </Text>
+          <Outlook editor={editor} />
         </PlaceRow>
       </View>
     </Animated.View>

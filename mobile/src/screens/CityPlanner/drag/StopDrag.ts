@@ -6,12 +6,11 @@ import type { BlockId, ListGeometry } from './ListGeometry';
 
 const LONGEST_FRAME_MS = 50;
 
-export interface Carried {
+interface Carried {
   stopId: string;
   /** Where the row was in the list's window when it was lifted. */
   top: number;
   height: number;
-  drop: Drop;
 }
 
 interface Session {
@@ -21,6 +20,7 @@ interface Session {
   offset: number;
   lastOffset: number;
   carried: Carried;
+  drop: Drop;
 }
 
 /** One drag at a time: follows the finger, scrolls at the edges, and says which blocks make way. */
@@ -40,6 +40,8 @@ export class StopDrag extends Observable {
 
   readonly carried = (): Carried | null => this.session?.carried ?? null;
 
+  readonly drop = (): Drop | null => this.session?.drop ?? null;
+
   /** Null for a block that has not had to move during this drag, and at all other times. */
   shiftOf(id: BlockId): number | 'lifted' | null {
     const frame = this.session?.frames.get(id);
@@ -49,7 +51,7 @@ export class StopDrag extends Observable {
     if (frame === this.session.source) {
       return 'lifted';
     }
-    const shift = shiftOf(frame, this.session.source, this.session.carried.drop);
+    const shift = shiftOf(frame, this.session.source, this.session.drop);
     if (shift !== 0) {
       this.moved.add(id);
     }
@@ -68,14 +70,10 @@ export class StopDrag extends Observable {
       return;
     }
     const { offset, visibleHeight } = this.list;
-    const carried = {
-      stopId,
-      top: source.top - offset,
-      height: source.height,
-      drop: findDrop(all, source, 0),
-    };
+    const carried = { stopId, top: source.top - offset, height: source.height };
+    const drop = findDrop(all, source, 0);
     const lastOffset = Math.max(offset, last.top + last.height - visibleHeight);
-    this.session = { frames, source, offsetAtLift: offset, offset, lastOffset, carried };
+    this.session = { frames, source, offsetAtLift: offset, offset, lastOffset, carried, drop };
     haptics.lift();
     this.notify();
     this.follow(Date.now());
@@ -116,8 +114,8 @@ export class StopDrag extends Observable {
       this.list.scrollTo(session.offset, false);
     }
     const drop = this.dropAt(session, travel);
-    if (drop.gapAt !== session.carried.drop.gapAt) {
-      session.carried = { ...session.carried, drop };
+    if (drop.gapAt !== session.drop.gapAt) {
+      session.drop = drop;
       this.notify();
     }
     this.nextFrame = requestAnimationFrame(() => this.follow(now));
