@@ -130,6 +130,19 @@ test('case 7: the last of eight stops reaches the top in one gesture, or by the 
   await expect(stopsOn(page, 1).first()).toHaveText(LAST);
 });
 
+test('the list stays where it is when its top row is moved, and moved back', async ({ page }) => {
+  await openPlanner(page, planFrom({ rome: [EIGHT] }));
+  await raiseSheet(page);
+  const list = page.getByTestId('planner-list');
+  await list.evaluate(scroller => (scroller.scrollTop = 180));
+  await dragTo(handleOf(page, B), handleOf(page, E));
+  await expect(stopsOn(page, 1).nth(4)).toHaveText(B);
+  await expect(list).toHaveJSProperty('scrollTop', 180);
+  await button(page, 'Undo').tap();
+  await expect(stopsOn(page, 1).nth(1)).toHaveText(B);
+  await expect(list).toHaveJSProperty('scrollTop', 180);
+});
+
 test('a screen reader and the Tab key meet reordered stops in their new order', async ({
   page,
 }) => {

@@ -48,6 +48,8 @@ noscript {
 
 [data-testid='planner-list'] {
   contain: strict;
+  /* The list would otherwise scroll after its top row when an edit moves that row. */
+  overflow-anchor: none;
 }
 
 /*
