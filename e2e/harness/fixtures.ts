@@ -14,11 +14,10 @@ interface WorkerFixtures {
   downwardsSelector: void;
 }
 
-function downwards() {
-  const top = (element: Element) => element.getBoundingClientRect().top;
+function downwards(): { queryAll(root: Element, css: string): Element[] } {
+  const top = (element: Element): number => element.getBoundingClientRect().top;
   return {
-    queryAll: (root: Element, css: string) =>
-      [...root.querySelectorAll(css)].sort((a, b) => top(a) - top(b)),
+    queryAll: (root, css) => [...root.querySelectorAll(css)].sort((a, b) => top(a) - top(b)),
   };
 }
 
