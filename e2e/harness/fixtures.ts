@@ -17,7 +17,7 @@ interface WorkerFixtures {
 function downwards(): { queryAll(root: Element, css: string): Element[] } {
   const top = (element: Element): number => element.getBoundingClientRect().top;
   return {
-    queryAll: (root, css) => [...root.querySelectorAll(css)].sort((a, b) => top(a) - top(b)),
+    queryAll: (root, css) => Array.from(root.querySelectorAll(css)).sort((a, b) => top(a) - top(b)),
   };
 }
 
