@@ -69,6 +69,46 @@ test('a stop that has come back can be dragged and swiped again', async ({ page 
   await expect(stopsOn(page, 1)).toHaveText([A, C]);
 });
 
+test('a swiped stop leaves no gap or stop for the Tab key, and comes back as it was', async ({
+  page,
+}) => {
+  await openPlanner(page, planFrom({ rome: ['pantheon trevi-fountain spanish-steps'] }));
+  await raiseSheet(page);
+  const day = page.getByTestId('planner-list').getByTestId('day-1');
+  const words = await day.innerText();
+  const place = await handleOf(page, B).boundingBox();
+  await swipe(stopsOn(page, 1).nth(1), { x: -170 });
+  await expect(stopsOn(page, 1)).toHaveText([A, C]);
+  expect(await handleOf(page, C).boundingBox()).toEqual(place);
+  await button(page, `Options for ${C}`).focus();
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'Add to day 1')).toBeFocused();
+
+  await dragTo(handleOf(page, A), button(page, 'Add to day 1'));
+  await expect(stopsOn(page, 1)).toHaveText([C, A]);
+  await button(page, 'Undo').tap();
+  await button(page, 'Undo').tap();
+  await expect.poll(() => handleOf(page, B).boundingBox()).toEqual(place);
+  expect(await day.innerText()).toBe(words);
+  await stopsOn(page, 1).nth(1).tap();
+  await expect(page.getByRole('heading', { name: B })).toBeVisible();
+});
+
+test('a stop that is held over another day and brought back stays in its own', async ({ page }) => {
+  await openPlanner(page, planFrom({ rome: ['pantheon trevi-fountain', 'piazza-navona'] }));
+  await raiseSheet(page);
+  const from = await touchPointOf(handleOf(page, B));
+  const finger = await Finger.press(page, from);
+  await finger.moveTo(await centreOf(button(page, 'Options for day 2')));
+  await expect(page.getByTestId('carried-stop')).toContainText('Day 2, 09:00');
+  await expect(stopsOn(page, 2)).toHaveText([D]);
+  await finger.moveTo(await centreOf(button(page, 'Options for day 1')));
+  await finger.lift();
+  await expect(stopsOn(page, 1)).toHaveText([B, A]);
+  await expect(stopsOn(page, 2)).toHaveText([D]);
+  await expect(page.getByTestId('carried-stop')).toHaveCount(0);
+});
+
 test('a tap straight after a quick swipe, drag or pull of the sheet is not lost', async ({
   page,
 }) => {

@@ -42,7 +42,10 @@ test('case 1: moving the dates keeps every stop, and a cut sets stops aside unti
 }) => {
   const day = 'pantheon trevi-fountain spanish-steps';
   await openPlanner(page, planFrom({ rome: [day, day, day, day, day] }));
-  const stops = page.getByTestId('planner-list').getByTestId('place-name');
+  const stops = page
+    .getByTestId('planner-list')
+    .getByTestId('place-name')
+    .filter({ visible: true });
   const weekOn = addDays(MONDAY, 7);
   await page.getByTestId('trip-heading').tap();
   await button(page, /^Start date/).tap();

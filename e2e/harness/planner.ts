@@ -16,11 +16,11 @@ export async function openPlanner(page: Page, plan: Plan): Promise<void> {
 /** The names on a day, counted from 1, of the planner or Itinerary Detail, whichever shows. */
 export function stopsOn(page: Page, day: number | 'aside'): Locator {
   const list = page.getByTestId(day === 'aside' ? 'set-aside' : `day-${day}`);
-  return list.filter({ visible: true }).locator('downwards=[data-testid=place-name]');
+  return list.locator('downwards=[data-testid=place-name]').filter({ visible: true });
 }
 
 export function handleOf(page: Page, name: string): Locator {
-  return page.getByLabel(`Drag ${name}`, { exact: true });
+  return page.getByLabel(`Drag ${name}`, { exact: true }).filter({ visible: true });
 }
 
 export async function chooseForStop(

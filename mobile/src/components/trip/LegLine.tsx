@@ -2,7 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { Icon, Text } from '../ui';
-import { ReadingWords, useStopReading } from './TimedStops';
+import { Words } from './ChangingWords';
+import { useRowLines } from './TimedStops';
 
 const ICONS = { walk: 'walk-outline', ride: 'bus-outline', rest: 'cafe-outline' } as const;
 
@@ -15,7 +16,7 @@ const Way = memo(function WayView({ mode }: WayProps): ReactElement {
     <View style={styles.leg}>
       <Icon name={ICONS[mode]} size={15} color="muted" />
       <Text variant="caption" style={styles.words}>
-        <ReadingWords part="way" />
+        <Words part="way" />
       </Text>
     </View>
   );
@@ -23,8 +24,8 @@ const Way = memo(function WayView({ mode }: WayProps): ReactElement {
 
 /** What happens between the stop before and this one. It belongs inside `TimedStops`. */
 export function LegLine(): ReactElement {
-  const { way, mode = 'rest' } = useStopReading();
-  return way ? <Way mode={mode} /> : <View style={styles.gap} />;
+  const { before } = useRowLines();
+  return before ? <Way mode={before} /> : <View style={styles.gap} />;
 }
 
 const styles = StyleSheet.create({

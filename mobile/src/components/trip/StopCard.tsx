@@ -10,14 +10,15 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../theme';
 import { Badge, Icon, Text } from '../ui';
+import { Words } from './ChangingWords';
 import { PlaceRow, type PlaceRowProps } from './PlaceRow';
-import { ReadingWords, useStopReading } from './TimedStops';
+import { useRowLines } from './TimedStops';
 
 function PinNumber(): ReactElement {
   return (
     <View style={styles.number}>
       <Text variant="small" maxFontSizeMultiplier={1} aria-hidden style={styles.digit}>
-        <ReadingWords part="number" />
+        <Words part="number" />
       </Text>
     </View>
   );
@@ -27,10 +28,10 @@ function TimeAndFacts(): ReactElement {
   return (
     <Text variant="caption">
       <Text variant="caption" color="ink" style={styles.time}>
-        <ReadingWords part="time" />
+        <Words part="time" />
       </Text>
       {' · '}
-      <ReadingWords part="facts" />
+      <Words part="facts" />
     </Text>
   );
 }
@@ -58,7 +59,7 @@ const Warning = memo(function WarningView({
 });
 
 function WarningLine({ fix }: WarningLineProps): ReactElement | null {
-  const { warning } = useStopReading();
+  const { warning } = useRowLines();
   return warning ? <Warning warning={warning} fix={fix} /> : null;
 }
 

@@ -2,45 +2,46 @@ import {
   describeWarning,
   formatDistance,
   formatDuration,
-  type RouteStep,
+  type StepOnDay,
   type Stop,
   type TimedDay,
 } from '@trip-planner/rules';
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import type { Money } from '../../context';
 import { clockFormat } from '../../lib/clockFormat';
+import { WordsSource, type RowWords } from './ChangingWords';
 import { describeStopPrice } from './dayWording';
 import { KeyedRows } from './KeyedRows';
 
 const NOTICEABLE_GAP_MINUTES = 20;
 
-/** All that a row says which depends on the stops around it. */
-export interface StopReading {
-  number: number;
-  /** The estimated way there, and any free time before the visit. */
-  way: string;
-  mode: 'walk' | 'ride' | undefined;
-  time: string;
-  facts: string;
+/** The lines that a row has or lacks, by the stops around it. */
+interface RowLines {
+  /** What happens before the visit. */
+  before: 'walk' | 'ride' | 'rest' | null;
   warning: string | null;
 }
+
+type StopReading = RowWords & RowLines;
 
 function joined(parts: unknown[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-function readStop(day: TimedDay, step: RouteStep, position: number, money: Money): StopReading {
+function readStop({ day, step }: StepOnDay, money: Money): StopReading {
+  const position = day.steps.indexOf(step);
   const { leg, start, arrival, visit } = step;
   const gap = start - arrival;
+  const hasTimeFree = gap >= NOTICEABLE_GAP_MINUTES;
   const fromHotel = day.visits.slice(0, position).every(({ point }) => !point);
   return {
-    number: position + 1,
-    mode: leg?.mode,
+    number: String(position + 1),
+    before: leg?.mode ?? (hasTimeFree ? 'rest' : null),
     way: joined([
       leg &&
         `About ${formatDuration(leg.minutes)} ${leg.mode}${fromHotel ? ' from your hotel' : ''}`,
       leg && formatDistance(leg.meters),
-      gap >= NOTICEABLE_GAP_MINUTES && `${formatDuration(gap)} free`,
+      hasTimeFree && `${formatDuration(gap)} free`,
     ]),
     time: clockFormat(start),
     facts: joined([
@@ -53,61 +54,46 @@ function readStop(day: TimedDay, step: RouteStep, position: number, money: Money
   };
 }
 
-const ReadingContext = createContext<StopReading>({
-  number: 0,
-  way: '',
-  mode: undefined,
-  time: '',
-  facts: '',
-  warning: null,
-});
+const LinesContext = createContext<RowLines>({ before: null, warning: null });
 
-export function useStopReading(): StopReading {
-  return useContext(ReadingContext);
-}
-
-interface ReadingWordsProps {
-  part: 'number' | 'way' | 'time' | 'facts';
-}
-
-/** Goes inside a `Text`, whose words then change without its being drawn again. */
-export function ReadingWords({ part }: ReadingWordsProps): string {
-  return String(useStopReading()[part]);
+export function useRowLines(): RowLines {
+  return useContext(LinesContext);
 }
 
 interface ReadingProps extends StopReading {
   children: ReactNode;
 }
 
-function Reading({
-  number,
-  way,
-  mode,
-  time,
-  facts,
-  warning,
-  children,
-}: ReadingProps): ReactElement {
-  const reading = useMemo(
-    () => ({ number, way, mode, time, facts, warning }),
-    [number, way, mode, time, facts, warning],
+function Reading({ before, warning, children, ...words }: ReadingProps): ReactElement {
+  const lines = useMemo(() => ({ before, warning }), [before, warning]);
+  return (
+    <LinesContext value={lines}>
+      <WordsSource {...words}>{children}</WordsSource>
+    </LinesContext>
   );
-  return <ReadingContext value={reading}>{children}</ReadingContext>;
 }
 
 interface TimedStopsProps {
   day: TimedDay;
   money: Money;
-  renderStop: (stop: Stop) => ReactElement;
+  /** Rows that are not on this day, which `renderStop` keeps out of sight. */
+  waiting?: StepOnDay[];
+  renderStop: (stop: Stop, waiting: boolean) => ReactElement;
 }
 
 /** A day's rows. Times reach them through context, so a new order redraws words and not whole rows. */
-export function TimedStops({ day, money, renderStop }: TimedStopsProps): ReactElement {
+export function TimedStops({
+  day,
+  money,
+  waiting = [],
+  renderStop,
+}: TimedStopsProps): ReactElement {
+  const rows = [...day.steps.map(step => ({ day, step })), ...waiting];
   return (
     <KeyedRows>
-      {day.steps.map((step, position) => (
-        <Reading key={step.visit.stop.id} {...readStop(day, step, position, money)}>
-          {renderStop(step.visit.stop)}
+      {rows.map(row => (
+        <Reading key={row.step.visit.stop.id} {...readStop(row, money)}>
+          {renderStop(row.step.visit.stop, waiting.includes(row))}
         </Reading>
       ))}
     </KeyedRows>

@@ -1,17 +1,10 @@
-import {
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useId,
-  useSyncExternalStore,
-  type ReactElement,
-} from 'react';
+import { startTransition, useEffect, useId, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, floatingShadow, radius, size, space, ToneContext } from '../../theme';
 import { Button } from './Button';
 import { Text } from './Text';
-import { hideToast, openOutlet, toastFor } from './toast';
+import { hideToast, openOutlet, toastFor, type Toast } from './toast';
 
 const SHOWN_MS = 6000;
 const ABOVE_BOTTOM_BAR = size.tabBar + space.xl + space.xs;
@@ -23,9 +16,9 @@ interface ToastOutletProps {
 
 export function ToastOutlet({ atTop }: ToastOutletProps): ReactElement {
   const id = useId();
-  const subscribe = useCallback((onChange: () => void) => openOutlet(id, onChange), [id]);
+  const [toast, setToast] = useState<Toast | null>(null);
   // The change that a message is about is drawn first.
-  const toast = useDeferredValue(useSyncExternalStore(subscribe, () => toastFor(id)));
+  useEffect(() => openOutlet(id, () => startTransition(() => setToast(toastFor(id)))), [id]);
   const insets = useSafeAreaInsets();
 
   useEffect(() => {

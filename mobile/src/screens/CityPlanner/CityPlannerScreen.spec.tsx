@@ -69,6 +69,17 @@ it('redraws only the days that an edit touched', async () => {
   ]);
 }, 60_000);
 
+it('hides a removed row, and Undo shows the same one again', async () => {
+  await openPlanner();
+  const built = day(1).getByText('Pantheon');
+  await doByScreenReader(1, 'Pantheon', 'remove');
+  expect(namesOn(1)).toEqual(['Colosseum', 'Trevi Fountain']);
+  fireEvent.press(screen.getByLabelText('Undo'));
+  await act(settle);
+  expect(namesOn(1)).toEqual(['Colosseum', 'Pantheon', 'Trevi Fountain']);
+  expect(day(1).getByText('Pantheon') === built).toBe(true);
+}, 60_000);
+
 it('gives a screen reader all that dragging does', async () => {
   await openPlanner();
   await doByScreenReader(1, 'Trevi Fountain', 'earlier');

@@ -15,15 +15,20 @@ import type { BlockId } from './ListGeometry';
 const MAKE_WAY_MS = 160;
 
 interface BlockProps extends BlockId {
+  /** Built, but not yet or no longer part of the list. */
+  waiting?: boolean;
   children: ReactNode;
 }
 
 /** A part of the list that makes way for a dragged stop. */
-export function Block({ zone, stopId, children }: BlockProps): ReactElement {
+export function Block({ zone, stopId, waiting = false, children }: BlockProps): ReactElement {
   const { list, drag } = usePlannerTools();
   const id = useMemo(() => ({ zone, stopId }), [zone, stopId]);
   const view = useRef<View>(null);
-  useLayoutEffect(() => (view.current ? list.register(id, view.current) : undefined), [list, id]);
+  useLayoutEffect(
+    () => (view.current && !waiting ? list.register(id, view.current) : undefined),
+    [list, id, waiting],
+  );
   const shift = useSyncExternalStore(drag.subscribe, () => drag.shiftOf(id));
   const moved = typeof shift === 'number';
   const glides = !useReducedMotion() && moved;
@@ -32,7 +37,8 @@ export function Block({ zone, stopId, children }: BlockProps): ReactElement {
       ref={view}
       shift={moved ? shift : 0}
       duration={glides ? MAKE_WAY_MS : 0}
-      invisible={shift === 'lifted'}>
+      invisible={shift === 'lifted'}
+      collapsed={waiting}>
       {children}
     </GlidingView>
   );

@@ -1,12 +1,5 @@
-import {
-  applyEdit,
-  dayNumber,
-  describeWarning,
-  findStep,
-  findStop,
-  stopName,
-} from '@trip-planner/rules';
-import { useSyncExternalStore, type ReactElement } from 'react';
+import { dayNumber, describeWarning, findStop, stopName } from '@trip-planner/rules';
+import { memo, useDeferredValue, useMemo, useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { PlaceRow } from '../../../components/trip/PlaceRow';
@@ -15,16 +8,15 @@ import type { PlanEditor } from '../../../editing/usePlanEditor';
 import { clockFormat } from '../../../lib/clockFormat';
 import { floatingShadow, radius, space, type InkRole } from '../../../theme';
 import { usePlannerTools } from '../plannerContext';
-import { dropEdit } from './dropEdit';
+import { foreseeDrop } from './dropEdit';
 import type { Drop } from './dropTarget';
+import type { Carried } from './StopDrag';
 
-/** What letting go here would do. */
-function foresee({ plan, scheduler }: PlanEditor, stopId: string, drop: Drop): [string, InkRole] {
-  const result = applyEdit(plan, dropEdit(stopId, drop), scheduler.catalog);
-  if (!result.ok) {
-    return [result.message, 'danger'];
+function describeDrop(editor: PlanEditor, stopId: string, drop: Drop): [string, InkRole] {
+  const { refusal, landed } = foreseeDrop(editor, stopId, drop);
+  if (refusal) {
+    return [refusal, 'danger'];
   }
-  const landed = findStep(scheduler.time(result.plan), stopId);
   if (!landed) {
     return ['Set aside', 'accent'];
   }
@@ -37,32 +29,35 @@ interface CarriedStopProps {
   editor: PlanEditor;
 }
 
-/** Only this line is drawn again as the finger passes other rows. */
-function Outlook({ editor }: CarriedStopProps): ReactElement | null {
-  const { drag } = usePlannerTools();
-  const drop = useSyncExternalStore(drag.subscribe, drag.drop);
-  const carried = drag.carried();
-  if (!carried || !drop) {
-    return null;
-  }
-  const [words, color] = foresee(editor, carried.stopId, drop);
-  return (
-    <Text variant="caption" color={color} style={styles.outlook}>
-      {words}
-    </Text>
-  );
+interface CardProps extends CarriedStopProps {
+  carried: Carried;
 }
 
-/** The card under the finger. */
-export function CarriedStop({ editor }: CarriedStopProps): ReactElement | null {
+/** Only this line is drawn again as the finger passes other rows, and after they have made way. */
+function Outlook({ editor, carried }: CardProps): ReactElement | null {
+  const { drag } = usePlannerTools();
+  const drop = useDeferredValue(useSyncExternalStore(drag.subscribe, drag.drop));
+  return useMemo(() => {
+    if (!drop) {
+      return null;
+    }
+    const [words, color] = describeDrop(editor, carried.stopId, drop);
+    return (
+      <Text variant="caption" color={color} style={styles.outlook}>
+        {words}
+      </Text>
+    );
+  }, [editor, carried, drop]);
+}
+
+const Card = memo(function CardView({ editor, carried }: CardProps): ReactElement | null {
   const { drag, catalog } = usePlannerTools();
   const { travel } = drag;
-  const carried = useSyncExternalStore(drag.subscribe, drag.carried);
   const following = useAnimatedStyle(() => ({
     transform: [{ translateY: travel.get() }, { scale: 1.02 }],
   }));
-  const stop = carried && findStop(editor.plan, carried.stopId)?.stop;
-  if (!carried || !stop) {
+  const stop = findStop(editor.plan, carried.stopId)?.stop;
+  if (!stop) {
     return null;
   }
   return (
@@ -74,21 +69,37 @@ export function CarriedStop({ editor }: CarriedStopProps): ReactElement | null {
           selected
           name={stopName(stop, catalog)}
           attraction={catalog.attraction(stop.attractionId ?? '')}>
-          <Outlook editor={editor} />
+          <Outlook editor={editor} carried={carried} />
         </PlaceRow>
       </View>
     </Animated.View>
   );
+});
+
+/** The card under the finger. A drop hides it, and it is taken apart once the edit is on screen. */
+export function CarriedStop({ editor }: CarriedStopProps): ReactElement | null {
+  const { drag } = usePlannerTools();
+  const carried = useSyncExternalStore(drag.subscribe, drag.carried);
+  const justDropped = useDeferredValue(carried);
+  const drawn = carried ?? justDropped;
+  return (
+    drawn && (
+      <View collapsable={false} style={[styles.layer, !carried && styles.hidden]}>
+        <Card editor={editor} carried={drawn} />
+      </View>
+    )
+  );
 }
 
 const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  hidden: { opacity: 0 },
   // A row is its card with the way to it above, so the card sits at the foot of its place.
   place: {
     position: 'absolute',
     left: space.lg,
     right: space.lg,
     justifyContent: 'flex-end',
-    pointerEvents: 'none',
   },
   card: { ...floatingShadow, borderRadius: radius.card },
   outlook: { fontWeight: '700' },

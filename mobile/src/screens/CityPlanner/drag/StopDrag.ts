@@ -1,12 +1,12 @@
 import { makeMutable } from 'react-native-reanimated';
 import { haptics } from '../../../lib/haptics';
 import { Observable } from '../../../lib/Observable';
-import { autoScrollSpeed, findDrop, shiftOf, type Drop, type Frame } from './dropTarget';
+import { autoScrollSpeed, findDrop, shiftOf, type Drop, type Frame, type Zone } from './dropTarget';
 import type { BlockId, ListGeometry } from './ListGeometry';
 
 const LONGEST_FRAME_MS = 50;
 
-interface Carried {
+export interface Carried {
   stopId: string;
   /** Where the row was in the list's window when it was lifted. */
   top: number;
@@ -41,6 +41,12 @@ export class StopDrag extends Observable {
   readonly carried = (): Carried | null => this.session?.carried ?? null;
 
   readonly drop = (): Drop | null => this.session?.drop ?? null;
+
+  /** The carried stop, while it is held over this zone and came from another. */
+  arrivingIn(zone: Zone): string | undefined {
+    const { source, drop } = this.session ?? {};
+    return drop?.zone === zone && source?.zone !== zone ? source?.stopId : undefined;
+  }
 
   /** Null for a block that has not had to move during this drag, and at all other times. */
   shiftOf(id: BlockId): number | 'lifted' | null {

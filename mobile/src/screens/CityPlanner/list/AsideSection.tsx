@@ -15,7 +15,7 @@ import { usePlannerTools } from '../plannerContext';
 import { useLive } from '../useLive';
 import { DropHint } from './DropHint';
 import { SwipeToRemove } from './SwipeToRemove';
-import { useStopControls } from './useStopControls';
+import { useStopControls, useTakesGestures } from './useStopControls';
 
 interface AsideRowProps {
   stop: AsideStop;
@@ -23,7 +23,7 @@ interface AsideRowProps {
 
 const AsideRow = memo(function AsideRowView({ stop }: AsideRowProps): ReactElement {
   const { catalog } = usePlannerTools();
-  const { row, remove } = useStopControls(stop, 'aside');
+  const { row, remove } = useStopControls(stop, useTakesGestures('aside'));
   const facts = [
     cityName(stop.cityId, catalog),
     formatDuration(stopMinutes(stop, catalog)),

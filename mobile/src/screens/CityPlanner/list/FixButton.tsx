@@ -1,4 +1,4 @@
-import { findFix } from '@trip-planner/rules';
+import { findFix, findStop } from '@trip-planner/rules';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '../../../components/ui';
 import { clockFormat } from '../../../lib/clockFormat';
@@ -17,8 +17,9 @@ export function FixButton({ stopId, name, dayIndex }: FixButtonProps): ReactElem
   // Finding a fix tries many plans, so it waits until the edit is on screen, and for days in view.
   useEffect(() => {
     const nameTheFix = (dayInView: number): void => {
-      if (Math.abs(dayInView - dayIndex) <= 1) {
-        const { plan, scheduler } = latest();
+      const { plan, scheduler } = latest();
+      // A row that has left its day is kept for Undo, and has nothing to fix.
+      if (Math.abs(dayInView - dayIndex) <= 1 && findStop(plan, stopId)?.dayIndex === dayIndex) {
         setLabel(findFix(plan, stopId, scheduler, clockFormat).label);
       }
     };

@@ -1,4 +1,11 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  startTransition,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
@@ -18,22 +25,27 @@ function Swipeable({ onRemove, children }: SwipeToRemoveProps): ReactElement {
   const [swiping, setSwiping] = useState(false);
   const offset = useSharedValue(0);
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const gesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .activeOffsetX(-16)
-        .failOffsetY([-12, 12])
-        .onStart(() => scheduleOnRN(setSwiping, true))
-        .onUpdate(event => offset.set(Math.min(0, event.translationX)))
-        .onEnd((event, finished) => {
-          if (finished && event.translationX < -REMOVE_AT) {
-            scheduleOnRN(onRemove);
-          } else {
-            offset.set(withSpring(0, softSpring, () => scheduleOnRN(setSwiping, false)));
-          }
-        }),
-    [offset, onRemove],
-  );
+  // A removed row is kept for Undo, and comes back in its place.
+  useEffect(() => (swiping ? () => offset.set(0) : undefined), [swiping, offset]);
+  const gesture = useMemo(() => {
+    const rest = (): void => startTransition(() => setSwiping(false));
+    const remove = (): void => {
+      onRemove();
+      rest();
+    };
+    return Gesture.Pan()
+      .activeOffsetX(-16)
+      .failOffsetY([-12, 12])
+      .onStart(() => scheduleOnRN(setSwiping, true))
+      .onUpdate(event => offset.set(Math.min(0, event.translationX)))
+      .onEnd((event, finished) => {
+        if (finished && event.translationX < -REMOVE_AT) {
+          scheduleOnRN(remove);
+        } else {
+          offset.set(withSpring(0, softSpring, landed => landed && scheduleOnRN(rest)));
+        }
+      });
+  }, [offset, onRemove]);
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View testID="swipe" collapsable={false}>

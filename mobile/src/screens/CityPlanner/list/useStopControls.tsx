@@ -18,12 +18,16 @@ interface StopControls {
   >;
 }
 
+/** Gestures are slow to attach, so a row that an edit has to build is drawn first without them. */
+export function useTakesGestures(zone: Zone, waiting = false): boolean {
+  const { list } = usePlannerTools();
+  const [builtAhead] = useState(() => waiting || !list.holds(zone));
+  return useDeferredValue(true, builtAhead);
+}
+
 /** What every stop's row can do, planned or set aside. New times do not redraw these. */
-export function useStopControls(stop: Stop, zone: Zone): StopControls {
+export function useStopControls(stop: Stop, takesGestures: boolean): StopControls {
   const tools = usePlannerTools();
-  // Gestures are slow to attach, so a row that an edit brings in is drawn first without them.
-  const [cameWithItsList] = useState(() => !tools.list.holds(zone));
-  const takesGestures = useDeferredValue(true, cameWithItsList);
   return useMemo(() => {
     const name = stopName(stop, tools.catalog);
     return {
