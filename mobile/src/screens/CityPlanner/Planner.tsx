@@ -26,7 +26,7 @@ interface PlannerProps {
 }
 
 function PlannerView({ editor, onBack }: PlannerProps): ReactElement {
-  const { tools, dayInView, setDayInView, wanted, sheet, panel, closePanel, selectedId, select } =
+  const { tools, dayInView, setDayInView, wanted, sheets, panel, closePanel, selectedId, select } =
     usePlannerState(editor);
   useAskedForDates(tools);
   const layout = usePlannerLayout(panel?.type === 'preview');
@@ -95,7 +95,7 @@ function PlannerView({ editor, onBack }: PlannerProps): ReactElement {
               onSave={save}
             />
           </View>
-          {sheet && <OpenSheetView sheet={sheet} editor={editor} onLeave={onBack} />}
+          <OpenSheetView sheets={sheets} editor={editor} onLeave={onBack} />
         </ToneContext>
       </View>
     </PlannerToolsContext>

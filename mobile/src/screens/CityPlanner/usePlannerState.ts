@@ -7,7 +7,8 @@ import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { dropEdit } from './drag/dropEdit';
 import { ListGeometry, type BlockId } from './drag/ListGeometry';
 import { StopDrag } from './drag/StopDrag';
-import type { OpenSheet, PlannerTools } from './plannerContext';
+import type { PlannerTools } from './plannerContext';
+import { SheetChoice } from './sheets/SheetChoice';
 
 const SETTLES_MS = 250;
 
@@ -19,7 +20,7 @@ export interface PlannerState {
   dayInView: number;
   setDayInView: (dayIndex: number) => void;
   wanted: BlockId | null;
-  sheet: OpenSheet | null;
+  sheets: SheetChoice;
   panel: Panel | null;
   closePanel: () => void;
   /** The last pin that was tapped. A stop's row stays marked after the preview has closed. */
@@ -41,7 +42,7 @@ export function usePlannerState(editor: PlanEditor): PlannerState {
   const money = useMoney();
   const [chosenDay, setDayInView] = useState(0);
   const [wanted, setWanted] = useState<BlockId | null>(null);
-  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const [sheets] = useState(() => new SheetChoice());
   const [panel, setPanel] = useState<Panel | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [list] = useState(() => new ListGeometry());
@@ -77,14 +78,14 @@ export function usePlannerState(editor: PlanEditor): PlannerState {
       list,
       drag,
       latest,
-      openSheet: setSheet,
+      openSheet: sheets.open,
       openAdd: dayIndex => setPanel({ type: 'add', dayIndex }),
       openAttraction: attractionId =>
         navigation.push('AttractionDetail', { attractionId, draftId }),
       openStop: ({ id: stopId, attractionId }: Stop) =>
         attractionId
           ? navigation.push('AttractionDetail', { attractionId, draftId, stopId })
-          : setSheet({ type: 'stopDetails', stopId }),
+          : sheets.open({ type: 'stopDetails', stopId }),
       showDay: zone => reveal({ zone }),
       showStay: stayId =>
         reveal({ zone: latest().days.find(day => day.stayId === stayId)?.dayIndex ?? 0 }),
@@ -113,6 +114,7 @@ export function usePlannerState(editor: PlanEditor): PlannerState {
     store,
     draftId,
     settleListeners,
+    sheets,
   ]);
 
   const dayInView = Math.min(chosenDay, editor.days.length - 1);
@@ -128,7 +130,7 @@ export function usePlannerState(editor: PlanEditor): PlannerState {
     dayInView,
     setDayInView,
     wanted,
-    sheet,
+    sheets,
     panel: panel && stillApplies(panel, editor) ? panel : null,
     selectedId,
   };

@@ -1,9 +1,9 @@
 import { findStop } from '@trip-planner/rules';
-import type { ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { MoveSheet } from '../../../components/trip/MoveSheet';
 import { StopDetailsSheet } from '../../../components/trip/StopDetailsSheet';
 import type { PlanEditor } from '../../../editing/usePlanEditor';
-import { usePlannerTools, type OpenSheet } from '../plannerContext';
+import { usePlannerTools } from '../plannerContext';
 import { useLive } from '../useLive';
 import { AddCitySheet } from './AddCitySheet';
 import { ChangesSheet } from './ChangesSheet';
@@ -12,24 +12,29 @@ import { DaySheet } from './DaySheet';
 import { FixAllSheet } from './FixAllSheet';
 import { OwnStopSheet } from './OwnStopSheet';
 import { ReplaceSheet } from './ReplaceSheet';
+import type { SheetChoice } from './SheetChoice';
 import { StopMenuSheet } from './StopMenuSheet';
 import { DiscardSheet, TripMenuSheet } from './TripMenuSheet';
 import { TripSettingsSheet } from './TripSettingsSheet';
 
 interface OpenSheetViewProps {
-  sheet: OpenSheet;
+  sheets: SheetChoice;
   editor: PlanEditor;
   onLeave: () => void;
 }
 
 export function OpenSheetView({
-  sheet,
+  sheets,
   editor: settled,
   onLeave,
 }: OpenSheetViewProps): ReactElement | null {
-  const plan = useLive(timed => timed.plan) ?? settled.plan;
-  const editor = { ...settled, plan, days: settled.scheduler.time(plan) };
   const { openSheet, catalog, actions } = usePlannerTools();
+  const sheet = useSyncExternalStore(sheets.subscribe, sheets.current);
+  const plan = useLive(timed => sheet && timed.plan) ?? settled.plan;
+  if (!sheet) {
+    return null;
+  }
+  const editor = { ...settled, plan, days: settled.scheduler.time(plan) };
   const common = { editor, onClose: () => openSheet(null) };
   const shared = { days: editor.days, catalog, onEdit: actions.apply, onClose: common.onClose };
   const place = ('stopId' in sheet && findStop(editor.plan, sheet.stopId)) || null;
