@@ -94,6 +94,24 @@ test('a swiped stop leaves no gap or stop for the Tab key, and comes back as it 
   await expect(page.getByRole('heading', { name: B })).toBeVisible();
 });
 
+test('a swipe with a mouse, short or long, is no click on the stop', async ({ page }) => {
+  await openPlanner(page, planFrom({ rome: ['pantheon trevi-fountain spanish-steps'] }));
+  await raiseSheet(page);
+  const planner = page.url();
+  for (const distance of [50, 150]) {
+    const { x, y } = await touchPointOf(stopsOn(page, 1).nth(1));
+    await page.mouse.move(x, y);
+    await page.mouse.down();
+    await page.mouse.move(x - distance, y, { steps: 10 });
+    await page.mouse.up();
+  }
+  await expect(stopsOn(page, 1)).toHaveText([A, C]);
+  await stopsOn(page, 1).first().click();
+  await expect(page.getByRole('heading', { name: A })).toBeVisible();
+  await page.goBack();
+  await expect(page).toHaveURL(planner);
+});
+
 test('a stop that is held over another day and brought back stays in its own', async ({ page }) => {
   await openPlanner(page, planFrom({ rome: ['pantheon trevi-fountain', 'piazza-navona'] }));
   await raiseSheet(page);

@@ -37,6 +37,12 @@ export function Touchable({
       press(event);
     }
   };
+  // A gesture holds the pointer, so its click arrives even where a swipe has shut out touches.
+  const pressByClick = (event: SyntheticEvent): void => {
+    if (getComputedStyle(event.currentTarget).pointerEvents !== 'none') {
+      press(event);
+    }
+  };
   // A real button turns these keys into a click by itself.
   const pressByKey = (event: KeyboardEvent): void => {
     if (role !== 'button' && PRESS_KEYS.includes(event.key)) {
@@ -52,7 +58,7 @@ export function Touchable({
     onTouchMove: followTap,
     onTouchCancel: endTap,
     onTouchEnd: pressByFinger,
-    onClick: press,
+    onClick: pressByClick,
     onKeyDown: pressByKey,
   };
   return (

@@ -1,9 +1,13 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import type { View } from 'react-native';
+import { Platform, type View, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-// With `display: 'none'`, iOS would destroy the views inside, and their gestures with them.
-const COLLAPSED = { height: 0, overflow: 'hidden', pointerEvents: 'none' } as const;
+const COLLAPSED = Platform.select<ViewStyle>({
+  // Only this keeps a keyboard's focus out, and the views inside stay mounted.
+  android: { display: 'none' },
+  // With `display`, iOS would destroy the views inside, and their gestures with them.
+  default: { height: 0, overflow: 'hidden', pointerEvents: 'none' },
+});
 
 export interface GlidingViewProps {
   ref: Ref<View>;
