@@ -69,6 +69,30 @@ test('a stop that has come back can be dragged and swiped again', async ({ page 
   await expect(stopsOn(page, 1)).toHaveText([A, C]);
 });
 
+test('a stop that the menu moved to another day can be dragged and swiped there', async ({
+  page,
+}) => {
+  await openPlanner(page, planFrom({ rome: ['pantheon', 'trevi-fountain'] }));
+  await raiseSheet(page);
+  await chooseForStop(page, B, 'Move');
+  await page
+    .getByRole('dialog')
+    .getByText(/^Day 1,/)
+    .tap();
+  await expect(stopsOn(page, 1)).toHaveCount(2);
+  await dragTo(handleOf(page, B), button(page, 'Options for day 2'));
+  await expect(stopsOn(page, 2)).toHaveText([B]);
+  await chooseForStop(page, A, 'Move');
+  await page
+    .getByRole('dialog')
+    .getByText(/^Day 2,/)
+    .tap();
+  await expect(stopsOn(page, 2)).toHaveCount(2);
+  await expect(handleOf(page, A)).toBeVisible();
+  await swipe(stopsOn(page, 2).filter({ hasText: A }), { x: -170 });
+  await expect(stopsOn(page, 2)).toHaveText([B]);
+});
+
 test('a swiped stop leaves no gap or stop for the Tab key, and comes back as it was', async ({
   page,
 }) => {
